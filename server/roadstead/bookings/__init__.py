@@ -1,0 +1,1 @@
+"""A booking's states and money, from quote to completion."""
