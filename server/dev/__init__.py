@@ -1,0 +1,1 @@
+"""Development entry, stand-in adapters and sample data. The product imports none of it."""

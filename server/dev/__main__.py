@@ -1,0 +1,15 @@
+"""Prepares the development database and serves the dev entry."""
+
+import argparse
+from importlib.util import find_spec
+
+parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
+parser.add_argument("--reset", action="store_true", help="drop the database and seed it again")
+arguments = parser.parse_args()
+
+if find_spec("fastapi") is None:
+    raise SystemExit("The server's packages are missing. Run: poetry -C server install")
+
+from dev.server import serve  # noqa: E402
+
+serve(reset=arguments.reset)
