@@ -1,0 +1,1 @@
+"""An owner's listings and their availability."""

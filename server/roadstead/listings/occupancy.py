@@ -1,0 +1,60 @@
+"""The dates that confirmed bookings occupy. The caller holds the listing's lock."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import delete, literal, select, update
+
+from roadstead.core.context import Context
+from roadstead.listings.availability import build_availability_error, build_conflict_predicate
+from roadstead.models.listing import Listing
+from roadstead.models.unavailability import Unavailability, UnavailabilityReason
+
+
+async def require_no_conflict(
+    context: Context, listing: Listing, start_date: date, end_date: date
+) -> None:
+    has_conflict = build_conflict_predicate(literal(start_date), literal(end_date))
+    if await context.session.scalar(select(has_conflict).where(Listing.id == listing.id)):
+        raise build_availability_error("dates_unavailable", listing)
+
+
+async def occupy_dates(
+    context: Context, listing: Listing, booking_id: UUID, start_date: date, end_date: date
+) -> None:
+    """Check conflicts alone: pausing and later settings do not affect an existing request."""
+    await require_no_conflict(context, listing, start_date, end_date)
+    context.session.add(
+        Unavailability(
+            listing_id=listing.id,
+            start_date=start_date,
+            end_date=end_date,
+            reason=UnavailabilityReason.BOOKING,
+            booking_id=booking_id,
+            handover_time=listing.handover_time,
+            frees_end_date=listing.same_day_turnaround and start_date < end_date,
+        )
+    )
+    await context.session.flush()
+
+
+async def release_dates(context: Context, booking_id: UUID) -> None:
+    await context.session.execute(
+        delete(Unavailability).where(Unavailability.booking_id == booking_id)
+    )
+
+
+async def free_return_dates(context: Context, listing: Listing) -> None:
+    """Relax the exclusion constraint for existing bookings, when turnaround is switched on.
+
+    Switching it off has no inverse, because two bookings may share a date by then.
+    """
+    await context.session.execute(
+        update(Unavailability)
+        .where(
+            Unavailability.listing_id == listing.id,
+            Unavailability.reason == UnavailabilityReason.BOOKING,
+            Unavailability.start_date < Unavailability.end_date,
+        )
+        .values(frees_end_date=True)
+    )
