@@ -71,7 +71,7 @@ TRANSITIONS = {
 }
 # fmt: on
 
-# A refused capture has no entry: it follows an answer or an instant booking, and keeps that outcome.
+# A refused capture keeps the outcome of the answer or instant booking that preceded it.
 REQUEST_OUTCOMES = {
     Event.ACCEPT: Outcome.ANSWERED,
     Event.DECLINE: Outcome.ANSWERED,

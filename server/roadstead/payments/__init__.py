@@ -1,0 +1,1 @@
+"""Card operations through the payment gateway."""
