@@ -1,0 +1,89 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'com.roadstead.app';
+const HEADER_NAVY = '#0E2538';
+const CAMERA_PURPOSE =
+  'Roadstead uses the camera to photograph your licence, your listings and their condition at check-in and check-out.';
+
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Roadstead',
+  slug: 'roadstead',
+  version: '1.0.0',
+  scheme: 'roadstead',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: HEADER_NAVY },
+    // Cached chats and pickup addresses must not leave the phone in a cloud backup.
+    allowBackup: false,
+    // Installed modules declare these although the app never uses them.
+    blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: HEADER_NAVY },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PURPOSE,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission:
+          'Roadstead uses the photos you choose for your profile, licences, listings and messages.',
+        cameraPermission: CAMERA_PURPOSE,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Roadstead uses your location to find cars and boats near you.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-build-properties',
+      // Notifee ships its Android core as a local Maven repository.
+      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+    '@react-native-community/datetimepicker',
+    'expo-localization',
+  ],
+  extra: {
+    apiUrl: process.env.API_URL,
+    mapboxToken: process.env.MAPBOX_TOKEN,
+    hasGoogleMapsApiKey: Boolean(googleMapsApiKey),
+  },
+};
+
+export default config;

@@ -1,0 +1,12 @@
+import { Stack } from './stack';
+import type { LinkPaths } from './types';
+
+export type CalendarParamList = {
+  CalendarSync: { listingId: string };
+};
+
+export const calendarLinks: LinkPaths<CalendarParamList> = {
+  CalendarSync: 'my-listings/:listingId/calendar-sync',
+};
+
+export const calendarScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,70 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
+
+import type { LocalNotificationService } from '@/services/device/types';
+
+import { authLinks } from './authScreens';
+import { accountLinks } from './accountScreens';
+import { bookingLinks } from './bookingScreens';
+import { calendarLinks } from './calendarScreens';
+import { chatLinks } from './chatScreens';
+import { earningsLinks } from './earningsScreens';
+import { exploreLinks } from './exploreScreens';
+import { handoverLinks } from './handoverScreens';
+import { listingLinks } from './listingScreens';
+import { notificationLinks } from './notificationScreens';
+import { privacyLinks } from './privacyScreens';
+import type { RootParamList } from './types';
+
+const LINK_PREFIX = 'roadstead://';
+
+export const linkConfig: LinkingOptions<RootParamList>['config'] = {
+  // Puts the tabs under a linked screen, so that it has somewhere to go back to.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: {
+        Explore: 'explore',
+        Trips: 'trips',
+        MyListings: 'my-listings',
+        Requests: 'requests',
+        Inbox: 'inbox',
+        Earnings: 'earnings',
+        Profile: 'profile',
+      },
+    },
+    ...authLinks,
+    ...accountLinks,
+    ...bookingLinks,
+    ...calendarLinks,
+    ...chatLinks,
+    ...earningsLinks,
+    ...exploreLinks,
+    ...handoverLinks,
+    ...listingLinks,
+    ...notificationLinks,
+    ...privacyLinks,
+  },
+};
+
+/** Opens `roadstead://` URLs and pressed notifications, at launch and while the app runs. */
+export function createLinking(
+  notifications: LocalNotificationService,
+): LinkingOptions<RootParamList> {
+  return {
+    prefixes: [LINK_PREFIX],
+    config: linkConfig,
+    async getInitialURL() {
+      const link = await notifications.getInitialLink();
+      return link === null ? Linking.getInitialURL() : LINK_PREFIX + link;
+    },
+    subscribe(openUrl) {
+      const urlSubscription = Linking.addEventListener('url', ({ url }) => openUrl(url));
+      const unsubscribeFromPresses = notifications.onPress((link) => openUrl(LINK_PREFIX + link));
+      return () => {
+        urlSubscription.remove();
+        unsubscribeFromPresses();
+      };
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import { Stack } from './stack';
+import type { LinkPaths } from './types';
+
+export type ListingParamList = {
+  ListingWizard: { listingId?: string; step?: string } | undefined;
+  OwnerCalendar: { listingId: string };
+  AvailabilitySettings: { listingId: string };
+};
+
+export const listingLinks: LinkPaths<ListingParamList> = {
+  ListingWizard: 'my-listings/edit/:listingId?',
+  OwnerCalendar: 'my-listings/:listingId/calendar',
+  AvailabilitySettings: 'my-listings/:listingId/availability',
+};
+
+export const listingScreens = <Stack.Group>{null}</Stack.Group>;

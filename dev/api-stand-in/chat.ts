@@ -1,0 +1,7 @@
+import type { Route } from './routes';
+
+export function createChatStandIn() {
+  const state = {};
+  const routes: Route[] = [];
+  return { state, routes };
+}

@@ -1,0 +1,7 @@
+import type { Route } from './routes';
+
+export function createEarningsStandIn() {
+  const state = {};
+  const routes: Route[] = [];
+  return { state, routes };
+}

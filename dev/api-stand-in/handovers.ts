@@ -1,0 +1,7 @@
+import type { Route } from './routes';
+
+export function createHandoversStandIn() {
+  const state = {};
+  const routes: Route[] = [];
+  return { state, routes };
+}
