@@ -1,0 +1,47 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from roadstead.models.base import Entity
+
+
+class AuditAction(StrEnum):
+    LISTING_APPROVED = "listing_approved"
+    LISTING_REJECTED = "listing_rejected"
+    LISTING_UNLISTED = "listing_unlisted"
+    LICENCE_VIEWED = "licence_viewed"
+    LICENCE_APPROVED = "licence_approved"
+    LICENCE_REJECTED = "licence_rejected"
+    USER_SUSPENDED = "user_suspended"
+    USER_REINSTATED = "user_reinstated"
+    DISPUTE_DECIDED = "dispute_decided"
+    PAYMENT_RETRIED = "payment_retried"
+    PAYOUT_RETRIED = "payout_retried"
+    SUPER_OWNER_JOB_RUN = "super_owner_job_run"
+
+
+class AuditSubject(StrEnum):
+    USER = "user"
+    LISTING = "listing"
+    BOOKING = "booking"
+
+
+class AuditEntry(Entity):
+    """What an administrator did. A trigger refuses updates and deletes."""
+
+    __tablename__ = "audit_entries"
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(None, "subject_id", "created_at", "id"),
+    )
+
+    admin_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    action: Mapped[AuditAction]
+    subject_type: Mapped[AuditSubject | None]
+    subject_id: Mapped[UUID | None]
+    # The administrator's reason, or the decided amounts. It outlives the subject's account.
+    detail: Mapped[str]
+    created_at: Mapped[datetime]
