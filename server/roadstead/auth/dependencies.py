@@ -1,0 +1,57 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from roadstead.auth.sessions import AuthenticatedSession, authenticate_token
+from roadstead.core.context import RequestContext
+from roadstead.core.errors import ForbiddenError
+from roadstead.models.user import User
+
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+def require_not_suspended(user: User) -> None:
+    if user.suspended_at:
+        raise ForbiddenError(
+            "account_suspended",
+            "Your account is suspended. You can still reach your open trips, earnings and data.",
+        )
+
+
+def require_complete_profile(user: User) -> None:
+    if not user.is_profile_complete:
+        raise ForbiddenError("profile_incomplete", "Complete your profile first.")
+
+
+async def get_current_session(
+    context: RequestContext, credentials: BearerCredentials
+) -> AuthenticatedSession:
+    return await authenticate_token(context, credentials.credentials if credentials else "")
+
+
+CurrentSession = Annotated[AuthenticatedSession, Depends(get_current_session)]
+
+
+async def get_session_user(session: CurrentSession) -> User:
+    return session.user
+
+
+async def get_current_user(session: CurrentSession) -> User:
+    require_not_suspended(session.user)
+    return session.user
+
+
+async def get_profiled_user(session: CurrentSession) -> User:
+    require_not_suspended(session.user)
+    require_complete_profile(session.user)
+    return session.user
+
+
+# Any signed-in user, for what stays open during a suspension.
+SessionUser = Annotated[User, Depends(get_session_user)]
+CurrentUser = Annotated[User, Depends(get_current_user)]
+# A user who may book, list and chat.
+ProfiledUser = Annotated[User, Depends(get_profiled_user)]

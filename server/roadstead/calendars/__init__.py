@@ -1,0 +1,1 @@
+"""iCal import, subscription and export."""

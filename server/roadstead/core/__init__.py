@@ -1,0 +1,1 @@
+"""Settings, database access, errors and other parts that know no feature."""

@@ -1,0 +1,42 @@
+import asyncpg
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+
+from roadstead.core.settings import DatabaseSettings
+
+AUTOCOMMIT_POOL_SIZE = 5
+
+
+async def connect_to_database(settings: DatabaseSettings) -> "asyncpg.Connection[asyncpg.Record]":
+    """Open a connection. asyncpg parses the URL, so libpq parameters such as sslmode apply."""
+    return await asyncpg.connect(
+        settings.database_url,
+        timeout=settings.database_pool_timeout_seconds,
+        server_settings={
+            "statement_timeout": str(round(settings.database_statement_timeout_seconds * 1000)),
+            "timezone": "UTC",
+            # Compiling costs more than any of our queries takes to run.
+            "jit": "off",
+        },
+    )
+
+
+def create_engine(settings: DatabaseSettings, pool_size: int | None = None) -> AsyncEngine:
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=lambda: connect_to_database(settings),
+        pool_size=pool_size or settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=settings.database_pool_timeout_seconds,
+        # Parameters hold personal data, and exceptions are logged.
+        hide_parameters=True,
+    )
+
+
+def create_autocommit_engine(settings: DatabaseSettings) -> AsyncEngine:
+    """Create the engine for writes that outlive a request's rollback.
+
+    It has its own pool: a request that holds one connection and waits for a second one from the
+    same pool deadlocks under load.
+    """
+    engine = create_engine(settings, AUTOCOMMIT_POOL_SIZE)
+    return engine.execution_options(isolation_level="AUTOCOMMIT")

@@ -1,0 +1,1 @@
+"""Image uploads, storage and access control."""

@@ -1,0 +1,1 @@
+"""The scheduler that triggers every feature's jobs."""

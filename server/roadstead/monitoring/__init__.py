@@ -1,0 +1,1 @@
+"""Request logs, metrics and health checks."""

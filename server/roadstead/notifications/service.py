@@ -1,0 +1,31 @@
+from dataclasses import asdict, dataclass
+from uuid import UUID, uuid4
+
+from roadstead.core.context import Context
+from roadstead.models.notification import Notification, NotificationCategory
+from roadstead.notifications.tasks import SendNotificationMail, SendNotificationPush
+from roadstead.outbox.service import enqueue_task
+
+
+@dataclass(frozen=True)
+class NotificationContent:
+    category: NotificationCategory
+    title: str
+    body: str
+    # The app path that a tap opens, such as "trips/<id>".
+    link: str
+    # The other user whose name or listing the text mentions.
+    actor_id: UUID | None = None
+
+
+async def create_notification(
+    context: Context, user_id: UUID, content: NotificationContent
+) -> None:
+    """Add to the user's list, and send by mail and push as their settings allow."""
+    notification_id = uuid4()
+    context.session.add(
+        Notification(id=notification_id, user_id=user_id, created_at=context.now, **asdict(content))
+    )
+    if context.adapters.push:
+        await enqueue_task(context, SendNotificationPush(notification_id=notification_id))
+    await enqueue_task(context, SendNotificationMail(notification_id=notification_id))

@@ -1,0 +1,65 @@
+from collections.abc import Awaitable, Callable
+from datetime import datetime
+from functools import partial
+from typing import TypeVar
+from uuid import UUID, uuid4
+
+from pydantic import BaseModel
+
+from roadstead.core.context import Context
+from roadstead.models.outbox import OutboxTask
+from roadstead.outbox.runner import run_task
+
+
+class OutboxPayload(BaseModel):
+    """A task's arguments: ids and amounts, never personal data.
+
+    The class name is stored with each task, so renaming a subclass needs a migration.
+    """
+
+
+PayloadT = TypeVar("PayloadT", bound=OutboxPayload)
+
+
+class OutboxHandler:
+    """Pairs a payload type with `handle(context, payload, idempotency_key)`, which may rerun."""
+
+    def __init__(
+        self,
+        payload_type: type[PayloadT],
+        handle: Callable[[Context, PayloadT, str], Awaitable[None]],
+    ) -> None:
+        async def run(context: Context, payload: object, idempotency_key: str) -> None:
+            await handle(context, payload_type.model_validate(payload), idempotency_key)
+
+        self.name = payload_type.__name__
+        self.run = run
+
+
+async def enqueue_task(
+    context: Context,
+    payload: OutboxPayload,
+    *,
+    ordering_key: UUID | None = None,
+    run_at: datetime | None = None,
+) -> None:
+    """Store a task in the current transaction. Without `run_at`, it runs right after the commit."""
+    task = OutboxTask(
+        id=uuid4(),
+        name=type(payload).__name__,
+        payload=payload.model_dump(mode="json"),
+        ordering_key=ordering_key,
+        created_at=context.now,
+        run_at=run_at or context.now,
+    )
+    context.session.add(task)
+    if run_at is None:
+        context.call_after_commit(partial(run_task, context.runtime, task.id))
+
+
+async def retry_task(context: Context, task_id: UUID) -> None:
+    """Run a failed task now instead of at the end of its backoff."""
+    task = await context.session.get(OutboxTask, task_id, with_for_update=True)
+    if task:
+        task.run_at = context.now
+        context.call_after_commit(partial(run_task, context.runtime, task_id))

@@ -1,0 +1,1 @@
+"""Data export, account deletion and abuse reports."""

@@ -1,0 +1,1 @@
+"""Profiles, licences, reputation and blocks."""
