@@ -59,7 +59,9 @@ async def apply_changes(context: Context, listing: Listing, changes: ListingChan
     values = build_masked_values(changes)
     changed_fields = {name for name, value in values.items() if value != getattr(listing, name)}
     if "photo_ids" in changed_fields:
-        await claim_images(context, listing.owner_id, changes.photo_ids, ImagePurpose.LISTING)
+        await claim_images(
+            context, listing.owner_id, changes.photo_ids, ImagePurpose.LISTING, field="photoIds"
+        )
     if changes.lat is not None and changes.lng is not None:
         await set_location(context, listing, changes.lat, changes.lng)
     for name, value in values.items():

@@ -27,11 +27,9 @@ def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
-def validate_photo_ids(photo_ids: list[UUID]) -> list[UUID]:
+def validate_photo_count(photo_ids: list[UUID]) -> list[UUID]:
     if len(photo_ids) > MAX_PHOTO_COUNT:
         raise ValueError(f"A listing can have {MAX_PHOTO_COUNT} photos at most.")
-    if len(set(photo_ids)) < len(photo_ids):
-        raise ValueError("The same photo is in the list twice.")
     return photo_ids
 
 
@@ -58,7 +56,7 @@ class ListingChanges(ApiModel):
     transmission: Transmission | None = None
     length_ft: float | None = Field(default=None, ge=5, le=300)
     needs_skipper: bool | None = None
-    photo_ids: Annotated[list[UUID], AfterValidator(validate_photo_ids)] = []
+    photo_ids: Annotated[list[UUID], AfterValidator(validate_photo_count)] = Field(default=[])
     lat: Latitude | None = None
     lng: Longitude | None = None
     address_text: Annotated[str, limit_text(200), SingleLine] = ""

@@ -47,7 +47,8 @@ class Listing(Entity):
     __table_args__ = (
         CheckConstraint("daily_price >= 0 AND deposit_amount >= 0", name="non_negative_amounts"),
         CheckConstraint(
-            "state <> 'live' OR (daily_price > 0 AND public_lat IS NOT NULL AND deleted_at IS NULL)",
+            "state <> 'live' OR "
+            "(daily_price > 0 AND public_lat IS NOT NULL AND deleted_at IS NULL)",
             name="live_is_bookable",
         ),
         Index(None, "owner_id", "created_at", "id"),

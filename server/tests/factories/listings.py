@@ -1,32 +1,14 @@
-from uuid import uuid4
+from uuid import UUID
 
 from roadstead.listings.public_grid import snap_to_grid
-from roadstead.models.image import Image, ImagePurpose
 from roadstead.models.listing import Listing, ListingKind, ListingState, Transmission
 from roadstead.models.unavailability import Unavailability, UnavailabilityReason
 from roadstead.places.time_zones import find_time_zone
+from tests.factories.images import create_images
 
 MIAMI = {"lat": 25.7743, "lng": -80.1937}
 VEHICLE_VALUES = {"title": "Aldren Meridian sedan", "transmission": Transmission.AUTO}
 BOAT_VALUES = {"title": "Reef 24 centre console", "length_ft": 24.0, "needs_skipper": False}
-
-
-async def create_photo_ids(server, owner, count=4):
-    """Insert listing images as rows without files, which is much faster than uploading."""
-    photo_ids = [uuid4() for _ in range(count)]
-    async with server.runtime.begin() as context:
-        context.session.add_all(
-            Image(
-                id=photo_id,
-                owner_id=owner.id,
-                purpose=ImagePurpose.LISTING,
-                width=1200,
-                height=800,
-                created_at=context.now,
-            )
-            for photo_id in photo_ids
-        )
-    return photo_ids
 
 
 async def create_listing(server, owner, **overrides):
@@ -43,7 +25,7 @@ async def create_listing(server, owner, **overrides):
         "model": "Meridian",
         "year": 2023,
         "seats": 5,
-        "photo_ids": await create_photo_ids(server, owner),
+        "photo_ids": [UUID(photo_id) for photo_id in await create_images(server, owner, "listing")],
         "daily_price": 5000,
         "deposit_amount": 20000,
         "currency": "USD",
@@ -75,3 +57,29 @@ async def block_dates(server, listing, start_date, end_date, **overrides):
                 **overrides,
             )
         )
+
+
+async def build_listing_body(server, owner, **overrides):
+    """Return the JSON of a complete vehicle for POST /listings."""
+    return {
+        **MIAMI,
+        "kind": "vehicle",
+        "title": "Aldren Meridian sedan",
+        "description": "Clean and well kept.",
+        "make": "Aldren",
+        "model": "Meridian",
+        "year": 2023,
+        "seats": 5,
+        "transmission": "auto",
+        "photoIds": await create_images(server, owner, "listing"),
+        "addressText": "100 Biscayne Boulevard, Miami",
+        "dailyPrice": 5000,
+        **overrides,
+    }
+
+
+async def create_draft(server, owner, **overrides):
+    """Create a complete draft through the API, and return its JSON."""
+    body = await build_listing_body(server, owner, **overrides)
+    response = await owner.client.post("/listings", json=body)
+    return response.raise_for_status().json()
