@@ -154,6 +154,53 @@ def upgrade() -> None:
         postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("admin_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "listing_approved",
+                "listing_rejected",
+                "listing_unlisted",
+                "licence_viewed",
+                "licence_approved",
+                "licence_rejected",
+                "user_suspended",
+                "user_reinstated",
+                "dispute_decided",
+                "payment_retried",
+                "payout_retried",
+                "super_owner_job_run",
+                name="auditaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "subject_type",
+            sa.Enum(
+                "user", "listing", "booking", name="auditsubject", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("detail", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["admin_id"], ["users.id"], name=op.f("fk_audit_entries_admin_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_subject_id_created_at_id"),
+        "audit_entries",
+        ["subject_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "images",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -182,6 +229,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_images")),
     )
     op.create_index(op.f("ix_images_owner_id"), "images", ["owner_id"], unique=False)
+    op.create_table(
+        "ledger_months",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("earned", sa.BigInteger(), nullable=False),
+        sa.Column("withdrawn", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_ledger_months_owner_id")),
+        sa.PrimaryKeyConstraint("owner_id", "currency", "month", name=op.f("pk_ledger_months")),
+    )
     op.create_table(
         "listings",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -494,6 +551,60 @@ def upgrade() -> None:
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
         ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "payouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "paid", "failed", name="payoutstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("account_id", sa.Text(), nullable=False),
+        sa.Column("account_last_digits", sa.Text(), nullable=True),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_payouts_positive_amount")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_payouts_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payouts")),
+    )
+    op.create_index(
+        "ix_payouts_one_pending",
+        "payouts",
+        ["owner_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_payouts_owner_id_created_at_id"),
+        "payouts",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payouts_owner_id_idempotency_key"),
+        "payouts",
+        ["owner_id", "idempotency_key"],
+        unique=True,
+    )
+    op.create_index(
+        op.f("ix_payouts_poll_at"),
+        "payouts",
+        ["poll_at"],
+        unique=False,
+        postgresql_where=sa.text("poll_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_payouts_state_created_at_id"),
+        "payouts",
+        ["state", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -1145,6 +1256,86 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_inspections_booking_id_stage"), "inspections", ["booking_id", "stage"], unique=True
+    )
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("payout_id", sa.Uuid(), nullable=True),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "earning",
+                "payout",
+                "refund_adjust",
+                name="ledgerentrykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "trip",
+                "late_cancellation",
+                "dispute_offset",
+                "dispute_decision",
+                "deposit_award",
+                "withdrawal",
+                "payout_reversal",
+                name="ledgerreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("fee", sa.BigInteger(), nullable=False),
+        sa.Column("available_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(booking_id IS NULL) <> (payout_id IS NULL)", name=op.f("ck_ledger_entries_one_source")
+        ),
+        sa.CheckConstraint("amount <> 0", name=op.f("ck_ledger_entries_non_zero_amount")),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_ledger_entries_booking_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_ledger_entries_owner_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payout_id"], ["payouts.id"], name=op.f("fk_ledger_entries_payout_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_booking_id_reason"),
+        "ledger_entries",
+        ["booking_id", "reason"],
+        unique=True,
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_owner_id_available_at"),
+        "ledger_entries",
+        ["owner_id", "available_at"],
+        unique=False,
+        postgresql_where=sa.text("booking_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_owner_id_created_at_id"),
+        "ledger_entries",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_payout_id_reason"),
+        "ledger_entries",
+        ["payout_id", "reason"],
+        unique=True,
     )
     op.create_table(
         "messages",
