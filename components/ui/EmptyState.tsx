@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/spacing';
+
+import { Button, type Action } from './Button';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: Action;
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  return (
+    <Column style={styles.container}>
+      <IconCircle icon={icon} size={104} />
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      <Text variant="small" color="textSecondary" align="center" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button {...action} style={styles.action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xxl,
+  },
+  message: { maxWidth: 270 },
+  action: { minWidth: 200, marginTop: spacing.sm },
+});

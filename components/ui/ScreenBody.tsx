@@ -1,0 +1,77 @@
+import type { PropsWithChildren } from 'react';
+import {
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/spacing';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useTheme } from '@/providers/ThemeProvider';
+
+/** Leaves room above the keyboard for the pinned footer and the focused field's error. */
+const FOCUSED_FIELD_CLEARANCE = 128;
+
+interface BodyProps extends PropsWithChildren {
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+export function useBodyBottomPadding(): number {
+  return useSafeAreaInsets().bottom + spacing.xl;
+}
+
+export function ScrollBody({
+  onRefresh,
+  contentStyle,
+  children,
+}: BodyProps & { onRefresh?: () => unknown }) {
+  const { colors } = useTheme();
+  const paddingBottom = useBodyBottomPadding();
+  const { isRefreshing, refresh } = usePullToRefresh(async () => onRefresh?.());
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refresh}
+            tintColor={colors.accentIcon}
+          />
+        )
+      }
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function FormBody({ contentStyle, children }: BodyProps) {
+  const paddingBottom = useBodyBottomPadding();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={[styles.content, styles.form, { paddingBottom }, contentStyle]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+  },
+  form: { gap: spacing.lg },
+});

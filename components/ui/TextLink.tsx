@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+
+import type { ColorRole } from '@/constants/colors';
+import { MIN_TOUCH_TARGET, spacing } from '@/constants/spacing';
+
+import type { Action } from './Button';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface TextLinkProps extends Action {
+  color?: ColorRole;
+}
+
+/** An inline action. The negative margin gives it a full touch target in a one-line row. */
+export function TextLink({ label, onPress, color = 'accentText' }: TextLinkProps) {
+  return (
+    <Touchable onPress={onPress} style={styles.link}>
+      <Text variant="smallStrong" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minHeight: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
+    marginVertical: -spacing.md,
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+});

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+
+import { spacing } from '@/constants/spacing';
+import { commonStrings } from '@/constants/strings/common';
+import { createThemedStyles } from '@/providers/ThemeProvider';
+
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+export interface TimelineItem {
+  title: string;
+  description?: string | null;
+  value?: string | null;
+  isDone?: boolean;
+}
+
+export function Timeline({ items }: { items: readonly TimelineItem[] }) {
+  const styles = useStyles();
+  return (
+    <View>
+      {items.map(({ title, description, value, isDone }, index) => {
+        const isLast = index === items.length - 1;
+        return (
+          <Row
+            key={index}
+            accessible
+            accessibilityHint={isDone ? commonStrings.stepDone : undefined}
+            gap="md"
+            style={styles.item}
+          >
+            <View style={styles.track}>
+              <Icon
+                name={isDone ? 'check-circle' : 'circle-outline'}
+                size={19}
+                color={isDone ? 'success' : 'accentIcon'}
+              />
+              {!isLast && <View style={styles.connector} />}
+            </View>
+            <Column fill gap="none" style={!isLast && styles.spacer}>
+              <Text variant="smallStrong">{title}</Text>
+              {description ? (
+                <Text variant="caption" color="textSecondary">
+                  {description}
+                </Text>
+              ) : null}
+            </Column>
+            {value ? <Text variant="smallStrong">{value}</Text> : null}
+          </Row>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  item: { alignItems: 'stretch' },
+  track: { alignItems: 'center' },
+  connector: { flex: 1, width: 2, backgroundColor: colors.divider },
+  spacer: { paddingBottom: spacing.md },
+}));

@@ -1,0 +1,42 @@
+import type { Day } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { getWeeksInMonth } from 'date-fns/getWeeksInMonth';
+import { getCalendars } from 'expo-localization';
+
+import { addCalendarDays, formatCalendarDate, toCalendarDate, toLocalDate } from './calendarDates';
+
+const WEEKDAYS: Day[] = [0, 1, 2, 3, 4, 5, 6];
+const REFERENCE_SUNDAY = '2000-01-02';
+
+/** Returns the device's first day of the week, where 0 is Sunday. */
+export function getFirstWeekday(): Day {
+  // expo-localization counts from 1 for Sunday.
+  return WEEKDAYS[(getCalendars()[0].firstWeekday ?? 1) - 1] ?? 0;
+}
+
+export function listWeekdayInitials(): string[] {
+  const firstDate = addCalendarDays(REFERENCE_SUNDAY, getFirstWeekday());
+  return WEEKDAYS.map((offset) =>
+    formatCalendarDate(addCalendarDays(firstDate, offset), { weekday: 'narrow' }),
+  );
+}
+
+export function getMonthStart(date: string): string {
+  return `${date.slice(0, 7)}-01`;
+}
+
+export function addCalendarMonths(date: string, monthCount: number): string {
+  return toCalendarDate(addMonths(toLocalDate(date), monthCount));
+}
+
+/** Lists the first day of each month from that of `startDate` to that of `endDate`. */
+export function listMonths(startDate: string, endDate: string): string[] {
+  return eachMonthOfInterval({ start: toLocalDate(startDate), end: toLocalDate(endDate) }).map(
+    toCalendarDate,
+  );
+}
+
+export function countWeeksInMonth(date: string): number {
+  return getWeeksInMonth(toLocalDate(date), { weekStartsOn: getFirstWeekday() });
+}

@@ -1,0 +1,23 @@
+/** A range of calendar dates, both included. */
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
+
+/** A range that is being chosen: empty, a start alone, or complete. */
+export interface DateSelection {
+  startDate: string | null;
+  endDate: string | null;
+}
+
+export const EMPTY_SELECTION: DateSelection = { startDate: null, endDate: null };
+
+/** A press on or after an open start completes the range. Any other press starts a new one. */
+export function selectDay({ startDate, endDate }: DateSelection, date: string): DateSelection {
+  const isCompleting = startDate !== null && endDate === null && date >= startDate;
+  return isCompleting ? { startDate, endDate: date } : { startDate: date, endDate: null };
+}
+
+export function isDateSelected({ startDate, endDate }: DateSelection, date: string): boolean {
+  return startDate !== null && date >= startDate && date <= (endDate ?? startDate);
+}
