@@ -1,0 +1,1110 @@
+import { baseApi as api } from './baseApi';
+export const addTagTypes = [
+  'Health',
+  'Auth',
+  'Me',
+  'Blocks',
+  'Images',
+  'Notifications',
+  'NotificationSettings',
+  'Places',
+  'Search',
+  'Listings',
+  'SavedListings',
+  'Availability',
+  'Alerts',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ['Health'],
+      }),
+      getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+        query: () => ({ url: `/ready` }),
+        providesTags: ['Health'],
+      }),
+      getSignInOptions: build.query<GetSignInOptionsApiResponse, GetSignInOptionsApiArg>({
+        query: () => ({ url: `/auth/options` }),
+        providesTags: ['Auth'],
+      }),
+      requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/codes`,
+          method: 'POST',
+          body: queryArg.signInAddress,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/sessions`,
+          method: 'POST',
+          body: queryArg.signInRequest,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/sessions/current`, method: 'DELETE' }),
+        invalidatesTags: ['Auth'],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ['Me'],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: 'PATCH',
+          body: queryArg.profileUpdate,
+        }),
+        invalidatesTags: ['Me'],
+      }),
+      listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
+        query: (queryArg) => ({
+          url: `/me/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Blocks'],
+      }),
+      blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/me/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['Blocks'],
+      }),
+      unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/me/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Blocks'],
+      }),
+      uploadImage: build.mutation<UploadImageApiResponse, UploadImageApiArg>({
+        query: (queryArg) => ({
+          url: `/images`,
+          method: 'POST',
+          body: queryArg.bodyUploadImage,
+        }),
+        invalidatesTags: ['Images'],
+      }),
+      getImage: build.query<GetImageApiResponse, GetImageApiArg>({
+        query: (queryArg) => ({
+          url: `/images/${encodeURIComponent(String(queryArg.imageId))}`,
+          params: {
+            size: queryArg.size,
+          },
+        }),
+        providesTags: ['Images'],
+      }),
+      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Notifications'],
+      }),
+      countUnreadNotifications: build.query<
+        CountUnreadNotificationsApiResponse,
+        CountUnreadNotificationsApiArg
+      >({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ['Notifications'],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/read`,
+          method: 'POST',
+          body: queryArg.readNotificationsRequest,
+        }),
+        invalidatesTags: ['Notifications'],
+      }),
+      getNotification: build.query<GetNotificationApiResponse, GetNotificationApiArg>({
+        query: (queryArg) => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.notificationId))}`,
+        }),
+        providesTags: ['Notifications'],
+      }),
+      getNotificationSettings: build.query<
+        GetNotificationSettingsApiResponse,
+        GetNotificationSettingsApiArg
+      >({
+        query: () => ({ url: `/me/notification-settings` }),
+        providesTags: ['NotificationSettings'],
+      }),
+      updateNotificationSettings: build.mutation<
+        UpdateNotificationSettingsApiResponse,
+        UpdateNotificationSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/notification-settings/${encodeURIComponent(String(queryArg.category))}`,
+          method: 'PUT',
+          body: queryArg.channelChoice,
+        }),
+        invalidatesTags: ['NotificationSettings'],
+      }),
+      searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
+        query: (queryArg) => ({
+          url: `/places`,
+          params: {
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ['Places'],
+      }),
+      getNearestPlace: build.query<GetNearestPlaceApiResponse, GetNearestPlaceApiArg>({
+        query: (queryArg) => ({
+          url: `/places/nearest`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ['Places'],
+      }),
+      searchListings: build.query<SearchListingsApiResponse, SearchListingsApiArg>({
+        query: (queryArg) => ({
+          url: `/listings`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            kind: queryArg.kind,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+            minPrice: queryArg.minPrice,
+            maxPrice: queryArg.maxPrice,
+            minSeats: queryArg.minSeats,
+            transmission: queryArg.transmission,
+            minLengthFt: queryArg.minLengthFt,
+            maxLengthFt: queryArg.maxLengthFt,
+            instantBook: queryArg.instantBook,
+            sort: queryArg.sort,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Search'],
+      }),
+      createListing: build.mutation<CreateListingApiResponse, CreateListingApiArg>({
+        query: (queryArg) => ({
+          url: `/listings`,
+          method: 'POST',
+          body: queryArg.listingChanges,
+        }),
+        invalidatesTags: ['Listings'],
+      }),
+      getMapMarkers: build.query<GetMapMarkersApiResponse, GetMapMarkersApiArg>({
+        query: (queryArg) => ({
+          url: `/map-markers`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            kind: queryArg.kind,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+            minPrice: queryArg.minPrice,
+            maxPrice: queryArg.maxPrice,
+            minSeats: queryArg.minSeats,
+            transmission: queryArg.transmission,
+            minLengthFt: queryArg.minLengthFt,
+            maxLengthFt: queryArg.maxLengthFt,
+            instantBook: queryArg.instantBook,
+            bounds: queryArg.bounds,
+          },
+        }),
+        providesTags: ['Search'],
+      }),
+      getListing: build.query<GetListingApiResponse, GetListingApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}`,
+        }),
+        providesTags: ['Listings'],
+      }),
+      updateListing: build.mutation<UpdateListingApiResponse, UpdateListingApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}`,
+          method: 'PATCH',
+          body: queryArg.listingChanges,
+        }),
+        invalidatesTags: ['Listings'],
+      }),
+      listSavedListings: build.query<ListSavedListingsApiResponse, ListSavedListingsApiArg>({
+        query: (queryArg) => ({
+          url: `/me/saved-listings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['SavedListings'],
+      }),
+      getSavedListingIds: build.query<GetSavedListingIdsApiResponse, GetSavedListingIdsApiArg>({
+        query: () => ({ url: `/me/saved-listing-ids` }),
+        providesTags: ['SavedListings'],
+      }),
+      saveListing: build.mutation<SaveListingApiResponse, SaveListingApiArg>({
+        query: (queryArg) => ({
+          url: `/me/saved-listings/${encodeURIComponent(String(queryArg.listingId))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['SavedListings'],
+      }),
+      unsaveListing: build.mutation<UnsaveListingApiResponse, UnsaveListingApiArg>({
+        query: (queryArg) => ({
+          url: `/me/saved-listings/${encodeURIComponent(String(queryArg.listingId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['SavedListings'],
+      }),
+      getAlternativeDates: build.query<GetAlternativeDatesApiResponse, GetAlternativeDatesApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/alternative-dates`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: ['Availability', 'Alerts'],
+      }),
+      createAvailabilityAlert: build.mutation<
+        CreateAvailabilityAlertApiResponse,
+        CreateAvailabilityAlertApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/availability-alerts`,
+          method: 'POST',
+          body: queryArg.searchedDates,
+        }),
+        invalidatesTags: ['Alerts'],
+      }),
+      listAvailabilityAlerts: build.query<
+        ListAvailabilityAlertsApiResponse,
+        ListAvailabilityAlertsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/availability-alerts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Alerts'],
+      }),
+      deleteAvailabilityAlert: build.mutation<
+        DeleteAvailabilityAlertApiResponse,
+        DeleteAvailabilityAlertApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/availability-alerts/${encodeURIComponent(String(queryArg.alertId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Alerts'],
+      }),
+      listMyListings: build.query<ListMyListingsApiResponse, ListMyListingsApiArg>({
+        query: (queryArg) => ({
+          url: `/me/listings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            state: queryArg.state,
+          },
+        }),
+        providesTags: ['Listings'],
+      }),
+      getMyListing: build.query<GetMyListingApiResponse, GetMyListingApiArg>({
+        query: (queryArg) => ({
+          url: `/me/listings/${encodeURIComponent(String(queryArg.listingId))}`,
+        }),
+        providesTags: ['Listings'],
+      }),
+      getEarningEstimate: build.query<GetEarningEstimateApiResponse, GetEarningEstimateApiArg>({
+        query: (queryArg) => ({
+          url: `/earning-estimate`,
+          params: {
+            dailyPrice: queryArg.dailyPrice,
+          },
+        }),
+        providesTags: ['Listings'],
+      }),
+      submitListing: build.mutation<SubmitListingApiResponse, SubmitListingApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/submit`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Listings'],
+      }),
+      pauseListing: build.mutation<PauseListingApiResponse, PauseListingApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/pause`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Listings'],
+      }),
+      resumeListing: build.mutation<ResumeListingApiResponse, ResumeListingApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/resume`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Listings'],
+      }),
+      getUnavailability: build.query<GetUnavailabilityApiResponse, GetUnavailabilityApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/unavailability`,
+        }),
+        providesTags: ['Availability'],
+      }),
+      getOwnerCalendar: build.query<GetOwnerCalendarApiResponse, GetOwnerCalendarApiArg>({
+        query: (queryArg) => ({
+          url: `/me/listings/${encodeURIComponent(String(queryArg.listingId))}/calendar`,
+        }),
+        providesTags: ['Availability'],
+      }),
+      blockDates: build.mutation<BlockDatesApiResponse, BlockDatesApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/block`,
+          method: 'POST',
+          body: queryArg.blockDates,
+        }),
+        invalidatesTags: ['Availability'],
+      }),
+      unblockDates: build.mutation<UnblockDatesApiResponse, UnblockDatesApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/unblock`,
+          method: 'POST',
+          body: queryArg.blockDates,
+        }),
+        invalidatesTags: ['Availability'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
+export type GetHealthApiArg = void;
+export type GetReadinessApiResponse = /** status 200 Successful Response */ Health;
+export type GetReadinessApiArg = void;
+export type GetSignInOptionsApiResponse = /** status 200 Successful Response */ SignInOptions;
+export type GetSignInOptionsApiArg = void;
+export type RequestCodeApiResponse = /** status 200 Successful Response */ SentCode;
+export type RequestCodeApiArg = {
+  signInAddress: SignInAddress;
+};
+export type SignInApiResponse = /** status 201 Successful Response */ SignInResult;
+export type SignInApiArg = {
+  signInRequest: SignInRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetMeApiResponse = /** status 200 Successful Response */ Me;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
+export type UpdateMeApiArg = {
+  profileUpdate: ProfileUpdate;
+};
+export type ListBlockedUsersApiResponse = /** status 200 Successful Response */ BlockedUserPage;
+export type ListBlockedUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  userId: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  userId: string;
+};
+export type UploadImageApiResponse = /** status 201 Successful Response */ UploadedImage;
+export type UploadImageApiArg = {
+  bodyUploadImage: BodyUploadImage;
+};
+export type GetImageApiResponse = /** status 200 Successful Response */ Blob;
+export type GetImageApiArg = {
+  imageId: string;
+  size?: ImageSize;
+};
+export type ListNotificationsApiResponse = /** status 200 Successful Response */ NotificationPage;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CountUnreadNotificationsApiResponse =
+  /** status 200 Successful Response */ UnreadNotificationCount;
+export type CountUnreadNotificationsApiArg = void;
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  readNotificationsRequest: ReadNotificationsRequest;
+};
+export type GetNotificationApiResponse = /** status 200 Successful Response */ NotificationItem;
+export type GetNotificationApiArg = {
+  notificationId: string;
+};
+export type GetNotificationSettingsApiResponse =
+  /** status 200 Successful Response */ NotificationSettings;
+export type GetNotificationSettingsApiArg = void;
+export type UpdateNotificationSettingsApiResponse =
+  /** status 200 Successful Response */ NotificationSettings;
+export type UpdateNotificationSettingsApiArg = {
+  category: NotificationCategory;
+  channelChoice: ChannelChoice;
+};
+export type SearchPlacesApiResponse = /** status 200 Successful Response */ PlaceResultList;
+export type SearchPlacesApiArg = {
+  query: string;
+};
+export type GetNearestPlaceApiResponse = /** status 200 Successful Response */ PlaceResult;
+export type GetNearestPlaceApiArg = {
+  lat: number;
+  lng: number;
+};
+export type SearchListingsApiResponse = /** status 200 Successful Response */ SearchPage;
+export type SearchListingsApiArg = {
+  lat?: number | null;
+  lng?: number | null;
+  kind?: ListingKind | null;
+  startDate?: string | null;
+  endDate?: string | null;
+  minPrice?: number | null;
+  maxPrice?: number | null;
+  minSeats?: number | null;
+  /** Filters vehicles only. */
+  transmission?: Transmission | null;
+  /** Filters boats only. */
+  minLengthFt?: number | null;
+  /** Filters boats only. */
+  maxLengthFt?: number | null;
+  instantBook?: boolean;
+  /** Without a place, the order is always by rating. */
+  sort?: SearchSort;
+  cursor?: string | null;
+};
+export type CreateListingApiResponse = /** status 201 Successful Response */ OwnedListing;
+export type CreateListingApiArg = {
+  listingChanges: ListingChanges;
+};
+export type GetMapMarkersApiResponse = /** status 200 Successful Response */ MapMarkers;
+export type GetMapMarkersApiArg = {
+  lat?: number | null;
+  lng?: number | null;
+  kind?: ListingKind | null;
+  startDate?: string | null;
+  endDate?: string | null;
+  minPrice?: number | null;
+  maxPrice?: number | null;
+  minSeats?: number | null;
+  /** Filters vehicles only. */
+  transmission?: Transmission | null;
+  /** Filters boats only. */
+  minLengthFt?: number | null;
+  /** Filters boats only. */
+  maxLengthFt?: number | null;
+  instantBook?: boolean;
+  /** "west,south,east,north" in degrees. West exceeds east across the antimeridian. */
+  bounds: string;
+};
+export type GetListingApiResponse = /** status 200 Successful Response */ ListingDetail;
+export type GetListingApiArg = {
+  listingId: string;
+};
+export type UpdateListingApiResponse = /** status 200 Successful Response */ OwnedListing;
+export type UpdateListingApiArg = {
+  listingId: string;
+  listingChanges: ListingChanges;
+};
+export type ListSavedListingsApiResponse = /** status 200 Successful Response */ ListingCardPage;
+export type ListSavedListingsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetSavedListingIdsApiResponse = /** status 200 Successful Response */ SavedListingIds;
+export type GetSavedListingIdsApiArg = void;
+export type SaveListingApiResponse = unknown;
+export type SaveListingApiArg = {
+  listingId: string;
+};
+export type UnsaveListingApiResponse = unknown;
+export type UnsaveListingApiArg = {
+  listingId: string;
+};
+export type GetAlternativeDatesApiResponse = /** status 200 Successful Response */ AlternativeDates;
+export type GetAlternativeDatesApiArg = {
+  listingId: string;
+  startDate: string;
+  endDate: string;
+};
+export type CreateAvailabilityAlertApiResponse =
+  /** status 201 Successful Response */ AvailabilityAlertResponse;
+export type CreateAvailabilityAlertApiArg = {
+  listingId: string;
+  searchedDates: SearchedDates;
+};
+export type ListAvailabilityAlertsApiResponse =
+  /** status 200 Successful Response */ AvailabilityAlertPage;
+export type ListAvailabilityAlertsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type DeleteAvailabilityAlertApiResponse = unknown;
+export type DeleteAvailabilityAlertApiArg = {
+  alertId: string;
+};
+export type ListMyListingsApiResponse = /** status 200 Successful Response */ OwnedListingPage;
+export type ListMyListingsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  state?: ListingState | null;
+};
+export type GetMyListingApiResponse = /** status 200 Successful Response */ OwnedListing;
+export type GetMyListingApiArg = {
+  listingId: string;
+};
+export type GetEarningEstimateApiResponse = /** status 200 Successful Response */ EarningEstimate;
+export type GetEarningEstimateApiArg = {
+  /** Minor units of the currency. */
+  dailyPrice: number;
+};
+export type SubmitListingApiResponse = /** status 200 Successful Response */ OwnedListing;
+export type SubmitListingApiArg = {
+  listingId: string;
+};
+export type PauseListingApiResponse = /** status 200 Successful Response */ OwnedListing;
+export type PauseListingApiArg = {
+  listingId: string;
+};
+export type ResumeListingApiResponse = /** status 200 Successful Response */ OwnedListing;
+export type ResumeListingApiArg = {
+  listingId: string;
+};
+export type GetUnavailabilityApiResponse =
+  /** status 200 Successful Response */ ListingUnavailability;
+export type GetUnavailabilityApiArg = {
+  listingId: string;
+};
+export type GetOwnerCalendarApiResponse = /** status 200 Successful Response */ OwnerCalendar;
+export type GetOwnerCalendarApiArg = {
+  listingId: string;
+};
+export type BlockDatesApiResponse = /** status 200 Successful Response */ OwnerCalendar;
+export type BlockDatesApiArg = {
+  listingId: string;
+  blockDates: BlockDates;
+};
+export type UnblockDatesApiResponse = /** status 200 Successful Response */ OwnerCalendar;
+export type UnblockDatesApiArg = {
+  listingId: string;
+  blockDates: BlockDates;
+};
+export type Health = {
+  status: 'ok';
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  } | null;
+};
+export type SignInOptions = {
+  smsAvailable: boolean;
+};
+export type SentCode = {
+  resendAfterSeconds: number;
+};
+export type SignInAddress = {
+  email?: string | null;
+  phone?: string | null;
+};
+export type Role = 'renter' | 'owner';
+export type LicenceStatus = 'missing' | 'pending' | 'approved' | 'rejected';
+export type Me = {
+  id: string;
+  email: string | null;
+  signInPhone: string | null;
+  fullName: string | null;
+  phone: string | null;
+  birthDate: string | null;
+  avatarUrl: string | null;
+  roles: Role[];
+  profileComplete: boolean;
+  licenceUrl: string | null;
+  licenceStatus: LicenceStatus;
+  licenceRejectionReason: string | null;
+  boatLicenceUrl: string | null;
+  boatLicenceStatus: LicenceStatus;
+  boatLicenceRejectionReason: string | null;
+  verified: boolean;
+  superOwner: boolean;
+  /** As a renter. */
+  ratingAvg: number | null;
+  ratingCount: number;
+  payoutAccountId: string | null;
+  pushToken: string | null;
+  suspended: boolean;
+  deletionRequestedAt: string | null;
+  createdAt: string;
+};
+export type SignInResult = {
+  token: string;
+  user: Me;
+};
+export type SignInRequest = {
+  email?: string | null;
+  phone?: string | null;
+  code: string;
+};
+export type ProfileUpdate = {
+  fullName?: string | null;
+  phone?: string | null;
+  birthDate?: string | null;
+  avatarImageId?: string | null;
+  licenceImageId?: string | null;
+  boatLicenceImageId?: string | null;
+  /** A role is added, never removed. */
+  roles?: Role[] | null;
+  pushToken?: string | null;
+};
+export type PublicUser = {
+  id: string;
+  firstName: string;
+  avatarUrl: string | null;
+  ratingAvg: number | null;
+  ratingCount: number;
+  tripCount: number;
+  licenceStatus: LicenceStatus;
+  superOwner: boolean;
+  /** Requests answered in 24 hours, from 0 to 1. */
+  answerRate: number | null;
+};
+export type BlockedUserPage = {
+  items: PublicUser[];
+  nextCursor: string | null;
+};
+export type UploadedImage = {
+  id: string;
+  url: string;
+};
+export type ImagePurpose = 'listing' | 'licence' | 'avatar' | 'chat' | 'inspection';
+export type BodyUploadImage = {
+  file: Blob;
+  purpose: ImagePurpose;
+};
+export type ImageSize = 'full' | 'card';
+export type NotificationCategory =
+  | 'bookings'
+  | 'trips'
+  | 'disputes'
+  | 'messages'
+  | 'reviews'
+  | 'payouts'
+  | 'listings'
+  | 'alerts'
+  | 'account';
+export type NotificationItem = {
+  id: string;
+  category: NotificationCategory;
+  title: string;
+  body: string;
+  /** The app path that a tap opens, such as trips/<id>. */
+  link: string;
+  createdAt: string;
+  readAt: string | null;
+};
+export type NotificationPage = {
+  items: NotificationItem[];
+  nextCursor: string | null;
+};
+export type UnreadNotificationCount = {
+  /** Capped at 100. */
+  count: number;
+};
+export type ReadNotificationsRequest = {
+  /** Omit it to mark all as read. */
+  notificationId?: string | null;
+};
+export type CategoryChannels = {
+  email: boolean;
+  push: boolean;
+  category: NotificationCategory;
+};
+export type NotificationSettings = {
+  /** False for an account that signs in by phone. */
+  emailAvailable: boolean;
+  /** False when the server has no push adapter. */
+  pushAvailable: boolean;
+  categories: CategoryChannels[];
+};
+export type ChannelChoice = {
+  email: boolean;
+  push: boolean;
+};
+export type PlaceResult = {
+  id: number;
+  name: string;
+  /** Such as "Miami, Florida" or "Split, Croatia". */
+  label: string;
+  region: string | null;
+  country: string;
+  countryCode: string;
+  /** The currency of listings and price filters here. */
+  currency: string;
+  lat: number;
+  lng: number;
+};
+export type PlaceResultList = {
+  items: PlaceResult[];
+};
+export type ListingKind = 'vehicle' | 'boat';
+export type Transmission = 'auto' | 'manual';
+export type ListingCard = {
+  id: string;
+  kind: ListingKind;
+  title: string;
+  seats: number | null;
+  transmission: Transmission | null;
+  lengthFt: number | null;
+  needsSkipper: boolean | null;
+  dailyPrice: number;
+  currency: string;
+  instantBook: boolean;
+  /** Null without reviews. */
+  ratingAvg: number | null;
+  ratingCount: number;
+  superOwner: boolean;
+  /** A card holds the first five. */
+  photos: string[];
+  placeLabel: string;
+  /** The approximate point. Null only in a draft. */
+  lat: number | null;
+  lng: number | null;
+  /** From the searched place, if there is one. */
+  distanceKm: number | null;
+  /** With the service fee, if dates are searched. */
+  tripTotal: number | null;
+};
+export type SearchSort = 'nearest' | 'price_low' | 'price_high' | 'rating';
+export type SearchPage = {
+  items: ListingCard[];
+  nextCursor: string | null;
+  /** On the first page only. 100 means 100 or more. */
+  matchCount: number | null;
+  /** The order that was applied. */
+  sort: SearchSort;
+  /** Set when a price filter or sort applies. */
+  priceCurrency: string | null;
+  /** On the first page: whether matches in another currency are left out. */
+  hidesOtherCurrencies: boolean;
+};
+export type ListingState = 'draft' | 'pending_review' | 'live' | 'paused' | 'rejected';
+export type MissingListingField = {
+  /** The name of the field in `ListingChanges`. */
+  field: string;
+  message: string;
+};
+export type OwnedListing = {
+  id: string;
+  ownerId: string;
+  state: ListingState;
+  rejectionReason: string | null;
+  kind: ListingKind;
+  title: string;
+  description: string;
+  make: string;
+  model: string;
+  year: number | null;
+  seats: number | null;
+  transmission: Transmission | null;
+  lengthFt: number | null;
+  needsSkipper: boolean | null;
+  photoIds: string[];
+  /** The URL of each of `photoIds`. */
+  photos: string[];
+  lat: number | null;
+  lng: number | null;
+  addressText: string;
+  placeLabel: string;
+  timeZone: string;
+  currency: string;
+  /** 0 in a draft that has no price yet. */
+  dailyPrice: number;
+  dailyEarning: number;
+  depositAmount: number;
+  instantBook: boolean;
+  rules: string;
+  handoverTime: string;
+  advanceNoticeHours: number;
+  minimumDays: number;
+  sameDayTurnaround: boolean;
+  tripCount: number;
+  missingFields: MissingListingField[];
+  /** The fields whose change would send the listing back to review. */
+  reviewedFields: string[];
+  createdAt: string;
+};
+export type ListingChanges = {
+  kind?: ListingKind;
+  title?: string;
+  description?: string;
+  make?: string;
+  model?: string;
+  year?: number | null;
+  seats?: number | null;
+  transmission?: Transmission | null;
+  lengthFt?: number | null;
+  needsSkipper?: boolean | null;
+  photoIds?: string[];
+  lat?: number | null;
+  lng?: number | null;
+  addressText?: string;
+  /** Minor units of the currency. */
+  dailyPrice?: number;
+  /** Minor units of the currency. */
+  depositAmount?: number;
+  instantBook?: boolean;
+  rules?: string;
+  handoverTime?: string;
+  advanceNoticeHours?: number;
+  minimumDays?: number;
+  sameDayTurnaround?: boolean;
+};
+export type MapPin = {
+  listingId: string;
+  lat: number;
+  lng: number;
+  kind: ListingKind;
+  dailyPrice: number;
+  currency: string;
+};
+export type MapBounds = {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+};
+export type MapCluster = {
+  id: string;
+  lat: number;
+  lng: number;
+  count: number;
+  /** Whether the cluster holds more listings than `count`. */
+  hasMore: boolean;
+  /** The area to zoom to. */
+  bounds: MapBounds;
+  /** Zooming cannot split it. A search at `lat`, `lng` lists its listings first. */
+  isSinglePoint: boolean;
+};
+export type MapMarkers = {
+  pins: MapPin[];
+  clusters: MapCluster[];
+};
+export type ListingDetail = {
+  id: string;
+  kind: ListingKind;
+  title: string;
+  seats: number | null;
+  transmission: Transmission | null;
+  lengthFt: number | null;
+  needsSkipper: boolean | null;
+  dailyPrice: number;
+  currency: string;
+  instantBook: boolean;
+  /** Null without reviews. */
+  ratingAvg: number | null;
+  ratingCount: number;
+  superOwner: boolean;
+  /** A card holds the first five. */
+  photos: string[];
+  placeLabel: string;
+  /** The approximate point. Null only in a draft. */
+  lat: number | null;
+  lng: number | null;
+  state: ListingState;
+  isOwn: boolean;
+  description: string;
+  make: string;
+  model: string;
+  year: number | null;
+  rules: string;
+  depositAmount: number;
+  handoverTime: string;
+  timeZone: string;
+  minimumDays: number;
+  advanceNoticeHours: number;
+  tripCount: number;
+  /** The exact point lies this close to `lat`, `lng`. */
+  areaRadiusMeters: number;
+  ownerId: string;
+  owner: PublicUser;
+};
+export type ListingCardPage = {
+  items: ListingCard[];
+  nextCursor: string | null;
+};
+export type SavedListingIds = {
+  listingIds: string[];
+};
+export type SearchedDates = {
+  startDate: string;
+  endDate: string;
+};
+export type AlternativeDates = {
+  isAvailable: boolean;
+  /** Only a booking or block is in the way: an alert can be set. */
+  isTaken: boolean;
+  /** The nearest free ranges of the same length. */
+  items: SearchedDates[];
+  /** The caller's alert for these dates. */
+  alertId: string | null;
+};
+export type AvailabilityAlertResponse = {
+  startDate: string;
+  endDate: string;
+  id: string;
+  listingId: string;
+  listingTitle: string;
+  listingPhoto: string | null;
+};
+export type AvailabilityAlertPage = {
+  items: AvailabilityAlertResponse[];
+  nextCursor: string | null;
+};
+export type ListingStateCount = {
+  state: ListingState;
+  count: number;
+};
+export type OwnedListingPage = {
+  items: OwnedListing[];
+  nextCursor: string | null;
+  /** States that have a listing. */
+  stateCounts: ListingStateCount[];
+  upcomingTripCount: number;
+};
+export type EarningEstimate = {
+  ownerFeePercent: number;
+  ownerFee: number;
+  earning: number;
+};
+export type UnavailabilityReason = 'owner_block' | 'booking';
+export type UnavailableRange = {
+  startDate: string;
+  endDate: string;
+  reason: UnavailabilityReason;
+};
+export type TripOption = {
+  startDate: string;
+  earliestEndDate: string;
+  latestEndDate: string;
+};
+export type ListingUnavailability = {
+  items: UnavailableRange[];
+  /** The current date in the listing's time zone. */
+  today: string;
+  minimumDays: number;
+  maximumDays: number;
+  advanceNoticeHours: number;
+  /** One for each date a trip can start on. */
+  tripOptions: TripOption[];
+};
+export type CalendarEntryKind = 'booking' | 'block' | 'imported_block';
+export type OwnerCalendarEntry = {
+  id: string;
+  kind: CalendarEntryKind;
+  startDate: string;
+  endDate: string;
+  bookingId: string | null;
+  renterName: string | null;
+};
+export type OwnerCalendar = {
+  title: string;
+  /** The current date in the listing's time zone. */
+  today: string;
+  /** The last date that can be blocked. */
+  lastDate: string;
+  items: OwnerCalendarEntry[];
+};
+export type BlockDates = {
+  startDate: string;
+  endDate: string;
+};
+export const {
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useGetReadinessQuery,
+  useLazyGetReadinessQuery,
+  useGetSignInOptionsQuery,
+  useLazyGetSignInOptionsQuery,
+  useRequestCodeMutation,
+  useSignInMutation,
+  useSignOutMutation,
+  useGetMeQuery,
+  useLazyGetMeQuery,
+  useUpdateMeMutation,
+  useListBlockedUsersQuery,
+  useLazyListBlockedUsersQuery,
+  useBlockUserMutation,
+  useUnblockUserMutation,
+  useUploadImageMutation,
+  useGetImageQuery,
+  useLazyGetImageQuery,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useCountUnreadNotificationsQuery,
+  useLazyCountUnreadNotificationsQuery,
+  useMarkNotificationsReadMutation,
+  useGetNotificationQuery,
+  useLazyGetNotificationQuery,
+  useGetNotificationSettingsQuery,
+  useLazyGetNotificationSettingsQuery,
+  useUpdateNotificationSettingsMutation,
+  useSearchPlacesQuery,
+  useLazySearchPlacesQuery,
+  useGetNearestPlaceQuery,
+  useLazyGetNearestPlaceQuery,
+  useSearchListingsQuery,
+  useLazySearchListingsQuery,
+  useCreateListingMutation,
+  useGetMapMarkersQuery,
+  useLazyGetMapMarkersQuery,
+  useGetListingQuery,
+  useLazyGetListingQuery,
+  useUpdateListingMutation,
+  useListSavedListingsQuery,
+  useLazyListSavedListingsQuery,
+  useGetSavedListingIdsQuery,
+  useLazyGetSavedListingIdsQuery,
+  useSaveListingMutation,
+  useUnsaveListingMutation,
+  useGetAlternativeDatesQuery,
+  useLazyGetAlternativeDatesQuery,
+  useCreateAvailabilityAlertMutation,
+  useListAvailabilityAlertsQuery,
+  useLazyListAvailabilityAlertsQuery,
+  useDeleteAvailabilityAlertMutation,
+  useListMyListingsQuery,
+  useLazyListMyListingsQuery,
+  useGetMyListingQuery,
+  useLazyGetMyListingQuery,
+  useGetEarningEstimateQuery,
+  useLazyGetEarningEstimateQuery,
+  useSubmitListingMutation,
+  usePauseListingMutation,
+  useResumeListingMutation,
+  useGetUnavailabilityQuery,
+  useLazyGetUnavailabilityQuery,
+  useGetOwnerCalendarQuery,
+  useLazyGetOwnerCalendarQuery,
+  useBlockDatesMutation,
+  useUnblockDatesMutation,
+} = injectedRtkApi;
