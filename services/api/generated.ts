@@ -13,6 +13,8 @@ export const addTagTypes = [
   'SavedListings',
   'Availability',
   'Alerts',
+  'Earnings',
+  'SuperOwner',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -388,6 +390,74 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Availability'],
       }),
+      getEarnings: build.query<GetEarningsApiResponse, GetEarningsApiArg>({
+        query: () => ({ url: `/earnings` }),
+        providesTags: ['Earnings'],
+      }),
+      listTripEarnings: build.query<ListTripEarningsApiResponse, ListTripEarningsApiArg>({
+        query: (queryArg) => ({
+          url: `/earnings/trips`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Earnings'],
+      }),
+      listEarningMonths: build.query<ListEarningMonthsApiResponse, ListEarningMonthsApiArg>({
+        query: () => ({ url: `/earnings/months` }),
+        providesTags: ['Earnings'],
+      }),
+      getStatement: build.query<GetStatementApiResponse, GetStatementApiArg>({
+        query: (queryArg) => ({
+          url: `/earnings/statement`,
+          params: {
+            year: queryArg.year,
+            month: queryArg.month,
+            decimalSeparator: queryArg.decimalSeparator,
+          },
+        }),
+        providesTags: ['Earnings'],
+      }),
+      listPayouts: build.query<ListPayoutsApiResponse, ListPayoutsApiArg>({
+        query: (queryArg) => ({
+          url: `/payouts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Earnings'],
+      }),
+      createPayout: build.mutation<CreatePayoutApiResponse, CreatePayoutApiArg>({
+        query: (queryArg) => ({
+          url: `/payouts`,
+          method: 'POST',
+          body: queryArg.payoutInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Earnings'],
+      }),
+      createPayoutAccountLink: build.mutation<
+        CreatePayoutAccountLinkApiResponse,
+        CreatePayoutAccountLinkApiArg
+      >({
+        query: () => ({ url: `/payout-account/link`, method: 'POST' }),
+        invalidatesTags: ['Earnings'],
+      }),
+      syncPayoutAccount: build.mutation<SyncPayoutAccountApiResponse, SyncPayoutAccountApiArg>({
+        query: () => ({ url: `/payout-account/sync`, method: 'POST' }),
+        invalidatesTags: ['Earnings'],
+      }),
+      getSuperOwnerProgress: build.query<
+        GetSuperOwnerProgressApiResponse,
+        GetSuperOwnerProgressApiArg
+      >({
+        query: () => ({ url: `/me/super-owner-progress` }),
+        providesTags: ['SuperOwner'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -607,6 +677,42 @@ export type UnblockDatesApiArg = {
   listingId: string;
   blockDates: BlockDates;
 };
+export type GetEarningsApiResponse = /** status 200 Successful Response */ EarningsOverview;
+export type GetEarningsApiArg = void;
+export type ListTripEarningsApiResponse = /** status 200 Successful Response */ TripEarningPage;
+export type ListTripEarningsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListEarningMonthsApiResponse = /** status 200 Successful Response */ MonthlyEarningList;
+export type ListEarningMonthsApiArg = void;
+export type GetStatementApiResponse = unknown;
+export type GetStatementApiArg = {
+  year: number;
+  /** Omit it for the whole year. */
+  month?: number | null;
+  /** With a decimal comma, columns are separated by semicolons. */
+  decimalSeparator?: '.' | ',';
+};
+export type ListPayoutsApiResponse = /** status 200 Successful Response */ PayoutPage;
+export type ListPayoutsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreatePayoutApiResponse = /** status 201 Successful Response */ PayoutSummary;
+export type CreatePayoutApiArg = {
+  'Idempotency-Key'?: string | null;
+  payoutInput: PayoutInput;
+};
+export type CreatePayoutAccountLinkApiResponse =
+  /** status 200 Successful Response */ PayoutAccountLink;
+export type CreatePayoutAccountLinkApiArg = void;
+export type SyncPayoutAccountApiResponse =
+  /** status 200 Successful Response */ PayoutAccountStatus;
+export type SyncPayoutAccountApiArg = void;
+export type GetSuperOwnerProgressApiResponse =
+  /** status 200 Successful Response */ SuperOwnerProgress;
+export type GetSuperOwnerProgressApiArg = void;
 export type Health = {
   status: 'ok';
 };
@@ -1038,6 +1144,101 @@ export type BlockDates = {
   startDate: string;
   endDate: string;
 };
+export type PayoutAccountSummary = {
+  lastDigits: string | null;
+};
+export type MonthlyEarning = {
+  /** The first day of the UTC month. */
+  month: string;
+  currency: string;
+  amount: number;
+};
+export type EarningsBalance = {
+  currency: string;
+  available: number;
+  pending: number;
+  disputed: number;
+  nextAvailableAt: string | null;
+  lastAvailableAt: string | null;
+  minimumWithdrawal: number;
+  /** The last six months, oldest first. */
+  months: MonthlyEarning[];
+  monthsTotal: number;
+};
+export type PayoutState = 'pending' | 'paid' | 'failed';
+export type PayoutSummary = {
+  id: string;
+  amount: number;
+  currency: string;
+  state: PayoutState;
+  accountLastDigits: string | null;
+  createdAt: string;
+  settledAt: string | null;
+};
+export type EarningsOverview = {
+  payoutAccount: PayoutAccountSummary | null;
+  balances: EarningsBalance[];
+  pendingPayout: PayoutSummary | null;
+  /** The latest three, newest first. */
+  payouts: PayoutSummary[];
+};
+export type TripEarningStatus = 'pending' | 'available' | 'disputed';
+export type TripEarning = {
+  bookingId: string;
+  listingTitle: string;
+  listingKind: ListingKind;
+  photoUrl: string | null;
+  startDate: string;
+  endDate: string;
+  isCancelled: boolean;
+  currency: string;
+  gross: number;
+  fee: number;
+  depositAward: number;
+  /** gross − fee + depositAward */
+  net: number;
+  status: TripEarningStatus;
+  availableAt: string;
+};
+export type TripEarningPage = {
+  items: TripEarning[];
+  nextCursor: string | null;
+};
+export type MonthlyEarningList = {
+  items: MonthlyEarning[];
+};
+export type PayoutPage = {
+  items: PayoutSummary[];
+  nextCursor: string | null;
+};
+export type PayoutInput = {
+  /** Minor units of the currency. */
+  amount: number;
+  /** Required when more than one balance has money available. */
+  currency?: string | null;
+};
+export type PayoutAccountLink = {
+  url: string;
+};
+export type PayoutAccountStatus = {
+  payoutAccount: PayoutAccountSummary | null;
+};
+export type SuperOwnerCriterion = {
+  /** Unrounded; rates run from 0 to 1. Null without data. */
+  value: number | null;
+  threshold: number;
+  isMet: boolean;
+};
+export type SuperOwnerProgress = {
+  /** The result of the last daily run. */
+  superOwner: boolean;
+  /** Whether every criterion is met now. */
+  qualifies: boolean;
+  trips: SuperOwnerCriterion;
+  rating: SuperOwnerCriterion;
+  cancellationRate: SuperOwnerCriterion;
+  answerRate: SuperOwnerCriterion;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -1107,4 +1308,19 @@ export const {
   useLazyGetOwnerCalendarQuery,
   useBlockDatesMutation,
   useUnblockDatesMutation,
+  useGetEarningsQuery,
+  useLazyGetEarningsQuery,
+  useListTripEarningsQuery,
+  useLazyListTripEarningsQuery,
+  useListEarningMonthsQuery,
+  useLazyListEarningMonthsQuery,
+  useGetStatementQuery,
+  useLazyGetStatementQuery,
+  useListPayoutsQuery,
+  useLazyListPayoutsQuery,
+  useCreatePayoutMutation,
+  useCreatePayoutAccountLinkMutation,
+  useSyncPayoutAccountMutation,
+  useGetSuperOwnerProgressQuery,
+  useLazyGetSuperOwnerProgressQuery,
 } = injectedRtkApi;
