@@ -23,6 +23,11 @@ def get_ledger_month(instant: datetime) -> date:
     return instant.astimezone(UTC).date().replace(day=1)
 
 
+def add_months(month: date, count: int) -> date:
+    year, month_index = divmod(month.year * 12 + month.month - 1 + count, 12)
+    return date(year, month_index + 1, 1)
+
+
 async def append_entry(context: Context, entry: LedgerEntry) -> None:
     await lock_user(context, entry.owner_id)
     entry.created_at = context.now

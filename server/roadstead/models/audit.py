@@ -19,7 +19,6 @@ class AuditAction(StrEnum):
     USER_REINSTATED = "user_reinstated"
     DISPUTE_DECIDED = "dispute_decided"
     PAYMENT_RETRIED = "payment_retried"
-    PAYOUT_RETRIED = "payout_retried"
     SUPER_OWNER_JOB_RUN = "super_owner_job_run"
 
 

@@ -1,0 +1,1 @@
+"""The super owner rule and its daily job."""
