@@ -170,7 +170,6 @@ def upgrade() -> None:
                 "user_reinstated",
                 "dispute_decided",
                 "payment_retried",
-                "payout_retried",
                 "super_owner_job_run",
                 name="auditaction",
                 native_enum=False,
