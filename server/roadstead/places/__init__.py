@@ -1,0 +1,1 @@
+"""The gazetteer: place search, time zones and currencies."""

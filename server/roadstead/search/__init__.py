@@ -1,0 +1,1 @@
+"""How renters find listings."""

@@ -1,0 +1,103 @@
+"""Availability alerts: a renter asks to be told, once, when taken dates become free."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, func, select
+
+from roadstead.core.context import Context
+from roadstead.core.errors import ConflictError
+from roadstead.core.pagination import PageParameters, fetch_page_by_time
+from roadstead.images.service import build_image_url
+from roadstead.listings.availability import require_available
+from roadstead.models.availability_alert import AvailabilityAlert
+from roadstead.models.listing import Listing
+from roadstead.models.user import User
+from roadstead.search.detail import get_listing_and_owner
+from roadstead.search.schemas import AvailabilityAlertPage, AvailabilityAlertResponse, SearchedDates
+from roadstead.users.service import lock_user
+
+MAX_ALERT_COUNT = 20
+
+
+def build_alert_response(alert: AvailabilityAlert, listing: Listing) -> AvailabilityAlertResponse:
+    return AvailabilityAlertResponse(
+        id=alert.id,
+        start_date=alert.start_date,
+        end_date=alert.end_date,
+        listing_id=listing.id,
+        listing_title=listing.title,
+        listing_photo=build_image_url(listing.photo_ids[0]) if listing.photo_ids else None,
+    )
+
+
+async def find_alert(
+    context: Context, user: User, listing_id: UUID, dates: SearchedDates
+) -> AvailabilityAlert | None:
+    return await context.session.scalar(
+        select(AvailabilityAlert).filter_by(user_id=user.id, listing_id=listing_id, **dict(dates))
+    )
+
+
+async def require_taken(context: Context, listing: Listing, dates: SearchedDates) -> None:
+    """Raise unless a booking or block is all that prevents a trip on `dates`."""
+    try:
+        await require_available(context, listing, dates.start_date, dates.end_date)
+    except ConflictError as error:
+        if error.code == "dates_unavailable":
+            return
+        raise
+    raise ConflictError("dates_available", "Those dates are free. You can book them now.")
+
+
+async def require_alert_capacity(context: Context, user: User) -> None:
+    alert_count = await context.session.scalar(
+        select(func.count()).where(AvailabilityAlert.user_id == user.id)
+    )
+    if alert_count and alert_count >= MAX_ALERT_COUNT:
+        raise ConflictError(
+            "too_many_alerts", f"You can have up to {MAX_ALERT_COUNT} alerts. Remove one first."
+        )
+
+
+async def add_alert(
+    context: Context, user: User, listing_id: UUID, dates: SearchedDates
+) -> AvailabilityAlertResponse:
+    """Create the alert, or return the one that `user` already has for these dates."""
+    listing, _ = await get_listing_and_owner(context, user, listing_id)
+    if listing.owner_id == user.id:
+        raise ConflictError("own_listing", "This is your own listing.")
+    await require_taken(context, listing, dates)
+
+    await lock_user(context, user.id)
+    alert = await find_alert(context, user, listing_id, dates)
+    if alert is None:
+        await require_alert_capacity(context, user)
+        alert = AvailabilityAlert(
+            user_id=user.id, listing_id=listing_id, created_at=context.now, **dict(dates)
+        )
+        context.session.add(alert)
+        await context.session.flush()
+    return build_alert_response(alert, listing)
+
+
+async def list_alerts(context: Context, user: User, page: PageParameters) -> AvailabilityAlertPage:
+    rows, next_cursor = await fetch_page_by_time(
+        context.session,
+        select(AvailabilityAlert, Listing)
+        .join(Listing)
+        .where(AvailabilityAlert.user_id == user.id),
+        AvailabilityAlert.created_at,
+        AvailabilityAlert.id,
+        page,
+    )
+    items = [build_alert_response(alert, listing) for alert, listing in rows]
+    return AvailabilityAlertPage(items=items, next_cursor=next_cursor)
+
+
+async def remove_alert(context: Context, user: User, alert_id: UUID) -> None:
+    """Do nothing for an unknown `alert_id`: the alert may have fired a moment ago."""
+    await context.session.execute(delete(AvailabilityAlert).filter_by(id=alert_id, user_id=user.id))
+
+
+async def erase_alerts(context: Context, user_id: UUID) -> None:
+    await context.session.execute(delete(AvailabilityAlert).filter_by(user_id=user_id))
