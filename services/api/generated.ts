@@ -15,6 +15,7 @@ export const addTagTypes = [
   'Alerts',
   'Earnings',
   'SuperOwner',
+  'Chat',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -458,6 +459,72 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/super-owner-progress` }),
         providesTags: ['SuperOwner'],
       }),
+      openConversation: build.mutation<OpenConversationApiResponse, OpenConversationApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations`,
+          method: 'POST',
+          body: queryArg.conversationTarget,
+        }),
+        invalidatesTags: ['Chat'],
+      }),
+      listConversations: build.query<ListConversationsApiResponse, ListConversationsApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            archived: queryArg.archived,
+          },
+        }),
+        providesTags: ['Chat'],
+      }),
+      getUnreadMessageCounts: build.query<
+        GetUnreadMessageCountsApiResponse,
+        GetUnreadMessageCountsApiArg
+      >({
+        query: () => ({ url: `/me/unread-messages` }),
+        providesTags: ['Chat'],
+      }),
+      getConversation: build.query<GetConversationApiResponse, GetConversationApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
+        }),
+        providesTags: ['Chat'],
+      }),
+      updateConversation: build.mutation<UpdateConversationApiResponse, UpdateConversationApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
+          method: 'PATCH',
+          body: queryArg.conversationUpdate,
+        }),
+        invalidatesTags: ['Chat'],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
+          params: {
+            afterSequence: queryArg.afterSequence,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Chat'],
+      }),
+      markConversationRead: build.mutation<
+        MarkConversationReadApiResponse,
+        MarkConversationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/read`,
+          method: 'POST',
+          body: queryArg.readMark,
+        }),
+        invalidatesTags: ['Chat'],
+      }),
+      openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
+        query: () => ({ url: `/ws` }),
+        providesTags: ['Chat'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -713,6 +780,45 @@ export type SyncPayoutAccountApiArg = void;
 export type GetSuperOwnerProgressApiResponse =
   /** status 200 Successful Response */ SuperOwnerProgress;
 export type GetSuperOwnerProgressApiArg = void;
+export type OpenConversationApiResponse = /** status 200 Successful Response */ ConversationSummary;
+export type OpenConversationApiArg = {
+  conversationTarget: ConversationTarget;
+};
+export type ListConversationsApiResponse = /** status 200 Successful Response */ ConversationPage;
+export type ListConversationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  archived?: boolean;
+};
+export type GetUnreadMessageCountsApiResponse =
+  /** status 200 Successful Response */ UnreadMessageCounts;
+export type GetUnreadMessageCountsApiArg = void;
+export type GetConversationApiResponse = /** status 200 Successful Response */ ConversationSummary;
+export type GetConversationApiArg = {
+  conversationId: string;
+};
+export type UpdateConversationApiResponse = unknown;
+export type UpdateConversationApiArg = {
+  conversationId: string;
+  conversationUpdate: ConversationUpdate;
+};
+export type ListMessagesApiResponse = /** status 200 Successful Response */ ChatMessagePage;
+export type ListMessagesApiArg = {
+  conversationId: string;
+  /** Lists the later messages, oldest first, instead of newest first. */
+  afterSequence?: number | null;
+  /** The sequence number of the previous page's last message. */
+  cursor?: number | null;
+  limit?: number;
+};
+export type MarkConversationReadApiResponse = unknown;
+export type MarkConversationReadApiArg = {
+  conversationId: string;
+  readMark: ReadMark;
+};
+export type OpenSocketApiResponse =
+  /** status 200 The frames that follow an upgrade. */ SocketFrames;
+export type OpenSocketApiArg = void;
 export type Health = {
   status: 'ok';
 };
@@ -1051,7 +1157,6 @@ export type ListingDetail = {
   tripCount: number;
   /** The exact point lies this close to `lat`, `lng`. */
   areaRadiusMeters: number;
-  ownerId: string;
   owner: PublicUser;
 };
 export type ListingCardPage = {
@@ -1239,6 +1344,175 @@ export type SuperOwnerProgress = {
   cancellationRate: SuperOwnerCriterion;
   answerRate: SuperOwnerCriterion;
 };
+export type BookingState =
+  | 'requested'
+  | 'confirmed'
+  | 'declined'
+  | 'expired'
+  | 'cancelled'
+  | 'active'
+  | 'completed'
+  | 'disputed';
+export type ConversationBooking = {
+  state: BookingState;
+  startDate: string;
+  endDate: string;
+};
+export type ConversationListing = {
+  title: string;
+  coverUrl: string | null;
+  dailyPrice: number;
+  currency: string;
+  isLive: boolean;
+};
+export type ChatMessage = {
+  id: string;
+  conversationId: string;
+  /** Counts from 1 in each conversation, without gaps. */
+  sequence: number;
+  senderId: string;
+  clientId: string;
+  /** Empty beside an image, and once the sender's account is closed. */
+  body: string;
+  isMasked: boolean;
+  imageUrl: string | null;
+  sentAt: string;
+  readAt: string | null;
+};
+export type ChatRestriction = 'blocked_by_you' | 'unavailable';
+export type ConversationSummary = {
+  id: string;
+  listingId: string;
+  renterId: string;
+  ownerId: string;
+  /** The next open booking, or else the latest one. */
+  bookingId: string | null;
+  booking: ConversationBooking | null;
+  listing: ConversationListing;
+  otherUser: PublicUser;
+  lastMessage: ChatMessage | null;
+  lastMessageAt: string | null;
+  isArchived: boolean;
+  unreadCount: number;
+  /** The other party has read up to this message. */
+  otherReadSequence: number;
+  masksContacts: boolean;
+  /** Why the caller cannot send. */
+  restriction: ChatRestriction | null;
+};
+export type ConversationTarget = {
+  listingId?: string | null;
+  bookingId?: string | null;
+};
+export type ConversationPage = {
+  items: ConversationSummary[];
+  nextCursor: string | null;
+};
+export type UnreadMessageCounts = {
+  active: number;
+  archived: number;
+};
+export type ConversationUpdate = {
+  isArchived: boolean;
+};
+export type ChatMessagePage = {
+  items: ChatMessage[];
+  nextCursor: string | null;
+};
+export type ReadMark = {
+  sequence: number;
+};
+export type SendMessageFrame = {
+  type: 'message.send';
+  clientId: string;
+  conversationId: string;
+  body?: string;
+  imageUrl?: string | null;
+};
+export type PingFrame = {
+  type: 'ping';
+};
+export type MessageAckFrame = {
+  id: string;
+  conversationId: string;
+  /** Counts from 1 in each conversation, without gaps. */
+  sequence: number;
+  senderId: string;
+  clientId: string;
+  /** Empty beside an image, and once the sender's account is closed. */
+  body: string;
+  isMasked: boolean;
+  imageUrl: string | null;
+  sentAt: string;
+  type: 'message.ack';
+};
+export type NewMessageFrame = {
+  id: string;
+  conversationId: string;
+  /** Counts from 1 in each conversation, without gaps. */
+  sequence: number;
+  senderId: string;
+  clientId: string;
+  /** Empty beside an image, and once the sender's account is closed. */
+  body: string;
+  isMasked: boolean;
+  imageUrl: string | null;
+  sentAt: string;
+  readAt: string | null;
+  type: 'message.new';
+};
+export type BookingChanged = {
+  type: 'booking.changed';
+  bookingId: string;
+};
+export type ListingChanged = {
+  type: 'listing.changed';
+  listingId: string;
+};
+export type EarningsChanged = {
+  type: 'earnings.changed';
+};
+export type NotificationCreated = {
+  type: 'notification.created';
+  notificationId: string;
+};
+export type ConversationChanged = {
+  type: 'conversation.changed';
+  conversationId: string;
+};
+export type MessagesRead = {
+  type: 'message.read';
+  conversationId: string;
+  readerId: string;
+  sequence: number;
+  readAt: string;
+};
+export type ErrorFrame = {
+  type: 'error';
+  /** Null if the refused frame had no valid one. */
+  clientId: string | null;
+  code: string;
+  message: string;
+  /** Whether the same frame may succeed later. */
+  isRetryable: boolean;
+};
+export type PongFrame = {
+  type: 'pong';
+};
+export type SocketFrames = {
+  client: SendMessageFrame | PingFrame;
+  server:
+    | MessageAckFrame
+    | NewMessageFrame
+    | BookingChanged
+    | ListingChanged
+    | EarningsChanged
+    | NotificationCreated
+    | ConversationChanged
+    | MessagesRead
+    | ErrorFrame
+    | PongFrame;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -1323,4 +1597,17 @@ export const {
   useSyncPayoutAccountMutation,
   useGetSuperOwnerProgressQuery,
   useLazyGetSuperOwnerProgressQuery,
+  useOpenConversationMutation,
+  useListConversationsQuery,
+  useLazyListConversationsQuery,
+  useGetUnreadMessageCountsQuery,
+  useLazyGetUnreadMessageCountsQuery,
+  useGetConversationQuery,
+  useLazyGetConversationQuery,
+  useUpdateConversationMutation,
+  useListMessagesQuery,
+  useLazyListMessagesQuery,
+  useMarkConversationReadMutation,
+  useOpenSocketQuery,
+  useLazyOpenSocketQuery,
 } = injectedRtkApi;
