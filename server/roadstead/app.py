@@ -149,9 +149,8 @@ def build_api() -> FastAPI:
         lifespan=run_background_services,
         generate_unique_id_function=get_operation_id,
         responses={"default": {"model": ErrorResponse, "description": "An error."}},
-        # These pages load scripts from a third party's host.
-        docs_url=None,
-        redoc_url=None,
+        # The documentation pages load scripts from a third party's host.
+        docs=None,
     )
     for router in ROUTERS:
         app.include_router(router)

@@ -16,6 +16,7 @@ from roadstead.core.clock import SystemClock
 from roadstead.core.database import create_engine
 from roadstead.core.settings import DatabaseSettings, load_settings
 from roadstead.models.user import User
+from roadstead.places.gazetteer import import_gazetteer
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 
@@ -46,6 +47,7 @@ def main() -> None:
     commands = parser.add_subparsers(dest="command", required=True)
     admin_parser = commands.add_parser("create-admin", help="let an account use the back office")
     admin_parser.add_argument("email", type=normalize_email)
+    commands.add_parser("import-gazetteer", help="load or replace the places that search knows")
     commands.add_parser("export-openapi", help="write openapi.json")
     arguments = parser.parse_args()
 
@@ -53,5 +55,7 @@ def main() -> None:
         case "create-admin":
             asyncio.run(run_in_transaction(partial(create_admin, email=arguments.email)))
             print(f"{arguments.email} can sign in at /admin.")
+        case "import-gazetteer":
+            asyncio.run(run_in_transaction(import_gazetteer))
         case "export-openapi":
             export_openapi()

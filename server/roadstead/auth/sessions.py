@@ -9,6 +9,8 @@ from roadstead.core.context import Context
 from roadstead.core.errors import UnauthorizedError
 from roadstead.models.auth import UserSession
 from roadstead.models.user import User
+from roadstead.realtime.schemas import SessionsRevoked
+from roadstead.realtime.service import publish_event
 
 
 @dataclass(frozen=True)
@@ -58,7 +60,9 @@ async def authenticate_token(
 
 async def revoke_session(context: Context, session: AuthenticatedSession) -> None:
     await context.session.execute(delete(UserSession).where(UserSession.id == session.id))
+    await publish_event(context, [session.user.id], SessionsRevoked(session_id=session.id))
 
 
 async def revoke_all_sessions(context: Context, user_id: UUID) -> None:
     await context.session.execute(delete(UserSession).where(UserSession.user_id == user_id))
+    await publish_event(context, [user_id], SessionsRevoked())

@@ -5,6 +5,8 @@ from roadstead.core.context import Context
 from roadstead.models.notification import Notification, NotificationCategory
 from roadstead.notifications.tasks import SendNotificationMail, SendNotificationPush
 from roadstead.outbox.service import enqueue_task
+from roadstead.realtime.schemas import NotificationCreated
+from roadstead.realtime.service import publish_event
 
 
 @dataclass(frozen=True)
@@ -26,6 +28,7 @@ async def create_notification(
     context.session.add(
         Notification(id=notification_id, user_id=user_id, created_at=context.now, **asdict(content))
     )
+    await publish_event(context, [user_id], NotificationCreated(notification_id=notification_id))
     if context.adapters.push:
         await enqueue_task(context, SendNotificationPush(notification_id=notification_id))
     await enqueue_task(context, SendNotificationMail(notification_id=notification_id))
