@@ -5,11 +5,11 @@ from sqlalchemy import Uuid, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from roadstead.chat.access import get_conversation_for_party
+from roadstead.chat.frame_schemas import NewMessageFrame
 from roadstead.chat.schemas import (
     ChatMessage,
     ChatMessagePage,
     MessagePageParameters,
-    NewMessageFrame,
 )
 from roadstead.core.context import Context
 from roadstead.images.service import build_image_url

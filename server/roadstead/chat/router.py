@@ -14,18 +14,14 @@ from roadstead.chat.schemas import (
     InboxParameters,
     MessagePageParameters,
     ReadMark,
-    SocketFrames,
     UnreadMessageCounts,
 )
+from roadstead.chat.socket_router import router as socket_router
 from roadstead.core.context import RequestContext
-from roadstead.core.errors import ApiError
 
 # Routes take `SessionUser`: the services limit a suspended user to the chats of their open trips.
 router = APIRouter(tags=["Chat"])
-
-
-class UpgradeRequiredError(ApiError):
-    status_code = 426
+router.include_router(socket_router)
 
 
 @router.post("/conversations")
@@ -86,9 +82,3 @@ async def mark_conversation_read(
     context: RequestContext, user: SessionUser, conversation_id: UUID, body: ReadMark
 ) -> None:
     await service.mark_messages_read(context, user, conversation_id, body.sequence)
-
-
-@router.get("/ws", response_description="The frames that follow an upgrade.")
-async def open_socket(_user: SessionUser) -> SocketFrames:
-    """The WebSocket's handshake. OpenAPI omits WebSocket routes, so this one lists the frames."""
-    raise UpgradeRequiredError("upgrade_required", "Connect to this address with a WebSocket.")

@@ -1,20 +1,16 @@
 from datetime import date, datetime
 from enum import StrEnum
-from typing import Annotated, Literal, Self
+from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
 
 from roadstead.core.pagination import MAX_PAGE_SIZE, Page, PageParameters
-from roadstead.core.schemas import ApiModel, Text
-from roadstead.images.service import URL_PREFIX
+from roadstead.core.schemas import ApiModel
 from roadstead.models.booking import BookingState
-from roadstead.realtime.frames import ClientId, ErrorFrame, PingFrame, PongFrame
-from roadstead.realtime.schemas import ClientEvent, Frame
 from roadstead.users.schemas import PublicUser
 
 MESSAGE_PAGE_SIZE = 50
-UUID_PATTERN = r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}"
 
 SequenceNumber = Annotated[int, Field(ge=0, le=2**53)]
 
@@ -121,32 +117,3 @@ class ConversationUpdate(ApiModel):
 
 class ReadMark(ApiModel):
     sequence: SequenceNumber
-
-
-class SendMessageFrame(ApiModel):
-    type: Literal["message.send"]
-    client_id: ClientId
-    conversation_id: UUID
-    body: Text = ""
-    image_url: str | None = Field(default=None, pattern=f"^{URL_PREFIX}{UUID_PATTERN}$")
-
-    @model_validator(mode="after")
-    def require_content(self) -> Self:
-        if not self.body and not self.image_url:
-            raise ValueError("Write a message or add a photo.")
-        return self
-
-
-class MessageAckFrame(Frame, SentMessage):
-    type: Literal["message.ack"] = "message.ack"
-
-
-class NewMessageFrame(Frame, ChatMessage):
-    type: Literal["message.new"] = "message.new"
-
-
-class SocketFrames(ApiModel):
-    """The frames of the WebSocket, by the side that sends them."""
-
-    client: SendMessageFrame | PingFrame
-    server: MessageAckFrame | NewMessageFrame | ClientEvent | ErrorFrame | PongFrame

@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, select
 
 from roadstead.auth.dependencies import require_complete_profile
 from roadstead.chat.access import can_receive_messages, get_conversation_for_party
-from roadstead.chat.schemas import SendMessageFrame
+from roadstead.chat.frame_schemas import SendMessageFrame
 from roadstead.core.context import Context
 from roadstead.core.errors import ForbiddenError
 from roadstead.core.masking import mask_contacts

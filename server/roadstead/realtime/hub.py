@@ -3,15 +3,16 @@
 import asyncio
 from collections.abc import Awaitable, Callable, Iterable, Iterator, Mapping, Sequence
 from contextlib import contextmanager
-from dataclasses import dataclass
 from enum import IntEnum
 from uuid import UUID
 
 from roadstead.core.context import Context, Runtime
-from roadstead.models.user import User
 from roadstead.realtime.schemas import Frame
 
 MAX_QUEUED_FRAME_COUNT = 500
+
+# Returns the `message.new` frame of each message id. Chat, a higher layer, supplies it.
+MessageFrameLoader = Callable[[Context, Sequence[UUID]], Awaitable[Mapping[UUID, Frame]]]
 
 
 class CloseCode(IntEnum):
@@ -20,16 +21,6 @@ class CloseCode(IntEnum):
     EVENTS_INTERRUPTED = 1012
     SLOW_CONSUMER = 1013
     SESSION_ENDED = 4401
-
-
-@dataclass(frozen=True)
-class SocketHandlers:
-    """What the chat feature, a higher layer, adds to the socket."""
-
-    # By frame type. A handler takes the parsed JSON, and its result is sent after the commit.
-    frame_handlers: Mapping[str, Callable[[Context, User, object], Awaitable[Frame]]]
-    # Returns the `message.new` frame of each message id.
-    load_message_frames: Callable[[Context, Sequence[UUID]], Awaitable[Mapping[UUID, Frame]]]
 
 
 class Subscriber:
@@ -56,9 +47,9 @@ class Subscriber:
 
 
 class SocketHub:
-    def __init__(self, runtime: Runtime, handlers: SocketHandlers) -> None:
+    def __init__(self, runtime: Runtime, load_message_frames: MessageFrameLoader) -> None:
         self.runtime = runtime
-        self.handlers = handlers
+        self.load_message_frames = load_message_frames
         self.is_listening = asyncio.Event()
         self.subscribers_by_user_id: dict[UUID, set[Subscriber]] = {}
 

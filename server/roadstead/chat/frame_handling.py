@@ -3,13 +3,22 @@
 import json
 from contextlib import suppress
 from datetime import timedelta
-from typing import Annotated, Literal
 from uuid import UUID
 
 import structlog
-from pydantic import Field, ValidationError
+from pydantic import ValidationError
 
 from roadstead.auth.sessions import authenticate_token
+from roadstead.chat.frame_schemas import (
+    ErrorFrame,
+    FrameHeader,
+    MessageAckFrame,
+    PongFrame,
+    SendMessageFrame,
+)
+from roadstead.chat.history import build_chat_message
+from roadstead.chat.sending import send_message
+from roadstead.core.context import Runtime
 from roadstead.core.error_responses import describe_validation_error, is_transient_failure
 from roadstead.core.errors import (
     ApiError,
@@ -20,39 +29,14 @@ from roadstead.core.errors import (
     UnavailableError,
 )
 from roadstead.core.rate_limits import RateLimit, check_rate_limit
-from roadstead.core.schemas import ApiModel
-from roadstead.realtime.hub import SocketHub
 from roadstead.realtime.schemas import Frame
 
 logger = structlog.get_logger()
 
 # The longest message, 2,000 emoji written as JSON escapes, takes 24,000 characters.
 MAX_FRAME_LENGTH = 32_768
-FRAME_RATE_LIMIT = RateLimit("socket_frames", max_count=600, window=timedelta(minutes=1))
+MESSAGE_RATE_LIMIT = RateLimit("messages", max_count=600, window=timedelta(minutes=1))
 RETRYABLE_ERRORS = (RateLimitError, UnavailableError, UnauthorizedError)
-
-ClientId = Annotated[str, Field(pattern=r"^[!-~]{1,100}$")]
-
-
-class FrameHeader(ApiModel):
-    type: str
-    client_id: ClientId | None = None
-
-
-class PingFrame(Frame):
-    type: Literal["ping"] = "ping"
-
-
-class PongFrame(Frame):
-    type: Literal["pong"] = "pong"
-
-
-class ErrorFrame(Frame):
-    type: Literal["error"] = "error"
-    client_id: str | None = Field(description="Null if the refused frame had no valid one.")
-    code: str
-    message: str
-    is_retryable: bool = Field(description="Whether the same frame may succeed later.")
 
 
 def parse_frame(text: str | None) -> object:
@@ -78,7 +62,19 @@ def build_error_frame(error: Exception, client_id: str | None) -> ErrorFrame:
     return ErrorFrame(client_id=client_id, code=code, message=message, is_retryable=is_retryable)
 
 
-async def answer_frame(hub: SocketHub, user_id: UUID, token: str, text: str | None) -> Frame:
+async def acknowledge_message(
+    runtime: Runtime, user_id: UUID, token: str, payload: object
+) -> MessageAckFrame:
+    async with runtime.begin() as context:
+        await check_rate_limit(context, MESSAGE_RATE_LIMIT, user_id)
+        frame = SendMessageFrame.model_validate(payload)
+        # The user may have been suspended or signed out since the handshake.
+        session = await authenticate_token(context, token)
+        message = await send_message(context, session.user, frame)
+    return MessageAckFrame.model_validate(build_chat_message(message))
+
+
+async def answer_frame(runtime: Runtime, user_id: UUID, token: str, text: str | None) -> Frame:
     client_id = None
     try:
         payload = parse_frame(text)
@@ -86,13 +82,6 @@ async def answer_frame(hub: SocketHub, user_id: UUID, token: str, text: str | No
         client_id = header.client_id
         if header.type == "ping":
             return PongFrame()
-        handle_frame = hub.handlers.frame_handlers.get(header.type)
-        if handle_frame is None:
-            raise InvalidInputError("unknown_frame_type", "The frame type is not supported.")
-        async with hub.runtime.begin() as context:
-            await check_rate_limit(context, FRAME_RATE_LIMIT, user_id)
-            # The user may have been suspended or signed out since the handshake.
-            session = await authenticate_token(context, token)
-            return await handle_frame(context, session.user, payload)
+        return await acknowledge_message(runtime, user_id, token, payload)
     except Exception as error:
         return build_error_frame(error, client_id)
