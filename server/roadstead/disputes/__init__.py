@@ -1,0 +1,1 @@
+"""Problem reports, answers and decisions."""

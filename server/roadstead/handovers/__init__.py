@@ -1,0 +1,1 @@
+"""Check-in, check-out and damage records."""

@@ -1,0 +1,3 @@
+from roadstead.core.jobs import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,3 @@
+from roadstead.outbox.service import OutboxHandler
+
+OUTBOX_HANDLERS: list[OutboxHandler] = []
