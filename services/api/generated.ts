@@ -13,6 +13,9 @@ export const addTagTypes = [
   'SavedListings',
   'Availability',
   'Alerts',
+  'Handovers',
+  'Reviews',
+  'Disputes',
   'Earnings',
   'SuperOwner',
   'Chat',
@@ -391,6 +394,146 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Availability'],
       }),
+      checkIn: build.mutation<CheckInApiResponse, CheckInApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/check-in`,
+          method: 'POST',
+          body: queryArg.handoverInput,
+        }),
+        invalidatesTags: ['Handovers'],
+      }),
+      checkOut: build.mutation<CheckOutApiResponse, CheckOutApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/check-out`,
+          method: 'POST',
+          body: queryArg.handoverInput,
+        }),
+        invalidatesTags: ['Handovers'],
+      }),
+      getHandovers: build.query<GetHandoversApiResponse, GetHandoversApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/handovers`,
+        }),
+        providesTags: ['Handovers'],
+      }),
+      addHandoverPhotos: build.mutation<AddHandoverPhotosApiResponse, AddHandoverPhotosApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/handovers/${encodeURIComponent(String(queryArg.stage))}/photos`,
+          method: 'POST',
+          body: queryArg.handoverPhotosInput,
+        }),
+        invalidatesTags: ['Handovers'],
+      }),
+      getDamagePhoto: build.query<GetDamagePhotoApiResponse, GetDamagePhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/damage-records/${encodeURIComponent(String(queryArg.recordId))}/photo`,
+          params: {
+            size: queryArg.size,
+          },
+        }),
+        providesTags: ['Handovers'],
+      }),
+      listDamageRecords: build.query<ListDamageRecordsApiResponse, ListDamageRecordsApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/damage-records`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            isRepaired: queryArg.isRepaired,
+          },
+        }),
+        providesTags: ['Handovers'],
+      }),
+      updateDamageRecord: build.mutation<UpdateDamageRecordApiResponse, UpdateDamageRecordApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/damage-records/${encodeURIComponent(String(queryArg.recordId))}`,
+          method: 'PATCH',
+          body: queryArg.damageRecordUpdate,
+        }),
+        invalidatesTags: ['Handovers'],
+      }),
+      getBookingAtTime: build.query<GetBookingAtTimeApiResponse, GetBookingAtTimeApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/booking-at-time`,
+          params: {
+            localDate: queryArg.localDate,
+            localTime: queryArg.localTime,
+          },
+        }),
+        providesTags: ['Handovers'],
+      }),
+      createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/reviews`,
+          method: 'POST',
+          body: queryArg.reviewInput,
+        }),
+        invalidatesTags: ['Reviews'],
+      }),
+      getTripReviews: build.query<GetTripReviewsApiResponse, GetTripReviewsApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/reviews`,
+        }),
+        providesTags: ['Reviews'],
+      }),
+      getListingReviewSummary: build.query<
+        GetListingReviewSummaryApiResponse,
+        GetListingReviewSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/review-summary`,
+        }),
+        providesTags: ['Reviews'],
+      }),
+      listListingReviews: build.query<ListListingReviewsApiResponse, ListListingReviewsApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/reviews`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Reviews'],
+      }),
+      getUserProfile: build.query<GetUserProfileApiResponse, GetUserProfileApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.userId))}`,
+        }),
+        providesTags: ['Reviews'],
+      }),
+      listUserReviews: build.query<ListUserReviewsApiResponse, ListUserReviewsApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.userId))}/reviews`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            role: queryArg.role,
+          },
+        }),
+        providesTags: ['Reviews'],
+      }),
+      reportProblem: build.mutation<ReportProblemApiResponse, ReportProblemApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/dispute`,
+          method: 'POST',
+          body: queryArg.problemReportInput,
+        }),
+        invalidatesTags: ['Disputes'],
+      }),
+      getDispute: build.query<GetDisputeApiResponse, GetDisputeApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/dispute`,
+        }),
+        providesTags: ['Disputes'],
+      }),
+      answerDispute: build.mutation<AnswerDisputeApiResponse, AnswerDisputeApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/dispute/answer`,
+          method: 'POST',
+          body: queryArg.disputeStatementInput,
+        }),
+        invalidatesTags: ['Disputes'],
+      }),
       getEarnings: build.query<GetEarningsApiResponse, GetEarningsApiArg>({
         query: () => ({ url: `/earnings` }),
         providesTags: ['Earnings'],
@@ -459,6 +602,10 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/super-owner-progress` }),
         providesTags: ['SuperOwner'],
       }),
+      openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
+        query: () => ({ url: `/ws` }),
+        providesTags: ['Chat'],
+      }),
       openConversation: build.mutation<OpenConversationApiResponse, OpenConversationApiArg>({
         query: (queryArg) => ({
           url: `/conversations`,
@@ -520,10 +667,6 @@ const injectedRtkApi = api
           body: queryArg.readMark,
         }),
         invalidatesTags: ['Chat'],
-      }),
-      openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
-        query: () => ({ url: `/ws` }),
-        providesTags: ['Chat'],
       }),
     }),
     overrideExisting: false,
@@ -744,6 +887,98 @@ export type UnblockDatesApiArg = {
   listingId: string;
   blockDates: BlockDates;
 };
+export type CheckInApiResponse = /** status 200 Successful Response */ BookingDetail;
+export type CheckInApiArg = {
+  bookingId: string;
+  handoverInput: HandoverInput;
+};
+export type CheckOutApiResponse = /** status 200 Successful Response */ BookingDetail;
+export type CheckOutApiArg = {
+  bookingId: string;
+  handoverInput: HandoverInput;
+};
+export type GetHandoversApiResponse = /** status 200 Successful Response */ HandoverComparison;
+export type GetHandoversApiArg = {
+  bookingId: string;
+};
+export type AddHandoverPhotosApiResponse = /** status 200 Successful Response */ HandoverComparison;
+export type AddHandoverPhotosApiArg = {
+  bookingId: string;
+  stage: InspectionStage;
+  handoverPhotosInput: HandoverPhotosInput;
+};
+export type GetDamagePhotoApiResponse = /** status 200 Successful Response */ Blob;
+export type GetDamagePhotoApiArg = {
+  bookingId: string;
+  recordId: string;
+  size?: ImageSize;
+};
+export type ListDamageRecordsApiResponse = /** status 200 Successful Response */ DamageRecordPage;
+export type ListDamageRecordsApiArg = {
+  listingId: string;
+  cursor?: string | null;
+  limit?: number;
+  isRepaired?: boolean;
+};
+export type UpdateDamageRecordApiResponse =
+  /** status 200 Successful Response */ ListingDamageRecord;
+export type UpdateDamageRecordApiArg = {
+  listingId: string;
+  recordId: string;
+  damageRecordUpdate: DamageRecordUpdate;
+};
+export type GetBookingAtTimeApiResponse = /** status 200 Successful Response */ BookingLookupResult;
+export type GetBookingAtTimeApiArg = {
+  listingId: string;
+  localDate: string;
+  localTime: string;
+};
+export type CreateReviewApiResponse = /** status 201 Successful Response */ TripReviews;
+export type CreateReviewApiArg = {
+  bookingId: string;
+  reviewInput: ReviewInput;
+};
+export type GetTripReviewsApiResponse = /** status 200 Successful Response */ TripReviews;
+export type GetTripReviewsApiArg = {
+  bookingId: string;
+};
+export type GetListingReviewSummaryApiResponse =
+  /** status 200 Successful Response */ ListingReviewSummary;
+export type GetListingReviewSummaryApiArg = {
+  listingId: string;
+};
+export type ListListingReviewsApiResponse = /** status 200 Successful Response */ ReviewPage;
+export type ListListingReviewsApiArg = {
+  listingId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetUserProfileApiResponse = /** status 200 Successful Response */ UserProfile;
+export type GetUserProfileApiArg = {
+  userId: string;
+};
+export type ListUserReviewsApiResponse = /** status 200 Successful Response */ ReviewPage;
+export type ListUserReviewsApiArg = {
+  userId: string;
+  cursor?: string | null;
+  limit?: number;
+  /** The role in which the user was reviewed. */
+  role?: Role;
+};
+export type ReportProblemApiResponse = /** status 201 Successful Response */ TripDispute;
+export type ReportProblemApiArg = {
+  bookingId: string;
+  problemReportInput: ProblemReportInput;
+};
+export type GetDisputeApiResponse = /** status 200 Successful Response */ TripDispute;
+export type GetDisputeApiArg = {
+  bookingId: string;
+};
+export type AnswerDisputeApiResponse = /** status 200 Successful Response */ TripDispute;
+export type AnswerDisputeApiArg = {
+  bookingId: string;
+  disputeStatementInput: DisputeStatementInput;
+};
 export type GetEarningsApiResponse = /** status 200 Successful Response */ EarningsOverview;
 export type GetEarningsApiArg = void;
 export type ListTripEarningsApiResponse = /** status 200 Successful Response */ TripEarningPage;
@@ -780,6 +1015,9 @@ export type SyncPayoutAccountApiArg = void;
 export type GetSuperOwnerProgressApiResponse =
   /** status 200 Successful Response */ SuperOwnerProgress;
 export type GetSuperOwnerProgressApiArg = void;
+export type OpenSocketApiResponse =
+  /** status 200 The frames that follow an upgrade. */ SocketFrames;
+export type OpenSocketApiArg = void;
 export type OpenConversationApiResponse = /** status 200 Successful Response */ ConversationSummary;
 export type OpenConversationApiArg = {
   conversationTarget: ConversationTarget;
@@ -816,9 +1054,6 @@ export type MarkConversationReadApiArg = {
   conversationId: string;
   readMark: ReadMark;
 };
-export type OpenSocketApiResponse =
-  /** status 200 The frames that follow an upgrade. */ SocketFrames;
-export type OpenSocketApiArg = void;
 export type Health = {
   status: 'ok';
 };
@@ -1249,6 +1484,332 @@ export type BlockDates = {
   startDate: string;
   endDate: string;
 };
+export type BookingState =
+  | 'requested'
+  | 'confirmed'
+  | 'declined'
+  | 'expired'
+  | 'cancelled'
+  | 'active'
+  | 'completed'
+  | 'disputed';
+export type EndReason =
+  | 'unpaid'
+  | 'unanswered'
+  | 'withdrawn'
+  | 'owner_declined'
+  | 'dates_taken'
+  | 'listing_removed'
+  | 'capture_refused'
+  | 'renter_cancelled'
+  | 'owner_cancelled'
+  | 'weather'
+  | 'deposit_missing'
+  | 'checked_out'
+  | 'auto_completed'
+  | 'dispute_decided';
+export type BookingAction =
+  | 'pay'
+  | 'accept'
+  | 'decline'
+  | 'withdraw'
+  | 'cancel'
+  | 'propose_weather_cancellation'
+  | 'accept_weather_cancellation'
+  | 'dismiss_weather_cancellation'
+  | 'replace_card'
+  | 'check_in'
+  | 'check_out'
+  | 'report'
+  | 'review'
+  | 'view_receipt';
+export type BookedListing = {
+  id: string;
+  title: string;
+  kind: ListingKind;
+  photoUrl: string | null;
+  placeLabel: string;
+};
+export type DepositState =
+  'none' | 'scheduled' | 'held' | 'declined' | 'released' | 'awarded' | 'captured';
+export type PickupPoint = {
+  lat: number;
+  lng: number;
+};
+export type PartyContact = {
+  fullName: string | null;
+  phone: string | null;
+};
+export type BookingDeadlines = {
+  fullRefundUntil: string | null;
+  checkInFrom: string;
+  depositHoldAt: string | null;
+  reportUntil: string | null;
+  reviewUntil: string | null;
+  earningAvailableAt: string | null;
+};
+export type BookingDetail = {
+  startDate: string;
+  endDate: string;
+  startsAt: string;
+  dueBackAt: string;
+  /** The listing's IANA zone, in which instants are shown. */
+  timeZone: string;
+  days: number;
+  currency: string;
+  dailyPrice: number;
+  subtotal: number;
+  serviceFee: number;
+  total: number;
+  depositAmount: number;
+  id: string;
+  listingId: string;
+  renterId: string;
+  ownerId: string;
+  state: BookingState;
+  endReason: EndReason | null;
+  /** The caller's role in this booking. */
+  role: Role;
+  allowedActions: BookingAction[];
+  listing: BookedListing;
+  otherParty: PublicUser;
+  /** Null while the exact address is hidden. */
+  addressText: string | null;
+  ownerFee: number;
+  /** Expected while the booking is open, then final. */
+  ownerEarning: number;
+  depositState: DepositState;
+  weatherProposedBy: Role | null;
+  paidAt: string | null;
+  expiresAt: string | null;
+  rules: string;
+  pickupPoint: PickupPoint | null;
+  otherPartyContact: PartyContact | null;
+  deadlines: BookingDeadlines;
+  isInstant: boolean;
+  cancelledBy: Role | null;
+  requestedAt: string;
+  respondedAt: string | null;
+  confirmedAt: string | null;
+  checkedInAt: string | null;
+  completedAt: string | null;
+  disputedAt: string | null;
+  endedAt: string | null;
+  paymentIntentId: string | null;
+  depositHoldId: string | null;
+  /** For the renter only. */
+  cardLastDigits: string | null;
+  capturedAmount: number;
+  refundedAmount: number;
+  lateRefund: number;
+  depositAward: number;
+};
+export type PhotoAngle =
+  | 'front'
+  | 'left'
+  | 'rear'
+  | 'right'
+  | 'interior'
+  | 'dashboard'
+  | 'bow'
+  | 'port'
+  | 'stern'
+  | 'starboard'
+  | 'deck'
+  | 'helm'
+  | 'other';
+export type DamageInput = {
+  imageId: string;
+  angle: PhotoAngle;
+  note: string;
+};
+export type MeterUnit = 'km' | 'mi' | 'h';
+export type HandoverInput = {
+  imageIds: string[];
+  /** The angle of each of `imageIds`. By default, the guided angles in order. */
+  angles?: PhotoAngle[] | null;
+  damages?: DamageInput[];
+  fuelPercent?: number | null;
+  /** The odometer or the engine hours. */
+  meterReading?: number | null;
+  /** By default, the first of the handover's `meterUnits`. */
+  meterUnit?: MeterUnit | null;
+};
+export type HandoverRecord = {
+  authorRole: Role;
+  createdAt: string;
+  fuelPercent: number | null;
+  meterReading: number | null;
+  meterUnit: MeterUnit | null;
+};
+export type HandoverPhoto = {
+  imageId: string;
+  url: string;
+  authorRole: Role;
+  takenAt: string;
+};
+export type HandoverPhotoPair = {
+  angle: PhotoAngle;
+  checkIn: HandoverPhoto[];
+  checkOut: HandoverPhoto[];
+};
+export type MeterUsage = {
+  amount: number;
+  unit: MeterUnit;
+};
+export type InspectionStage = 'checkin' | 'checkout';
+export type TripDamageRecord = {
+  id: string;
+  stage: InspectionStage;
+  angle: PhotoAngle;
+  note: string;
+  imageId: string | null;
+  photoUrl: string | null;
+  createdAt: string;
+  repairedAt: string | null;
+  /** Noted on an earlier trip. */
+  predatesTrip: boolean;
+};
+export type HandoverComparison = {
+  checkIn: HandoverRecord | null;
+  checkOut: HandoverRecord | null;
+  pairs: HandoverPhotoPair[];
+  usage: MeterUsage | null;
+  damageRecords: TripDamageRecord[];
+  /** The guided angles, in walking order. */
+  angles: PhotoAngle[];
+  minPhotoCount: number;
+  /** The units that a reading can have. */
+  meterUnits: MeterUnit[];
+  /** The handover to which photos can still be added. */
+  openStage: InspectionStage | null;
+};
+export type HandoverPhotosInput = {
+  imageIds: string[];
+  /** The angle of each of `imageIds`. By default, the guided angles in order. */
+  angles?: PhotoAngle[] | null;
+  damages?: DamageInput[];
+};
+export type ListingDamageRecord = {
+  id: string;
+  stage: InspectionStage;
+  angle: PhotoAngle;
+  note: string;
+  imageId: string | null;
+  photoUrl: string | null;
+  createdAt: string;
+  repairedAt: string | null;
+  bookingId: string;
+};
+export type DamageRecordPage = {
+  items: ListingDamageRecord[];
+  nextCursor: string | null;
+};
+export type DamageRecordUpdate = {
+  isRepaired: boolean;
+};
+export type BookingLookupMatch = {
+  bookingId: string;
+  renter: PublicUser;
+  checkedInAt: string;
+  /** Null if nobody checked out. */
+  checkedOutAt: string | null;
+};
+export type BookingLookupResult = {
+  instant: string;
+  timeZone: string;
+  /** Null if nobody had it. */
+  match: BookingLookupMatch | null;
+};
+export type ReviewItem = {
+  id: string;
+  authorId: string;
+  authorRole: Role;
+  authorName: string;
+  authorAvatarUrl: string | null;
+  targetUserId: string;
+  stars: number;
+  text: string;
+  createdAt: string;
+  publishedAt: string | null;
+};
+export type TripReviews = {
+  ownReview: ReviewItem | null;
+  /** Null until it is published. */
+  receivedReview: ReviewItem | null;
+  hasOtherPartyReviewed: boolean;
+  /** Null until the trip is completed. */
+  deadline: string | null;
+};
+export type ReviewInput = {
+  stars: number;
+  text?: string;
+};
+export type ListingReviewSummary = {
+  ratingAvg: number | null;
+  ratingCount: number;
+  /** The numbers of 1-star to 5-star reviews. */
+  starCounts: number[];
+  latestReviews: ReviewItem[];
+};
+export type ReviewPage = {
+  items: ReviewItem[];
+  nextCursor: string | null;
+};
+export type UserProfile = {
+  id: string;
+  isOwner: boolean;
+  isClosed: boolean;
+  asOwner: PublicUser;
+  asRenter: PublicUser;
+};
+export type DisputeReason = 'damage' | 'no_show' | 'not_returned' | 'not_as_described';
+export type DisputeStatementPhoto = {
+  imageId: string;
+  url: string;
+};
+export type DisputeStatementItem = {
+  authorRole: Role;
+  authorName: string;
+  text: string;
+  photos: DisputeStatementPhoto[];
+  createdAt: string;
+};
+export type DisputeDecision = {
+  decidedAt: string;
+  note: string;
+  refundSubtotal: number;
+  depositAward: number;
+  /** `refundSubtotal` with its service fee. */
+  renterRefund: number;
+  /** The owner's earning, without `depositAward`. */
+  ownerShare: number;
+};
+export type TripDispute = {
+  id: string;
+  reason: DisputeReason;
+  /** Null for an automatic no-show. */
+  reporterRole: Role | null;
+  claimedAmount: number | null;
+  createdAt: string;
+  answerDeadline: string;
+  /** Open, with both statements in or past the deadline. */
+  isDecidable: boolean;
+  statements: DisputeStatementItem[];
+  decision: DisputeDecision | null;
+  canAnswer: boolean;
+};
+export type ProblemReportInput = {
+  text: string;
+  imageIds?: string[];
+  reason: DisputeReason;
+  /** At most the deposit (owner) or the subtotal (renter). */
+  claimedAmount?: number | null;
+};
+export type DisputeStatementInput = {
+  text: string;
+  imageIds?: string[];
+};
 export type PayoutAccountSummary = {
   lastDigits: string | null;
 };
@@ -1344,84 +1905,6 @@ export type SuperOwnerProgress = {
   cancellationRate: SuperOwnerCriterion;
   answerRate: SuperOwnerCriterion;
 };
-export type BookingState =
-  | 'requested'
-  | 'confirmed'
-  | 'declined'
-  | 'expired'
-  | 'cancelled'
-  | 'active'
-  | 'completed'
-  | 'disputed';
-export type ConversationBooking = {
-  state: BookingState;
-  startDate: string;
-  endDate: string;
-};
-export type ConversationListing = {
-  title: string;
-  coverUrl: string | null;
-  dailyPrice: number;
-  currency: string;
-  isLive: boolean;
-};
-export type ChatMessage = {
-  id: string;
-  conversationId: string;
-  /** Counts from 1 in each conversation, without gaps. */
-  sequence: number;
-  senderId: string;
-  clientId: string;
-  /** Empty beside an image, and once the sender's account is closed. */
-  body: string;
-  isMasked: boolean;
-  imageUrl: string | null;
-  sentAt: string;
-  readAt: string | null;
-};
-export type ChatRestriction = 'blocked_by_you' | 'unavailable';
-export type ConversationSummary = {
-  id: string;
-  listingId: string;
-  renterId: string;
-  ownerId: string;
-  /** The next open booking, or else the latest one. */
-  bookingId: string | null;
-  booking: ConversationBooking | null;
-  listing: ConversationListing;
-  otherUser: PublicUser;
-  lastMessage: ChatMessage | null;
-  lastMessageAt: string | null;
-  isArchived: boolean;
-  unreadCount: number;
-  /** The other party has read up to this message. */
-  otherReadSequence: number;
-  masksContacts: boolean;
-  /** Why the caller cannot send. */
-  restriction: ChatRestriction | null;
-};
-export type ConversationTarget = {
-  listingId?: string | null;
-  bookingId?: string | null;
-};
-export type ConversationPage = {
-  items: ConversationSummary[];
-  nextCursor: string | null;
-};
-export type UnreadMessageCounts = {
-  active: number;
-  archived: number;
-};
-export type ConversationUpdate = {
-  isArchived: boolean;
-};
-export type ChatMessagePage = {
-  items: ChatMessage[];
-  nextCursor: string | null;
-};
-export type ReadMark = {
-  sequence: number;
-};
 export type SendMessageFrame = {
   type: 'message.send';
   clientId: string;
@@ -1513,6 +1996,75 @@ export type SocketFrames = {
     | ErrorFrame
     | PongFrame;
 };
+export type ConversationBooking = {
+  state: BookingState;
+  startDate: string;
+  endDate: string;
+};
+export type ConversationListing = {
+  title: string;
+  coverUrl: string | null;
+  dailyPrice: number;
+  currency: string;
+  isLive: boolean;
+};
+export type ChatMessage = {
+  id: string;
+  conversationId: string;
+  /** Counts from 1 in each conversation, without gaps. */
+  sequence: number;
+  senderId: string;
+  clientId: string;
+  /** Empty beside an image, and once the sender's account is closed. */
+  body: string;
+  isMasked: boolean;
+  imageUrl: string | null;
+  sentAt: string;
+  readAt: string | null;
+};
+export type ChatRestriction = 'blocked_by_you' | 'unavailable';
+export type ConversationSummary = {
+  id: string;
+  listingId: string;
+  renterId: string;
+  ownerId: string;
+  /** The next open booking, or else the latest one. */
+  bookingId: string | null;
+  booking: ConversationBooking | null;
+  listing: ConversationListing;
+  otherUser: PublicUser;
+  lastMessage: ChatMessage | null;
+  lastMessageAt: string | null;
+  isArchived: boolean;
+  unreadCount: number;
+  /** The other party has read up to this message. */
+  otherReadSequence: number;
+  masksContacts: boolean;
+  /** Why the caller cannot send. */
+  restriction: ChatRestriction | null;
+};
+export type ConversationTarget = {
+  listingId?: string | null;
+  bookingId?: string | null;
+};
+export type ConversationPage = {
+  items: ConversationSummary[];
+  nextCursor: string | null;
+};
+export type UnreadMessageCounts = {
+  active: number;
+  archived: number;
+};
+export type ConversationUpdate = {
+  isArchived: boolean;
+};
+export type ChatMessagePage = {
+  items: ChatMessage[];
+  nextCursor: string | null;
+};
+export type ReadMark = {
+  sequence: number;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -1582,6 +2134,33 @@ export const {
   useLazyGetOwnerCalendarQuery,
   useBlockDatesMutation,
   useUnblockDatesMutation,
+  useCheckInMutation,
+  useCheckOutMutation,
+  useGetHandoversQuery,
+  useLazyGetHandoversQuery,
+  useAddHandoverPhotosMutation,
+  useGetDamagePhotoQuery,
+  useLazyGetDamagePhotoQuery,
+  useListDamageRecordsQuery,
+  useLazyListDamageRecordsQuery,
+  useUpdateDamageRecordMutation,
+  useGetBookingAtTimeQuery,
+  useLazyGetBookingAtTimeQuery,
+  useCreateReviewMutation,
+  useGetTripReviewsQuery,
+  useLazyGetTripReviewsQuery,
+  useGetListingReviewSummaryQuery,
+  useLazyGetListingReviewSummaryQuery,
+  useListListingReviewsQuery,
+  useLazyListListingReviewsQuery,
+  useGetUserProfileQuery,
+  useLazyGetUserProfileQuery,
+  useListUserReviewsQuery,
+  useLazyListUserReviewsQuery,
+  useReportProblemMutation,
+  useGetDisputeQuery,
+  useLazyGetDisputeQuery,
+  useAnswerDisputeMutation,
   useGetEarningsQuery,
   useLazyGetEarningsQuery,
   useListTripEarningsQuery,
@@ -1597,6 +2176,8 @@ export const {
   useSyncPayoutAccountMutation,
   useGetSuperOwnerProgressQuery,
   useLazyGetSuperOwnerProgressQuery,
+  useOpenSocketQuery,
+  useLazyOpenSocketQuery,
   useOpenConversationMutation,
   useListConversationsQuery,
   useLazyListConversationsQuery,
@@ -1608,6 +2189,4 @@ export const {
   useListMessagesQuery,
   useLazyListMessagesQuery,
   useMarkConversationReadMutation,
-  useOpenSocketQuery,
-  useLazyOpenSocketQuery,
 } = injectedRtkApi;
