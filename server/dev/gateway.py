@@ -23,7 +23,6 @@ __all__ = ["DECLINED_CARD_NUMBER", "Fault", "PaymentRecord", "StandInGateway"]
 
 DECLINED_CARD_NUMBER = "4000000000000002"
 FAILING_ACCOUNT_DIGITS = "0002"
-HOLD_LIFETIME = timedelta(days=7)
 PAYOUT_DURATION = timedelta(hours=24)
 
 IS_OPEN = "NOT is_released AND captured_amount = 0 AND lapses_at > ?"
@@ -53,6 +52,8 @@ def create_id(prefix: str) -> str:
 
 
 class StandInGateway(GatewayStore):
+    hold_lifetime = timedelta(days=7)
+
     def __init__(self, clock: Clock, database_path: Path | str, public_url: str) -> None:
         super().__init__(database_path)
         self.clock = clock
@@ -81,7 +82,7 @@ class StandInGateway(GatewayStore):
                 request.purpose,
                 request.amount,
                 request.currency,
-                self.get_timestamp(HOLD_LIFETIME),
+                self.get_timestamp(self.hold_lifetime),
             )
             rows = self.execute(
                 "SELECT lapses_at FROM authorizations WHERE reference = ? AND NOT is_released",

@@ -25,6 +25,8 @@ class Settlement:
     refund: int
     owner_share: int
     platform_share: int
+    # The part of `platform_share` that was deducted from the owner's.
+    owner_fee: int = 0
 
 
 def calculate_price(daily_price: int, days: int) -> Price:
@@ -42,6 +44,7 @@ def calculate_settlement(booking: Booking, refund_subtotal: int = 0) -> Settleme
         refund=booking.total - remaining_subtotal - service_fee,
         owner_share=remaining_subtotal - owner_fee,
         platform_share=service_fee + owner_fee,
+        owner_fee=owner_fee,
     )
 
 

@@ -1,3 +1,4 @@
+from roadstead.bookings.deposit_award import CaptureDeposit, capture_deposit
 from roadstead.outbox.service import OutboxHandler
 
-OUTBOX_HANDLERS: list[OutboxHandler] = []
+OUTBOX_HANDLERS = [OutboxHandler(CaptureDeposit, capture_deposit)]

@@ -5,7 +5,7 @@ was lost can still be released. Any exception other than the two below means an 
 """
 
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import Protocol
 from uuid import UUID
@@ -56,6 +56,9 @@ class PayoutStatus(StrEnum):
 
 class PaymentGateway(Protocol):
     """Card payments and payouts. Amounts are in the currency's minor unit."""
+
+    # How long a hold usually lasts. A quote tells the renter from it when the deposit is held.
+    hold_lifetime: timedelta
 
     async def create_payment_method(self, card: Card) -> str:
         """Store `card` with the provider and return its id, or raise CardDeclinedError."""

@@ -1,0 +1,86 @@
+from dataclasses import asdict
+from datetime import datetime, timedelta
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from roadstead.bookings.deadlines import PAYMENT_WINDOW
+from roadstead.bookings.eligibility import require_eligible_renter
+from roadstead.bookings.pricing import calculate_price
+from roadstead.bookings.schemas import BookingInput
+from roadstead.core.context import Context
+from roadstead.core.errors import ConflictError
+from roadstead.core.money import format_money
+from roadstead.core.rate_limits import RateLimit, check_rate_limit
+from roadstead.listings.availability import require_available
+from roadstead.listings.schedule import count_trip_days, get_trip_due_time, get_trip_start
+from roadstead.listings.service import get_visible_listing
+from roadstead.models.booking import Booking, BookingState
+from roadstead.models.listing import Listing
+from roadstead.models.user import User
+
+CREATION_LIMIT = RateLimit("create_booking", 120, timedelta(hours=1))
+
+INSERT_BOOKING = (
+    insert(Booking)
+    .on_conflict_do_nothing(index_elements=[Booking.renter_id, Booking.idempotency_key])
+    .returning(Booking)
+)
+
+
+def build_snapshot(listing: Listing, request: BookingInput, now: datetime) -> dict[str, object]:
+    """Return the columns that fix the terms of the trip, whatever the owner edits later."""
+    starts_at = get_trip_start(listing, request.start_date)
+    return {
+        "listing_id": listing.id,
+        "owner_id": listing.owner_id,
+        "start_date": request.start_date,
+        "end_date": request.end_date,
+        "starts_at": starts_at,
+        "due_back_at": get_trip_due_time(listing, request.start_date, request.end_date),
+        "listing_title": listing.title,
+        "listing_kind": listing.kind,
+        "cover_image_id": listing.photo_ids[0] if listing.photo_ids else None,
+        "place_label": listing.place_label,
+        "time_zone": listing.time_zone,
+        "rules": listing.rules,
+        "address_text": listing.address_text,
+        "lat": listing.lat,
+        "lng": listing.lng,
+        "currency": listing.currency,
+        "daily_price": listing.daily_price,
+        "deposit_amount": listing.deposit_amount,
+        "state": BookingState.REQUESTED,
+        "requested_at": now,
+        "expires_at": min(now + PAYMENT_WINDOW, starts_at),
+    }
+
+
+async def create_request(
+    context: Context, renter: User, request: BookingInput, idempotency_key: str | None = None
+) -> Booking:
+    """Create an unpaid request, or return the one that `idempotency_key` created before."""
+    select_replayed = select(Booking).where(
+        Booking.renter_id == renter.id, Booking.idempotency_key == idempotency_key
+    )
+    if idempotency_key and (replayed := await context.session.scalar(select_replayed)):
+        return replayed
+    await check_rate_limit(context, CREATION_LIMIT, renter.id)
+    listing = await get_visible_listing(context, request.listing_id, renter.id)
+    await require_eligible_renter(context, renter, listing)
+    await require_available(context, listing, request.start_date, request.end_date)
+    price = calculate_price(
+        listing.daily_price, count_trip_days(request.start_date, request.end_date)
+    )
+    if price.total != request.expected_total:
+        total = format_money(price.total, listing.currency)
+        raise ConflictError("price_changed", f"The price has changed. The total is now {total}.")
+    values = {
+        **build_snapshot(listing, request, context.now),
+        **asdict(price),
+        "renter_id": renter.id,
+        "idempotency_key": idempotency_key,
+    }
+    booking = await context.session.scalar(INSERT_BOOKING, [values])
+    # No row means that a concurrent request with the same key has just committed.
+    return booking or (await context.session.scalars(select_replayed)).one()

@@ -1,0 +1,66 @@
+"""Whether a renter may rent a listing. Checked at creation, at payment and at acceptance."""
+
+from roadstead.core.context import Context
+from roadstead.core.errors import ConflictError, InvalidInputError
+from roadstead.listings.availability import build_availability_error
+from roadstead.models.listing import Listing, ListingKind, ListingState
+from roadstead.models.user import LicenceKind, User
+from roadstead.users.blocks import require_not_blocked
+from roadstead.users.licences import LICENCE_NAMES, has_usable_licence
+from roadstead.users.service import get_user
+
+
+def is_active_member(user: User) -> bool:
+    return not (user.suspended_at or user.deletion_requested_at or user.closed_at)
+
+
+async def find_missing_licence(
+    context: Context, renter: User, listing: Listing
+) -> LicenceKind | None:
+    required_kinds = [LicenceKind.DRIVING]
+    if listing.kind == ListingKind.BOAT and not listing.needs_skipper:
+        required_kinds.append(LicenceKind.BOATING)
+    for kind in required_kinds:
+        if not await has_usable_licence(context, renter, kind):
+            return kind
+    return None
+
+
+def require_no_pending_deletion(user: User) -> None:
+    if user.deletion_requested_at:
+        raise ConflictError(
+            "deletion_pending",
+            "You asked us to delete your data. Withdraw that request in Profile to book trips.",
+        )
+
+
+async def require_eligible_renter(context: Context, renter: User, listing: Listing) -> None:
+    """Raise an error addressed to `renter` unless they may book `listing`."""
+    if renter.id == listing.owner_id:
+        raise ConflictError("own_listing", "You can’t book your own listing.")
+    require_no_pending_deletion(renter)
+    owner = await get_user(context, listing.owner_id)
+    if listing.state != ListingState.LIVE or not is_active_member(owner):
+        raise build_availability_error("listing_unavailable", listing)
+    await require_not_blocked(context, renter.id, owner.id)
+    if kind := await find_missing_licence(context, renter, listing):
+        raise InvalidInputError(
+            f"{kind}_licence_required", f"Add a valid {LICENCE_NAMES[kind]} to book this trip."
+        )
+
+
+async def require_acceptable_renter(
+    context: Context, owner: User, renter: User, listing: Listing
+) -> None:
+    """Raise an error addressed to `owner` unless they may accept `renter`'s request."""
+    require_no_pending_deletion(owner)
+    if listing.state == ListingState.REJECTED:
+        raise ConflictError("listing_unavailable", "This listing must be approved again first.")
+    if not is_active_member(renter):
+        raise ConflictError("renter_unavailable", f"{renter.first_name} can’t book right now.")
+    await require_not_blocked(context, renter.id, owner.id)
+    if kind := await find_missing_licence(context, renter, listing):
+        raise ConflictError(
+            "renter_licence_missing",
+            f"{renter.first_name} has no valid {LICENCE_NAMES[kind]} on file right now.",
+        )
