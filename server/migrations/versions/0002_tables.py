@@ -912,11 +912,27 @@ def upgrade() -> None:
         postgresql_where=sa.text("ended_at IS NOT NULL AND paid_at IS NOT NULL"),
     )
     op.create_table(
+        "calendar_exports",
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("secret", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_calendar_exports_listing_id")
+        ),
+        sa.PrimaryKeyConstraint("listing_id", name=op.f("pk_calendar_exports")),
+        sa.UniqueConstraint("secret", name=op.f("uq_calendar_exports_secret")),
+    )
+    op.create_table(
         "calendar_feeds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("listing_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("source_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("has_reported_staleness", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["listing_id"], ["listings.id"], name=op.f("fk_calendar_feeds_listing_id")
         ),
@@ -924,6 +940,9 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_calendar_feeds_listing_id"), "calendar_feeds", ["listing_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_calendar_feeds_next_sync_at"), "calendar_feeds", ["next_sync_at"], unique=False
     )
     op.create_table(
         "conversations",
