@@ -76,7 +76,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
     )
     op.create_index(
-        op.f("ix_places_point"), "places", ["point"], unique=False, postgresql_using="gist"
+        op.f("ix_places_point"),
+        "places",
+        ["point"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_with={"fillfactor": 20},
     )
     op.create_table(
         "rate_limit_counters",
