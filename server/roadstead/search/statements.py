@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
+    Integer,
     Select,
     SQLColumnExpression,
     Subquery,
@@ -34,7 +35,7 @@ MAX_MATCH_COUNT = 100
 # The extra row shows whether a next page exists.
 ROW_LIMIT = inline_constant(PAGE_SIZE + 1)
 
-SortKey = SQLColumnExpression[float]
+SortKey = ColumnElement[float] | ColumnElement[int]
 
 
 @dataclass(frozen=True)
@@ -44,21 +45,22 @@ class SortOrder:
 
     def build_clauses(
         self, key: SortKey, listing_id: SQLColumnExpression[UUID]
-    ) -> list[SQLColumnExpression[float] | SQLColumnExpression[UUID]]:
+    ) -> list[SortKey | SQLColumnExpression[UUID]]:
         return [key.desc(), listing_id.desc()] if self.is_descending else [key, listing_id]
 
     def build_cursor_predicate(self) -> ColumnElement[bool]:
         row_key = tuple_(self.key, Listing.id)
-        key_type = self.key.label("key").type
-        last_key = tuple_(bindparam("last_key", type_=key_type), bindparam("last_id", type_=Uuid))
+        last_key = tuple_(
+            bindparam("last_key", type_=self.key.type), bindparam("last_id", type_=Uuid)
+        )
         return row_key < last_key if self.is_descending else row_key > last_key
 
 
 SORT_ORDERS = {
     SearchSort.NEAREST: SortOrder(DISTANCE, is_descending=False),
-    SearchSort.PRICE_LOW: SortOrder(Listing.daily_price, is_descending=False),
-    SearchSort.PRICE_HIGH: SortOrder(Listing.daily_price, is_descending=True),
-    SearchSort.RATING: SortOrder(Listing.rating_key, is_descending=True),
+    SearchSort.PRICE_LOW: SortOrder(Listing.daily_price.expression, is_descending=False),
+    SearchSort.PRICE_HIGH: SortOrder(Listing.daily_price.expression, is_descending=True),
+    SearchSort.RATING: SortOrder(Listing.rating_key.expression, is_descending=True),
 }
 PRICE_SORTS = (SearchSort.PRICE_LOW, SearchSort.PRICE_HIGH)
 
@@ -102,7 +104,7 @@ def select_page(
     """Select each listing, its owner's badge, its sort key and, on a first page, the count."""
     order = SORT_ORDERS[sort]
     predicate = and_(MATCHES_PRICE, build_match_predicate(has_dates))
-    match_count: ColumnElement[int | None] = null()
+    match_count: ColumnElement[int] = null().cast(Integer)
     if is_first_page:
         match_count = select_match_count(has_place, predicate).scalar_subquery()
     else:
