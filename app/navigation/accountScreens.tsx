@@ -1,3 +1,6 @@
+import { EditProfileScreen } from '@/app/profile/EditProfileScreen';
+import { LicencesScreen } from '@/app/profile/LicencesScreen';
+
 import { Stack } from './stack';
 import type { LinkPaths } from './types';
 
@@ -11,4 +14,9 @@ export const accountLinks: LinkPaths<AccountParamList> = {
   Licences: 'profile/licences',
 };
 
-export const accountScreens = <Stack.Group>{null}</Stack.Group>;
+export const accountScreens = (
+  <Stack.Group>
+    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="Licences" component={LicencesScreen} />
+  </Stack.Group>
+);

@@ -18,7 +18,7 @@ import type { RootParamList } from './types';
 
 const LINK_PREFIX = 'roadstead://';
 
-export const linkConfig: LinkingOptions<RootParamList>['config'] = {
+const linkConfig: LinkingOptions<RootParamList>['config'] = {
   // Puts the tabs under a linked screen, so that it has somewhere to go back to.
   initialRouteName: 'Tabs',
   screens: {
@@ -47,7 +47,7 @@ export const linkConfig: LinkingOptions<RootParamList>['config'] = {
   },
 };
 
-/** Opens `roadstead://` URLs and pressed notifications, at launch and while the app runs. */
+/** Opens `roadstead://` URLs, and the notification whose press launched the app. */
 export function createLinking(
   notifications: LocalNotificationService,
 ): LinkingOptions<RootParamList> {
@@ -57,14 +57,6 @@ export function createLinking(
     async getInitialURL() {
       const link = await notifications.getInitialLink();
       return link === null ? Linking.getInitialURL() : LINK_PREFIX + link;
-    },
-    subscribe(openUrl) {
-      const urlSubscription = Linking.addEventListener('url', ({ url }) => openUrl(url));
-      const unsubscribeFromPresses = notifications.onPress((link) => openUrl(LINK_PREFIX + link));
-      return () => {
-        urlSubscription.remove();
-        unsubscribeFromPresses();
-      };
     },
   };
 }

@@ -1,3 +1,6 @@
+import { NotificationSettingsScreen } from '@/app/notification/NotificationSettingsScreen';
+import { NotificationsScreen } from '@/app/notification/NotificationsScreen';
+
 import { Stack } from './stack';
 import type { LinkPaths } from './types';
 
@@ -11,4 +14,9 @@ export const notificationLinks: LinkPaths<NotificationParamList> = {
   NotificationSettings: 'notifications/settings',
 };
 
-export const notificationScreens = <Stack.Group>{null}</Stack.Group>;
+export const notificationScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+  </Stack.Group>
+);

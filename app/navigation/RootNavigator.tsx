@@ -1,0 +1,91 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { toast } from 'sonner-native';
+
+import { AccountLoadingScreen } from '@/app/auth/AccountLoadingScreen';
+import { ChatConnection } from '@/components/chat/ChatConnection';
+import { NotificationReceiver } from '@/components/notification/NotificationReceiver';
+import { appStrings } from '@/constants/strings/app';
+import { useConnectivityMonitor } from '@/hooks/useConnectivityMonitor';
+import { useDeviceServices } from '@/providers/DeviceServicesProvider';
+import { useGetMeQuery } from '@/services/api/account';
+import type { Me } from '@/services/api/generated';
+import { useAppSelector } from '@/stores/hooks';
+import { selectToken } from '@/stores/sessionSlice';
+
+import { accountScreens } from './accountScreens';
+import { legalScreens, profileSetupScreens, signInScreens } from './authScreens';
+import { bookingScreens } from './bookingScreens';
+import { calendarScreens } from './calendarScreens';
+import { chatScreens } from './chatScreens';
+import { earningsScreens } from './earningsScreens';
+import { exploreScreens } from './exploreScreens';
+import { handoverScreens } from './handoverScreens';
+import { createLinking } from './linking';
+import { listingScreens } from './listingScreens';
+import { notificationScreens } from './notificationScreens';
+import { privacyScreens } from './privacyScreens';
+import { Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+
+function renderScreens(user: Me | undefined) {
+  if (!user) return signInScreens;
+  if (!user.profileComplete && !user.suspended) return profileSetupScreens;
+  return (
+    <>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {bookingScreens}
+      {handoverScreens}
+      {earningsScreens}
+      {notificationScreens}
+      {privacyScreens}
+      {!user.suspended && (
+        <>
+          {accountScreens}
+          {exploreScreens}
+          {listingScreens}
+          {calendarScreens}
+          {chatScreens}
+        </>
+      )}
+    </>
+  );
+}
+
+function explainSuspension() {
+  toast.error(appStrings.unavailableWhileSuspended);
+}
+
+export function RootNavigator() {
+  useConnectivityMonitor();
+  const { localNotifications } = useDeviceServices();
+  const linking = useMemo(() => createLinking(localNotifications), [localNotifications]);
+  const theme = useNavigationTheme();
+  const isSignedIn = useAppSelector(selectToken) !== null;
+  const meQuery = useGetMeQuery(undefined, { skip: !isSignedIn });
+  const user = isSignedIn ? meQuery.currentData : undefined;
+
+  if (isSignedIn && !user) {
+    return <AccountLoadingScreen error={meQuery.error} onRetry={meQuery.refetch} />;
+  }
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onUnhandledAction={user?.suspended ? explainSuspension : undefined}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {renderScreens(user)}
+        <Stack.Group navigationKey={user?.id}>{legalScreens}</Stack.Group>
+      </Stack.Navigator>
+      {user?.profileComplete && (
+        <>
+          <ChatConnection />
+          <NotificationReceiver />
+        </>
+      )}
+    </NavigationContainer>
+  );
+}

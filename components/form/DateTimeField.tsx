@@ -1,0 +1,64 @@
+import { useState, type ComponentProps } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Column, FieldButton } from '@/components/ui';
+import { useDeviceServices } from '@/providers/DeviceServicesProvider';
+import type { DateTimePickerProps } from '@/services/device/types';
+import { formatLongDate, formatTimeOfDay, toCalendarDate } from '@/utils/calendarDates';
+
+interface DateTimeFieldProps
+  extends
+    Omit<DateTimePickerProps, 'onClose'>,
+    Pick<ComponentProps<typeof FieldButton>, 'placeholder' | 'hint' | 'error'> {
+  /** Where the picker starts while `value` is empty. The default is today, or noon. */
+  initialValue?: string;
+}
+
+const MODES = {
+  date: {
+    icon: 'calendar-outline',
+    format: formatLongDate,
+    getDefault: () => toCalendarDate(new Date()),
+  },
+  time: { icon: 'clock-outline', format: formatTimeOfDay, getDefault: () => '12:00' },
+} as const;
+
+/** A field that opens the system's date or time picker. */
+export function DateTimeField({
+  placeholder,
+  hint,
+  error,
+  initialValue,
+  ...pickerProps
+}: DateTimeFieldProps) {
+  const { DateTimePicker } = useDeviceServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const { label, mode, value } = pickerProps;
+  const { icon, format, getDefault } = MODES[mode];
+
+  function togglePicker() {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
+
+  return (
+    <Column gap="sm">
+      <FieldButton
+        label={label}
+        icon={icon}
+        value={value && format(value)}
+        placeholder={placeholder}
+        hint={hint}
+        error={error}
+        onPress={togglePicker}
+      />
+      {isOpen && (
+        <DateTimePicker
+          {...pickerProps}
+          value={value || (initialValue ?? getDefault())}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,30 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { ConfirmSheet } from '@/components/ui';
+import { formStrings } from '@/constants/strings/form';
+
+/** Asks before any way of going back (button, swipe, Android's back) loses unsaved input. */
+export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  function discardChanges() {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={blockedAction !== null}
+      onClose={() => setBlockedAction(null)}
+      title={formStrings.discardTitle}
+      message={formStrings.discardMessage}
+      confirmLabel={formStrings.discard}
+      cancelLabel={formStrings.keepEditing}
+      isDestructive
+      onConfirm={discardChanges}
+    />
+  );
+}

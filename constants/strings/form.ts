@@ -1,0 +1,6 @@
+export const formStrings = {
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you changed here hasn’t been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+} as const;

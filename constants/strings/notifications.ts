@@ -1,0 +1,30 @@
+export const notificationStrings = {
+  title: 'Notifications',
+  unread: 'Unread',
+  markAllRead: 'Mark all as read',
+  emptyTitle: 'Nothing new',
+  emptyMessage: 'Requests, answers and news about your trips will appear here.',
+  chooseNotifications: 'Choose what you hear about',
+
+  settingsTitle: 'Notification settings',
+  settingsIntroduction: 'Everything appears under the bell. Choose where else we tell you.',
+  noChannels: 'Everything appears under the bell. There is no other way to reach this account.',
+  channels: { push: 'Push', email: 'E-mail' },
+  switchLabel: (category: string, channel: string) => `${category}: ${channel}`,
+  permissionTitle: 'Notifications are off on this phone',
+  permissionMessage: 'Allow them in Settings so that you don’t miss a request or a message.',
+  categories: {
+    bookings: {
+      label: 'Requests',
+      description: 'New requests, reminders, answers and cancellations',
+    },
+    trips: { label: 'Trips', description: 'Check-in, check-out and deposit holds' },
+    disputes: { label: 'Reported problems', description: 'Reports, answers and our decisions' },
+    messages: { label: 'Messages', description: 'Messages you haven’t read' },
+    reviews: { label: 'Reviews', description: 'Reviews to write and reviews about you' },
+    payouts: { label: 'Payouts', description: 'Withdrawals that were paid or failed' },
+    listings: { label: 'Your listings', description: 'Review decisions and calendar problems' },
+    alerts: { label: 'Availability alerts', description: 'When dates you wanted open up' },
+    account: { label: 'Account', description: 'Licence checks and your data requests' },
+  },
+} as const;

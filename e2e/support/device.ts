@@ -1,0 +1,41 @@
+/** Drives the dev entry's device stand-ins. */
+import type { Page } from '@playwright/test';
+
+import { DEV_STORAGE_PREFIX, FLAG_CHANGE_EVENT, type DevFlag } from '@/dev/settings';
+
+import { PHOTO_PATHS } from './api';
+
+/** Call after the app is open. The setting survives a reload. */
+export async function setDeviceSetting(page: Page, flag: DevFlag, value: boolean): Promise<void> {
+  await page.evaluate(
+    ({ key, text, eventName }) => {
+      localStorage.setItem(key, text);
+      window.dispatchEvent(new Event(eventName));
+    },
+    { key: DEV_STORAGE_PREFIX + flag, text: String(value), eventName: FLAG_CHANGE_EVENT },
+  );
+}
+
+/** Cuts the app off from the API while its bundle can still load, so a reload is a cold start. */
+export function setOffline(page: Page, isOffline: boolean): Promise<void> {
+  return setDeviceSetting(page, 'isOffline', isOffline);
+}
+
+export async function choosePhotos(
+  page: Page,
+  openPicker: () => Promise<unknown>,
+  count = 1,
+): Promise<void> {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
+  await chooser.setFiles(
+    Array.from({ length: count }, (_, index) => PHOTO_PATHS[index % PHOTO_PATHS.length]!),
+  );
+}
+
+/** Sets a `DateTimeField` to `YYYY-MM-DD` or `HH:mm`, and closes its picker. */
+export async function pickDateTime(page: Page, label: string, value: string): Promise<void> {
+  const field = page.getByRole('button', { name: label });
+  await field.click();
+  await page.getByLabel(`${label} picker`).fill(value);
+  await field.click();
+}

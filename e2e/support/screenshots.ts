@@ -1,0 +1,100 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page, type Route } from '@playwright/test';
+
+import { setOffline } from './device';
+import { API_URL } from './environment';
+
+const STANDARD_VARIANT = { colorScheme: 'light', width: 390, height: 844 } as const;
+const OTHER_VARIANTS = [
+  { colorScheme: 'dark', width: 390, height: 844 },
+  { colorScheme: 'light', width: 320, height: 568 },
+  { colorScheme: 'light', width: 430, height: 932 },
+] as const;
+
+type Variant = typeof STANDARD_VARIANT | (typeof OTHER_VARIANTS)[number];
+
+const isQuickRun = process.env.SCREENSHOTS === 'quick';
+
+/** Sheets and image fades are animated in JavaScript, which Playwright cannot fast-forward. */
+const ANIMATION_DURATION_MS = 450;
+
+export async function expectNoSeriousAxeViolations(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const descriptions = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 240)}`));
+  expect.soft(descriptions, `axe violations on ${page.url()}`).toEqual([]);
+}
+
+async function applyVariant(page: Page, { colorScheme, width, height }: Variant): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width, height });
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+  );
+}
+
+/** Saves `screenshots/<name>.<scheme>-<width>.png` for each variant, and runs axe in both schemes. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const variant of isQuickRun ? [STANDARD_VARIANT] : [STANDARD_VARIANT, ...OTHER_VARIANTS]) {
+    await applyVariant(page, variant);
+    await page.screenshot({
+      path: `screenshots/${name}.${variant.colorScheme}-${variant.width}.png`,
+    });
+    if (!isQuickRun && variant.width === STANDARD_VARIANT.width)
+      await expectNoSeriousAxeViolations(page);
+  }
+  if (!isQuickRun) await applyVariant(page, STANDARD_VARIANT);
+}
+
+/** Reloads without the cached responses, which would otherwise hide the loading and error states. */
+async function reloadWithoutCache(page: Page): Promise<void> {
+  await page.evaluate(() => sessionStorage.setItem('dropsApiCache', 'true'));
+  await page.reload();
+}
+
+function dropApiCacheOnRequest(): void {
+  if (location.protocol !== 'http:' || !sessionStorage.getItem('dropsApiCache')) return;
+  sessionStorage.removeItem('dropsApiCache');
+  const persistedState = JSON.parse(localStorage.getItem('persist:root') ?? '{}');
+  localStorage.setItem('persist:root', JSON.stringify({ account: persistedState.account }));
+}
+
+function failRequest(route: Route): Promise<void> {
+  return route.fulfill({
+    status: 500,
+    headers: { 'Access-Control-Allow-Origin': '*' },
+    json: {
+      code: 'internal_error',
+      message: 'Something went wrong on our side. Please try again.',
+    },
+  });
+}
+
+/** Captures the open screen offline, then while `apiPath` is pending and after it has failed. */
+export async function captureRequestStates(
+  page: Page,
+  name: string,
+  apiPath: string,
+): Promise<void> {
+  await setOffline(page, true);
+  await captureScreen(page, `${name}-offline`);
+  await setOffline(page, false);
+
+  const matchesPath = (url: URL) => url.origin === API_URL && url.pathname === apiPath;
+  await page.addInitScript(dropApiCacheOnRequest);
+
+  await page.route(matchesPath, () => undefined);
+  await reloadWithoutCache(page);
+  await page.getByLabel('Loading').first().waitFor();
+  await captureScreen(page, `${name}-loading`);
+
+  await page.route(matchesPath, failRequest);
+  await reloadWithoutCache(page);
+  await page.getByRole('button', { name: 'Retry' }).first().waitFor();
+  await captureScreen(page, `${name}-error`);
+
+  await page.unroute(matchesPath);
+  await page.reload();
+}

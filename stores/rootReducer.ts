@@ -1,0 +1,32 @@
+import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import { generatedApi } from '@/services/api/generated';
+
+import { accountSlice } from './accountSlice';
+import { connectivitySlice } from './connectivitySlice';
+import { searchSlice } from './searchSlice';
+import { sessionSlice } from './sessionSlice';
+
+const combinedReducer = combineSlices(
+  generatedApi,
+  accountSlice,
+  connectivitySlice,
+  searchSlice,
+  sessionSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+export const PERSISTED_SLICES: (keyof RootState)[] = ['account', 'api', 'search'];
+
+/** Resets every slice that belongs to a user. */
+export const userDataCleared = createAction('userDataCleared');
+
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (state && userDataCleared.match(action)) {
+    // The API cache is reset by its own action, which also cancels its subscriptions.
+    const { api, connectivity, session } = state;
+    return combinedReducer({ api, connectivity, session }, action);
+  }
+  return combinedReducer(state, action);
+}
