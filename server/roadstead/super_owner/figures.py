@@ -9,7 +9,7 @@ from roadstead.models.listing import Listing
 from roadstead.models.user import Role, User
 from roadstead.super_owner.rule import EVALUATION_WINDOW, OwnerFigures
 
-HAS_LISTING = exists().where(Listing.owner_id == User.id)
+IS_OWNER = User.closed_at.is_(None) & exists().where(Listing.owner_id == User.id)
 
 WINDOW_START = bindparam("window_start", type_=Booking.paid_at.type)
 WAS_CONFIRMED = Booking.confirmed_at >= WINDOW_START

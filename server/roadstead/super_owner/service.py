@@ -1,17 +1,19 @@
 from fractions import Fraction
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 
 from roadstead.core.context import Context, Runtime
 from roadstead.models.user import User
 from roadstead.outbox.service import enqueue_task
 from roadstead.super_owner import rule
-from roadstead.super_owner.figures import HAS_LISTING, fetch_owner_figures
+from roadstead.super_owner.figures import IS_OWNER, fetch_owner_figures
 from roadstead.super_owner.schemas import SuperOwnerCriterion, SuperOwnerProgress
 from roadstead.super_owner.tasks import AnnounceSuperOwnerStatus
 
 BATCH_SIZE = 1000
+# An administrator can start a run during the daily one, and both would announce the same change.
+LOCK_BATCH = select(func.pg_advisory_xact_lock(func.hashtext("recalculate_super_owners")))
 
 
 def convert_to_float(value: Fraction | int | None) -> float | None:
@@ -20,9 +22,10 @@ def convert_to_float(value: Fraction | int | None) -> float | None:
 
 async def recalculate_batch(context: Context, after_id: UUID) -> UUID | None:
     """Recalculate the next owners in id order. Return the last id, or None when none was left."""
+    await context.session.execute(LOCK_BATCH)
     statement = (
         select(User.id, User.super_owner, User.answer_rate)
-        .where(User.id > after_id, User.closed_at.is_(None), HAS_LISTING)
+        .where(User.id > after_id, IS_OWNER)
         .order_by(User.id)
         .limit(BATCH_SIZE)
     )

@@ -1,0 +1,75 @@
+"""Payouts, and payment operations that the gateway has not completed."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Request, Response
+from sqlalchemy import select
+
+from roadstead.admin.audit import record_action
+from roadstead.admin.payment_operations import find_payment_operation
+from roadstead.admin.rendering import redirect_to, render_page
+from roadstead.admin.security import CurrentAdmin, require_not_own_case
+from roadstead.core.context import RequestContext
+from roadstead.core.pagination import PageParameters, fetch_page_by_time
+from roadstead.models.audit import AuditAction
+from roadstead.models.payout import Payout, PayoutState
+from roadstead.models.user import User
+from roadstead.outbox.service import retry_task
+
+router = APIRouter()
+
+
+class PayoutListParameters(PageParameters):
+    state: PayoutState | None = None
+    owner: UUID | None = None
+
+
+@router.get("/payouts")
+async def show_payouts(
+    request: Request, context: RequestContext, page: Annotated[PayoutListParameters, Query()]
+) -> Response:
+    statement = select(Payout, User).join(User, User.id == Payout.owner_id)
+    if page.state:
+        statement = statement.where(Payout.state == page.state)
+    if page.owner:
+        statement = statement.where(Payout.owner_id == page.owner)
+    rows, next_cursor = await fetch_page_by_time(
+        context.session, statement, Payout.created_at, Payout.id, page
+    )
+    return render_page(
+        request,
+        "payouts.html",
+        rows=rows,
+        owner_id=page.owner,
+        next_cursor=next_cursor,
+    )
+
+
+@router.get("/payments/{task_id}")
+async def show_payment_operation(
+    request: Request, context: RequestContext, admin: CurrentAdmin, task_id: UUID
+) -> Response:
+    operation = await find_payment_operation(context, task_id)
+    is_own_case = operation is not None and admin.id in operation.party_ids
+    return render_page(request, "payment.html", operation=operation, is_own_case=is_own_case)
+
+
+@router.post("/payments/{task_id}/retry")
+async def retry_payment_operation(
+    context: RequestContext, admin: CurrentAdmin, task_id: UUID
+) -> Response:
+    if operation := await find_payment_operation(context, task_id):
+        require_not_own_case(admin, *operation.party_ids)
+        # Its own transaction runs the task before the redirect, so the next page shows the result.
+        async with context.runtime.begin() as retry_context:
+            await retry_task(retry_context, task_id)
+            record_action(
+                retry_context,
+                admin,
+                AuditAction.PAYMENT_RETRIED,
+                operation.subject_type,
+                operation.subject_id,
+                operation.label,
+            )
+    return redirect_to(f"/payments/{task_id}", AuditAction.PAYMENT_RETRIED)
