@@ -32,6 +32,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_tasks")),
     )
     op.create_index(
+        "ix_outbox_tasks_failed",
+        "outbox_tasks",
+        ["name", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("attempt_count > 0"),
+    )
+    op.create_index(
         op.f("ix_outbox_tasks_ordering_key_sequence_number"),
         "outbox_tasks",
         ["ordering_key", "sequence_number"],
@@ -150,7 +157,39 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("deletion_requested_at IS NOT NULL AND closed_at IS NULL"),
     )
+    op.create_index(
+        "ix_users_email_search",
+        "users",
+        [
+            sa.literal_column(
+                "regexp_replace(normalize(email, NFD), '[\\u0300-\\u036f]', '', 'g')"
+            ).label("search_text")
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_users_name_search",
+        "users",
+        [
+            sa.literal_column(
+                "regexp_replace(normalize(full_name, NFD), '[\\u0300-\\u036f]', '', 'g')"
+            ).label("search_text")
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index("ix_users_phone", "users", ["phone"], unique=False)
     op.create_index(op.f("ix_users_push_token"), "users", ["push_token"], unique=False)
+    op.create_index(
+        "ix_users_super_owners",
+        "users",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("super_owner"),
+    )
     op.create_index(
         "ix_users_suspended",
         "users",
@@ -339,6 +378,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_listings_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
     )
+    op.create_index("ix_listings_newest", "listings", ["created_at", "id"], unique=False)
     op.create_index(
         op.f("ix_listings_owner_id_created_at_id"),
         "listings",
@@ -483,6 +523,18 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("state = 'pending_review'"),
     )
+    op.create_index(
+        "ix_listings_title_search",
+        "listings",
+        [
+            sa.literal_column(
+                "regexp_replace(normalize(title, NFD), '[\\u0300-\\u036f]', '', 'g')"
+            ).label("search_text")
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.create_table(
         "notification_preferences",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -579,6 +631,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_payouts_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payouts")),
     )
+    op.create_index("ix_payouts_newest", "payouts", ["created_at", "id"], unique=False)
     op.create_index(
         "ix_payouts_one_pending",
         "payouts",
@@ -865,6 +918,7 @@ def upgrade() -> None:
         ["listing_id", "renter_id"],
         unique=False,
     )
+    op.create_index("ix_bookings_newest", "bookings", ["requested_at", "id"], unique=False)
     op.create_index(
         op.f("ix_bookings_owner_id_paid_at"), "bookings", ["owner_id", "paid_at"], unique=False
     )
