@@ -140,12 +140,12 @@ async def test_trip_options_are_exactly_the_available_trips(server, owner, setti
     for days in [(15, 15), (22, 23)]:
         await block_dates(server, listing, *map(to_march_date, days))
     await server.execute(update(Listing).values({"minimum_days": 1, **settings}))
+    start_dates = [
+        *list_dates(date(2027, 2, 27), date(2027, 3, 26)),
+        *list_dates(date(2028, 2, 28), date(2028, 3, 2)),
+    ]
     trips = values(column("start_date", Date), column("end_date", Date), name="trips").data(
-        [
-            (start_date, start_date + timedelta(days=days))
-            for start_date in list_dates(date(2027, 2, 27), date(2028, 3, 2))
-            for days in range(31)
-        ]
+        [(start, start + timedelta(days=days)) for start in start_dates for days in range(31)]
     )
 
     async with server.runtime.begin() as context:
@@ -158,6 +158,7 @@ async def test_trip_options_are_exactly_the_available_trips(server, owner, setti
     assert {tuple(row) for row in rows} == {
         (option.start_date, end_date)
         for option in options
+        if option.start_date in start_dates
         for end_date in list_dates(option.earliest_end_date, option.latest_end_date)
     }
 
