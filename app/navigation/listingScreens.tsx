@@ -1,3 +1,7 @@
+import { ListingWizardScreen } from '@/app/listing-wizard/ListingWizardScreen';
+import { AvailabilitySettingsScreen } from '@/app/owner/AvailabilitySettingsScreen';
+import { OwnerCalendarScreen } from '@/app/owner/OwnerCalendarScreen';
+
 import { Stack } from './stack';
 import type { LinkPaths } from './types';
 
@@ -13,4 +17,10 @@ export const listingLinks: LinkPaths<ListingParamList> = {
   AvailabilitySettings: 'my-listings/:listingId/availability',
 };
 
-export const listingScreens = <Stack.Group>{null}</Stack.Group>;
+export const listingScreens = (
+  <Stack.Group>
+    <Stack.Screen name="ListingWizard" component={ListingWizardScreen} />
+    <Stack.Screen name="OwnerCalendar" component={OwnerCalendarScreen} />
+    <Stack.Screen name="AvailabilitySettings" component={AvailabilitySettingsScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,76 @@
+import { useEffect, useState } from 'react';
+
+import { PhotoActionsSheet } from '@/components/listing-wizard/PhotoActionsSheet';
+import { WizardForm } from '@/components/listing-wizard/WizardForm';
+import { Button, FieldError, IconRow, PhotoGrid, PhotoTile, UploadArea } from '@/components/ui';
+import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
+import type { WizardStepProps } from '@/hooks/useListingWizard';
+import { usePhotoUploads } from '@/hooks/usePhotoUploads';
+import { useWizardStep } from '@/hooks/useWizardStep';
+import { photosSchema } from '@/utils/listingForms';
+
+const MAX_PHOTO_COUNT = 20;
+
+export function PhotosStep({ wizard, listing }: WizardStepProps) {
+  const { form, controls } = useWizardStep(wizard, photosSchema, { photoIds: listing.photoIds });
+  const uploads = usePhotoUploads({
+    purpose: 'listing',
+    maxCount: MAX_PHOTO_COUNT,
+    initialPhotos: listing.photoIds.map((id, index) => ({ id, url: listing.photos[index] ?? '' })),
+  });
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const { photos, imageIds } = uploads;
+  const canAddPhotos = photos.length < MAX_PHOTO_COUNT;
+
+  useEffect(() => {
+    if (imageIds.join() === form.getValues('photoIds').join()) return;
+    form.setValue('photoIds', imageIds, { shouldValidate: true });
+  }, [form, imageIds]);
+
+  // The server's message counts the saved photos, so it shows only while those are on screen.
+  const isSaved = imageIds.length > 0 && !controls.hasUnsavedChanges && !uploads.isUploading;
+  const missingPhotos = listing.missingFields.find(({ field }) => field === 'photoIds');
+  const countError =
+    form.formState.errors.photoIds?.message ?? (isSaved ? missingPhotos?.message : undefined);
+  const uploadError = photos.find((photo) => photo.errorMessage)?.errorMessage;
+
+  return (
+    <WizardForm controls={controls} hasPendingWork={uploads.isUploading || uploads.hasFailed}>
+      <PhotoGrid>
+        {photos.map((photo, index) => (
+          <PhotoTile
+            key={photo.key}
+            url={photo.uri}
+            label={strings.photoLabel(index + 1)}
+            status={photo.status}
+            progress={photo.progress}
+            badge={index === 0 ? strings.cover : undefined}
+            onPress={() => setSelectedKey(photo.key)}
+            onRetry={() => uploads.retryPhoto(photo.key)}
+            onRemove={() => uploads.removePhoto(photo.key)}
+          />
+        ))}
+        {canAddPhotos && (
+          <UploadArea label={strings.addPhotos} onPress={() => uploads.pickPhotos('library')} />
+        )}
+      </PhotoGrid>
+      {uploadError ? <FieldError message={strings.photosFailed(uploadError)} /> : null}
+      <FieldError message={countError} />
+      {photos.length > 1 && <IconRow icon="gesture-tap" text={strings.reorderHint} />}
+      {canAddPhotos && (
+        <Button
+          variant="outline"
+          size="small"
+          icon="camera-outline"
+          label={strings.takePhoto}
+          onPress={() => uploads.pickPhotos('camera')}
+        />
+      )}
+      <PhotoActionsSheet
+        uploads={uploads}
+        photoKey={selectedKey}
+        onClose={() => setSelectedKey(null)}
+      />
+    </WizardForm>
+  );
+}

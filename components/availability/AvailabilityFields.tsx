@@ -1,0 +1,67 @@
+import { useController, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { Chip, Column, Divider, Row, Stepper, SwitchRow, Text } from '@/components/ui';
+import { availabilityStrings as strings } from '@/constants/strings/availability';
+import type { AvailabilitySettings } from '@/utils/listingForms';
+import { pluralize } from '@/utils/text';
+
+const HOURS_PER_DAY = 24;
+const NOTICE_HOURS = [0, 3, 12, 24, 48, 72, 168];
+const MAX_MINIMUM_DAYS = 30;
+
+export function formatNotice(hours: number): string {
+  if (hours === 0) return strings.noNotice;
+  return hours % HOURS_PER_DAY === 0
+    ? pluralize(hours / HOURS_PER_DAY, strings.day)
+    : pluralize(hours, strings.hour);
+}
+
+export function AvailabilityFields({ control }: { control: Control<AvailabilitySettings> }) {
+  const { field: notice } = useController({ control, name: 'advanceNoticeHours' });
+  const { field: minimumDays } = useController({ control, name: 'minimumDays' });
+  const { field: turnaround } = useController({ control, name: 'sameDayTurnaround' });
+
+  return (
+    <Column gap="lg">
+      <Column gap="xs">
+        <Text variant="bodyStrong">{strings.advanceNotice}</Text>
+        <Text variant="small" color="textSecondary">
+          {strings.advanceNoticeHint}
+        </Text>
+        <Row wrap role="radiogroup" aria-label={strings.advanceNotice} style={styles.chips}>
+          {NOTICE_HOURS.map((hours) => (
+            <Chip
+              key={hours}
+              label={formatNotice(hours)}
+              selected={hours === notice.value}
+              onPress={() => notice.onChange(hours)}
+            />
+          ))}
+        </Row>
+      </Column>
+      <Divider />
+      <Stepper
+        label={strings.minimumDays}
+        description={strings.minimumDaysHint}
+        value={minimumDays.value}
+        min={1}
+        max={MAX_MINIMUM_DAYS}
+        formatValue={(days) => pluralize(days, strings.day)}
+        onChange={minimumDays.onChange}
+      />
+      <Divider />
+      <SwitchRow
+        label={strings.turnaround}
+        description={strings.turnaroundHint}
+        value={turnaround.value}
+        onChange={turnaround.onChange}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chips' touch targets already space the rows.
+  chips: { rowGap: 0 },
+});

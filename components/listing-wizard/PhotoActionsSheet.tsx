@@ -1,0 +1,46 @@
+import { Column, MenuRow, Sheet } from '@/components/ui';
+import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
+import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+
+interface PhotoActionsSheetProps {
+  uploads: PhotoUploads;
+  /** Null closes the sheet. */
+  photoKey: string | null;
+  onClose: () => void;
+}
+
+export function PhotoActionsSheet({ uploads, photoKey, onClose }: PhotoActionsSheetProps) {
+  if (photoKey === null) return null;
+  const index = uploads.photos.findIndex((photo) => photo.key === photoKey);
+
+  const moveTo = (targetIndex: number) => () => {
+    uploads.movePhoto(photoKey, targetIndex);
+    onClose();
+  };
+  const removePhoto = () => {
+    uploads.removePhoto(photoKey);
+    onClose();
+  };
+
+  return (
+    <Sheet isOpen title={strings.photoLabel(index + 1)} onClose={onClose}>
+      <Column gap="none">
+        {index > 0 && (
+          <>
+            <MenuRow icon="star-outline" label={strings.makeCover} onPress={moveTo(0)} />
+            <MenuRow icon="arrow-left" label={strings.moveEarlier} onPress={moveTo(index - 1)} />
+          </>
+        )}
+        {index < uploads.photos.length - 1 && (
+          <MenuRow icon="arrow-right" label={strings.moveLater} onPress={moveTo(index + 1)} />
+        )}
+        <MenuRow
+          isDestructive
+          icon="trash-can-outline"
+          label={strings.removePhoto}
+          onPress={removePhoto}
+        />
+      </Column>
+    </Sheet>
+  );
+}

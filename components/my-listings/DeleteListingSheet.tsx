@@ -1,0 +1,55 @@
+import { toast } from 'sonner-native';
+
+import { ConfirmSheet } from '@/components/ui';
+import { myListingsStrings as strings } from '@/constants/strings/myListings';
+import { useListingPause } from '@/hooks/useListingPause';
+import { toApiError } from '@/services/api/errors';
+import type { OwnedListing } from '@/services/api/generated';
+import { useDeleteListingMutation } from '@/services/api/listings';
+
+import { getListingTitle } from './OwnedListingRow';
+
+const CONFLICT_STATUS = 409;
+
+interface DeleteListingSheetProps {
+  listing: OwnedListing;
+  onClose: () => void;
+}
+
+export function DeleteListingSheet({ listing, onClose }: DeleteListingSheetProps) {
+  const [deleteListing, deletion] = useDeleteListingMutation();
+  const { isToggling, togglePause } = useListingPause(listing);
+  const error = deletion.error ? toApiError(deletion.error) : null;
+  const isRefused = error?.status === CONFLICT_STATUS;
+  const offersPause = isRefused && listing.state === 'live';
+  const describeDeletion =
+    listing.state === 'draft' ? strings.deleteDraftMessage : strings.deleteMessage;
+
+  async function confirmDeletion(): Promise<void> {
+    const result = await deleteListing({ listingId: listing.id });
+    if (result.error) return;
+    toast.success(strings.deleted);
+    onClose();
+  }
+
+  async function pauseListing(): Promise<void> {
+    await togglePause();
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen
+      title={isRefused ? strings.deleteRefusedTitle : strings.deleteTitle}
+      message={isRefused ? undefined : describeDeletion(getListingTitle(listing))}
+      error={error?.message}
+      confirmLabel={offersPause ? strings.pauseInstead : strings.delete}
+      cancelLabel={strings.keep}
+      isDestructive={!offersPause}
+      disabled={isRefused && !offersPause}
+      loading={deletion.isLoading || isToggling}
+      onConfirm={offersPause ? pauseListing : confirmDeletion}
+      onClose={onClose}
+    />
+  );
+}

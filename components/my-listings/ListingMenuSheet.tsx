@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Column, MenuRow, Sheet } from '@/components/ui';
+import { myListingsStrings as strings } from '@/constants/strings/myListings';
+import type { OwnedListing } from '@/services/api/generated';
+
+import { getListingTitle } from './OwnedListingRow';
+
+const EDIT_LINK = { screen: 'ListingWizard', icon: 'pencil-outline', label: strings.edit } as const;
+const PREVIEW_LINK = {
+  screen: 'ListingDetail',
+  icon: 'eye-outline',
+  label: strings.preview,
+} as const;
+/** A draft has no trips yet, and sets its availability in the wizard. */
+const MANAGEMENT_LINKS = [
+  { screen: 'OwnerCalendar', icon: 'calendar-outline', label: strings.calendar },
+  { screen: 'AvailabilitySettings', icon: 'tune-variant', label: strings.availabilitySettings },
+  { screen: 'CalendarSync', icon: 'calendar-sync-outline', label: strings.calendarSync },
+  { screen: 'DamageRecords', icon: 'clipboard-alert-outline', label: strings.damageRecords },
+  { screen: 'BookingLookup', icon: 'account-clock-outline', label: strings.bookingLookup },
+] as const;
+
+interface ListingMenuSheetProps {
+  listing: OwnedListing;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+export function ListingMenuSheet({ listing, onDelete, onClose }: ListingMenuSheetProps) {
+  const navigation = useNavigation();
+  const links = [
+    ...(listing.missingFields.length === 0 ? [PREVIEW_LINK] : []),
+    EDIT_LINK,
+    ...(listing.state === 'draft' ? [] : MANAGEMENT_LINKS),
+  ];
+
+  return (
+    <Sheet isOpen title={getListingTitle(listing)} onClose={onClose}>
+      <Column gap="none">
+        {links.map(({ screen, icon, label }) => (
+          <MenuRow
+            key={screen}
+            icon={icon}
+            label={label}
+            onPress={() => {
+              onClose();
+              navigation.navigate(screen, { listingId: listing.id });
+            }}
+          />
+        ))}
+        <MenuRow isDestructive icon="trash-can-outline" label={strings.delete} onPress={onDelete} />
+      </Column>
+    </Sheet>
+  );
+}
