@@ -1,4 +1,4 @@
-import { StyleSheet, Switch } from 'react-native';
+import { Switch as NativeSwitch, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_TARGET } from '@/constants/spacing';
 import { useTheme } from '@/providers/ThemeProvider';
@@ -6,26 +6,33 @@ import { useTheme } from '@/providers/ThemeProvider';
 import { Row } from './Layout';
 import { RowLabel, type RowLabelProps } from './RowLabel';
 
-interface SwitchRowProps extends RowLabelProps {
+interface SwitchProps {
+  label: string;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
 }
 
-export function SwitchRow({ label, description, value, onChange, disabled }: SwitchRowProps) {
+export function Switch({ label, value, onChange, disabled }: SwitchProps) {
   const { colors } = useTheme();
   return (
+    <NativeSwitch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      disabled={disabled}
+      trackColor={{ false: colors.fieldBorder, true: colors.accentIcon }}
+      ios_backgroundColor={colors.fieldBorder}
+      thumbColor={colors.onHeader}
+    />
+  );
+}
+
+export function SwitchRow({ description, ...props }: SwitchProps & RowLabelProps) {
+  return (
     <Row gap="lg" style={styles.row}>
-      <RowLabel label={label} description={description} />
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-        trackColor={{ false: colors.fieldBorder, true: colors.accentIcon }}
-        ios_backgroundColor={colors.fieldBorder}
-        thumbColor={colors.onHeader}
-      />
+      <RowLabel label={props.label} description={description} />
+      <Switch {...props} />
     </Row>
   );
 }

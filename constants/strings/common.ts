@@ -26,6 +26,11 @@ export const commonStrings = {
   ratingLabel: (average: string, reviews: string) => `Rated ${average} out of 5, ${reviews}`,
   decrease: (label: string) => `Decrease ${label}`,
   increase: (label: string) => `Increase ${label}`,
+  anyValue: 'Any',
+  upTo: (value: string) => `Up to ${value}`,
+  orMore: (value: string) => `${value} or more`,
+  minimumOf: (label: string) => `${label}, minimum`,
+  maximumOf: (label: string) => `${label}, maximum`,
   stepPosition: (step: number, stepCount: number) => `Step ${step} of ${stepCount}`,
   stepDone: 'Done',
 

@@ -27,7 +27,13 @@ export function CoastlineMapView(props: MapViewProps) {
       }}
     >
       {/* The key discards the user's panning when the requested region changes. */}
-      {size && <MeasuredMap key={[lat, lng, latDelta, lngDelta].join()} size={size} {...props} />}
+      {size && (
+        <MeasuredMap
+          key={[lat, lng, latDelta, lngDelta, props.regionRevision].join()}
+          size={size}
+          {...props}
+        />
+      )}
     </View>
   );
 }

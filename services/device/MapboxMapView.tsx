@@ -31,6 +31,7 @@ export function createMapboxMapView({
 function TiledMap({
   urlTemplate,
   region,
+  regionRevision,
   label,
   onRegionChange,
   markers,
@@ -50,7 +51,7 @@ function TiledMap({
 
   useEffect(() => {
     mapRef.current?.animateToRegion(toNativeRegion({ lat, lng, latDelta, lngDelta }));
-  }, [lat, lng, latDelta, lngDelta]);
+  }, [lat, lng, latDelta, lngDelta, regionRevision]);
 
   if (!hasTiles) return fallback;
 

@@ -17,6 +17,8 @@ export interface MapMarker extends MapPoint {
 export interface MapViewProps {
   /** The region to show. The user can pan away, and the map moves again when its values change. */
   region: MapRegion;
+  /** A change of this value moves the map back to a `region` that is unchanged. */
+  regionRevision?: number;
   label: string;
   /** Called with the visible region after the first layout and after each movement. */
   onRegionChange?: (region: MapRegion) => void;

@@ -1,0 +1,12 @@
+import { useAppSelector } from '@/stores/hooks';
+import { selectSearch } from '@/stores/searchSlice';
+import { addCalendarDays, getToday } from '@/utils/calendarDates';
+
+/** Returns the stored search, without dates that have passed since it was stored. */
+export function useSearchCriteria() {
+  const search = useAppSelector(selectSearch);
+  // Yesterday on the device can still be today at a listing further west.
+  const hasExpired =
+    search.dates !== null && search.dates.startDate < addCalendarDays(getToday(), -1);
+  return hasExpired ? { ...search, dates: null } : search;
+}
