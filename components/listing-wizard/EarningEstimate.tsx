@@ -6,10 +6,8 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useGetEarningEstimateQuery } from '@/services/api/listings';
 import { formatMoney, parseAmount } from '@/utils/money';
 
-const TYPING_DELAY_MS = 250;
-
 export function EarningEstimate({ priceText, currency }: { priceText: string; currency: string }) {
-  const dailyPrice = useDebouncedValue(parseAmount(priceText, currency), TYPING_DELAY_MS);
+  const dailyPrice = useDebouncedValue(parseAmount(priceText, currency));
   // `data` keeps the last estimate during the next request, so that the layout does not jump.
   const { data, isError } = useGetEarningEstimateQuery(dailyPrice ? { dailyPrice } : skipToken);
   if (!dailyPrice || !data || isError) return null;

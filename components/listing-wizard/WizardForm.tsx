@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 
 import { Button, ConfirmSheet } from '@/components/ui';
 import { commonStrings } from '@/constants/strings/common';
+import { formStrings } from '@/constants/strings/form';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
 import { useWizardBackGuard } from '@/hooks/useWizardBackGuard';
 import type { WizardStepControls } from '@/hooks/useWizardStep';
@@ -51,7 +52,7 @@ export function WizardForm({ controls, hasPendingWork = false, children }: Wizar
         title={strings.reviewWarningTitle}
         message={strings.reviewWarningMessage}
         confirmLabel={strings.reviewWarningConfirm}
-        cancelLabel={strings.keepEditing}
+        cancelLabel={formStrings.keepEditing}
         loading={controls.isSaving}
         onConfirm={controls.confirmReviewWarning}
         onClose={controls.closeReviewWarning}
@@ -59,10 +60,10 @@ export function WizardForm({ controls, hasPendingWork = false, children }: Wizar
       <ConfirmSheet
         isDestructive
         isOpen={guard.isDiscardPromptOpen}
-        title={strings.discardTitle}
-        message={strings.discardMessage}
-        confirmLabel={strings.discard}
-        cancelLabel={strings.keepEditing}
+        title={formStrings.discardTitle}
+        message={formStrings.discardMessage}
+        confirmLabel={formStrings.discard}
+        cancelLabel={formStrings.keepEditing}
         onConfirm={guard.discardChanges}
         onClose={guard.keepEditing}
       />

@@ -129,8 +129,4 @@ export const listingWizardStrings = {
   reviewWarningMessage:
     'Renters can’t find your listing until we approve it. Your requests and trips stay as they are.',
   reviewWarningConfirm: 'Save and send for review',
-  discardTitle: 'Discard your changes?',
-  discardMessage: 'What you changed on this step isn’t saved.',
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
 };
