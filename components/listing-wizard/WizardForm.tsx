@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 
+import { DiscardChangesSheet } from '@/components/form/DiscardChangesSheet';
 import { Button, ConfirmSheet } from '@/components/ui';
 import { commonStrings } from '@/constants/strings/common';
 import { formStrings } from '@/constants/strings/form';
@@ -57,14 +58,9 @@ export function WizardForm({ controls, hasPendingWork = false, children }: Wizar
         onConfirm={controls.confirmReviewWarning}
         onClose={controls.closeReviewWarning}
       />
-      <ConfirmSheet
-        isDestructive
+      <DiscardChangesSheet
         isOpen={guard.isDiscardPromptOpen}
-        title={formStrings.discardTitle}
-        message={formStrings.discardMessage}
-        confirmLabel={formStrings.discard}
-        cancelLabel={formStrings.keepEditing}
-        onConfirm={guard.discardChanges}
+        onDiscard={guard.discardChanges}
         onClose={guard.keepEditing}
       />
     </>

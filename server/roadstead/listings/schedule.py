@@ -10,6 +10,8 @@ MAX_TRIP_DAYS = 30
 MAX_DAYS_AHEAD = 365
 SAME_DAY_TRIP_DURATION = timedelta(hours=8)
 ONE_DAY = timedelta(days=1)
+# Bounds date arithmetic: asyncpg sends `date.min` and `date.max` to PostgreSQL as infinities.
+SUPPORTED_YEARS = range(2000, 3000)
 
 
 def count_trip_days(start_date: date, end_date: date) -> int:
@@ -44,6 +46,10 @@ def validate_date_order(start_date: date, end_date: date) -> None:
 def validate_trip_dates(start_date: date, end_date: date) -> None:
     """Check the limits that hold for every listing."""
     validate_date_order(start_date, end_date)
+    if start_date.year not in SUPPORTED_YEARS:
+        raise InvalidFieldError(
+            "start_out_of_range", "Choose a day within the next year.", "startDate"
+        )
     if count_trip_days(start_date, end_date) > MAX_TRIP_DAYS:
         raise InvalidFieldError(
             "trip_too_long", f"A trip can last {MAX_TRIP_DAYS} days at most.", "endDate"

@@ -51,6 +51,8 @@ async def get_refusal_code(server, listing, start_date, end_date):
         ({}, to_march_date(2), to_march_date(1), "end_before_start"),
         ({}, date(2028, 2, 29), date(2028, 3, 2), None),
         ({}, date(2028, 3, 1), date(2028, 3, 2), "start_too_far"),
+        ({}, date.max, date.max, "start_out_of_range"),
+        ({}, date.min, date.min, "start_out_of_range"),
     ],
 )
 async def test_settings_limit_the_dates(
