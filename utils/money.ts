@@ -1,3 +1,5 @@
+import { getDecimalSeparator, parseDecimal } from './numbers';
+
 // ISO 4217 exponents other than 2. `Intl` is not used for these, because it gives the digits in
 // everyday use (0 for RSD), which differ from the minor units of the API.
 const ZERO_EXPONENT_CURRENCIES =
@@ -54,10 +56,6 @@ export function getCurrencySymbol(currency: string, locale?: string): string {
   return formatCurrency(0, currency, 0, locale).replace(zero, '').trim();
 }
 
-function getDecimalSeparator(locale?: string): ',' | '.' {
-  return (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
-}
-
 /** Formats minor units as the editable text of an amount field, without symbol or grouping. */
 export function formatAmountInput(amount: number, currency: string, locale?: string): string {
   return (amount / getMinorUnitsPerUnit(currency))
@@ -65,35 +63,9 @@ export function formatAmountInput(amount: number, currency: string, locale?: str
     .replace('.', getDecimalSeparator(locale));
 }
 
-/** Converts Arabic-Indic digits and separators, which the keypads of some locales produce. */
-function convertToLatinDigits(text: string): string {
-  return text
-    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replaceAll('\u066B', '.')
-    .replaceAll('\u066C', ',');
-}
-
-/**
- * Parses typed `text` to minor units. Returns null unless it is a non-negative amount with no more
- * fraction digits than `currency` has.
- *
- * The locale's grouping separator groups only in well-formed thousands ("1,200" in English).
- * Anywhere else, a comma and a point both mark the fraction, since keypads offer either.
- */
+/** Parses typed `text` to minor units, by the rules of `parseDecimal`. */
 export function parseAmount(text: string, currency: string, locale?: string): number | null {
-  const groupSeparator = getDecimalSeparator(locale) === ',' ? '.' : ',';
-  const groupedInteger = new RegExp(
-    `^[1-9]\\d{0,2}([${groupSeparator}]\\d{3})+(?![\\d${groupSeparator}])`,
-  );
-  const ungrouped = convertToLatinDigits(text)
-    .replace(getCurrencySymbol(currency, locale), '')
-    .replace(/[\s'’]/g, '')
-    .replace(groupedInteger, (integer) => integer.replaceAll(groupSeparator, ''));
-
-  const [, integer = '', fraction = ''] = /^(\d*)(?:[.,](\d*))?$/.exec(ungrouped) ?? [];
-  const exponent = getCurrencyExponent(currency);
-  if (integer + fraction === '' || fraction.length > exponent) return null;
-
-  const amount = Number(integer + fraction.padEnd(exponent, '0'));
-  return Number.isSafeInteger(amount) ? amount : null;
+  const digits = text.replace(getCurrencySymbol(currency, locale), '');
+  const majorUnits = parseDecimal(digits, getCurrencyExponent(currency), locale);
+  return majorUnits === null ? null : Math.round(majorUnits * getMinorUnitsPerUnit(currency));
 }
