@@ -1,3 +1,6 @@
+// A zone with daylight saving time exposes code that confuses local dates with UTC dates.
+process.env.TZ = 'Europe/London';
+
 // Packages that publish only untranspiled or ES module code.
 const TRANSPILED_PACKAGES = [
   '@?react-native',

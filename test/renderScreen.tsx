@@ -1,14 +1,13 @@
 import { NavigationContainer, type NavigationAction } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { configure, renderAsync, renderHookAsync } from '@testing-library/react-native';
+import { renderAsync, renderHookAsync } from '@testing-library/react-native';
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 
 import { AppProviders } from '@/app/AppProviders';
 
 import { apiStandIn } from './apiStandIn';
+import './configureRendering';
 import { createTestStore, type TestStoreOptions } from './createTestStore';
-
-configure({ asyncUtilTimeout: 5000 });
 
 interface RenderOptions extends TestStoreOptions {
   params?: object;

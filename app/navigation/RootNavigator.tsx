@@ -38,6 +38,7 @@ function renderScreens(user: Me | undefined) {
       {bookingScreens}
       {handoverScreens}
       {earningsScreens}
+      {chatScreens}
       {notificationScreens}
       {privacyScreens}
       {!user.suspended && (
@@ -46,7 +47,6 @@ function renderScreens(user: Me | undefined) {
           {exploreScreens}
           {listingScreens}
           {calendarScreens}
-          {chatScreens}
         </>
       )}
     </>

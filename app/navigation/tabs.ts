@@ -38,7 +38,7 @@ export const TABS: TabDefinition[] = [
     role: 'owner',
     isOpenWhileSuspended: true,
   },
-  { name: 'Inbox', component: InboxScreen, icon: 'message-outline' },
+  { name: 'Inbox', component: InboxScreen, icon: 'message-outline', isOpenWhileSuspended: true },
   {
     name: 'Earnings',
     component: EarningsScreen,

@@ -2,8 +2,9 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
+import logoImage from '@/assets/splash-icon.png';
 import welcomeImage from '@/assets/welcome.jpg';
-import { Icon, Text, useHeaderTopPadding } from '@/components/ui';
+import { Text, useHeaderTopPadding } from '@/components/ui';
 import { lightColors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 import { appStrings } from '@/constants/strings/app';
@@ -28,7 +29,7 @@ export function WelcomeHero() {
         locations={SCRIM_STOPS}
         style={StyleSheet.absoluteFill}
       />
-      <Icon name="steering" size={44} color="accent" />
+      <Image source={logoImage} accessibilityLabel="" style={styles.logo} />
       <Text
         role="heading"
         variant="display"
@@ -45,5 +46,6 @@ export function WelcomeHero() {
 }
 
 const styles = StyleSheet.create({
+  logo: { width: 60, height: 60 },
   hero: { flexGrow: 1, minHeight: 280, alignItems: 'center', paddingHorizontal: spacing.gutter },
 });

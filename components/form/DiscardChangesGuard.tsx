@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ui';
-import { formStrings } from '@/constants/strings/form';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
 
 /** Asks before any way of going back (button, swipe, Android's back) loses unsaved input. */
 export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
@@ -16,15 +15,10 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
   }
 
   return (
-    <ConfirmSheet
+    <DiscardChangesSheet
       isOpen={blockedAction !== null}
+      onDiscard={discardChanges}
       onClose={() => setBlockedAction(null)}
-      title={formStrings.discardTitle}
-      message={formStrings.discardMessage}
-      confirmLabel={formStrings.discard}
-      cancelLabel={formStrings.keepEditing}
-      isDestructive
-      onConfirm={discardChanges}
     />
   );
 }

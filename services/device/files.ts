@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
 import { pickDocument } from './pickDocument';
@@ -30,6 +31,7 @@ export const fileService: FileService = {
   async clearDurableStorage() {
     const directory = getDurableDirectory();
     if (directory.exists) directory.delete();
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 
   pickDocument,

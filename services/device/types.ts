@@ -102,6 +102,7 @@ export interface FileService {
   /** Copies a file out of the cache directory, which the system may empty at any time. */
   copyToDurableStorage(file: LocalFile): Promise<LocalFile>;
   deleteDurableFile(file: LocalFile): Promise<void>;
+  /** Deletes the durable files and the image cache, which holds private photos too. */
   clearDurableStorage(): Promise<void>;
   /** Resolves to null if the user cancels. */
   pickDocument(mimeTypes: string[]): Promise<LocalFile | null>;

@@ -1,0 +1,100 @@
+import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { AppProviders } from '@/app/AppProviders';
+import { generatedApi } from '@/services/api/generated';
+import { apiStandIn } from '@/test/apiStandIn';
+import { createTestDevice } from '@/test/createTestDevice';
+import { createTestStore, type TestStoreOptions } from '@/test/createTestStore';
+import '@/test/configureRendering';
+
+import { RootNavigator } from './RootNavigator';
+
+async function renderApp(options: TestStoreOptions = {}) {
+  const { store, device } = await createTestStore(options);
+  await renderAsync(
+    <AppProviders apiUrl={apiStandIn.url} device={device} store={store}>
+      <RootNavigator />
+    </AppProviders>,
+  );
+  return { store, device };
+}
+
+function findHeading(name: string) {
+  return screen.findByRole('heading', { name });
+}
+
+function listTabLabels() {
+  const tabs = screen.getAllByLabelText(
+    /^(Explore|Trips|My Listings|Requests|Inbox|Earnings|Profile)$/,
+  );
+  return tabs.map((tab) => tab.props.accessibilityLabel);
+}
+
+beforeEach(() => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue('roadstead://profile');
+});
+
+test('starts on Welcome without a session', async () => {
+  await renderApp({ user: null });
+
+  expect(await findHeading('Sign in or join')).toBeOnTheScreen();
+});
+
+test('keeps a user with an incomplete profile on Profile Setup', async () => {
+  await renderApp({ user: { profileComplete: false } });
+
+  expect(await findHeading('Set up your profile')).toBeOnTheScreen();
+});
+
+test('shows the owner tabs after a switch to owning', async () => {
+  await renderApp();
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Owning' }));
+
+  expect(listTabLabels()).toEqual(['My Listings', 'Requests', 'Inbox', 'Earnings', 'Profile']);
+});
+
+test('leaves a suspended user no way to explore', async () => {
+  await renderApp({ user: { suspended: true } });
+
+  await screen.findByText('Your account is suspended');
+
+  expect(listTabLabels()).toEqual(['Trips', 'Inbox', 'Profile']);
+});
+
+test('returns to Welcome after a 401', async () => {
+  const { store } = await renderApp();
+  await findHeading('Sofia Lopez');
+  apiStandIn.fail('GET /me', 401);
+
+  act(() => void store.dispatch(generatedApi.util.invalidateTags(['Me'])));
+
+  expect(await findHeading('Sign in or join')).toBeOnTheScreen();
+});
+
+test('opens the screen of a roadstead:// link', async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue('roadstead://profile/licences');
+
+  await renderApp();
+
+  expect(await findHeading('Licences')).toBeOnTheScreen();
+});
+
+test('opens the screen of the notification that launched the app', async () => {
+  const device = createTestDevice();
+  jest.mocked(device.localNotifications.getInitialLink).mockResolvedValue('profile/licences');
+
+  await renderApp({ device });
+
+  expect(await findHeading('Licences')).toBeOnTheScreen();
+});
+
+test('opens the screen of a notification that is pressed while the app runs', async () => {
+  const { device } = await renderApp();
+  await findHeading('Sofia Lopez');
+
+  act(() => jest.mocked(device.localNotifications.onPress).mock.lastCall?.[0]('profile/licences'));
+
+  expect(await findHeading('Licences')).toBeOnTheScreen();
+});
