@@ -3,13 +3,17 @@ import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolki
 import { generatedApi } from '@/services/api/generated';
 
 import { accountSlice } from './accountSlice';
+import { chatDraftsSlice } from './chatDraftsSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { searchSlice } from './searchSlice';
+import { sendQueueSlice } from './sendQueueSlice';
 import { sessionSlice } from './sessionSlice';
 
 const combinedReducer = combineSlices(
   generatedApi,
   accountSlice,
+  chatDraftsSlice,
+  sendQueueSlice,
   connectivitySlice,
   searchSlice,
   sessionSlice,
@@ -17,7 +21,13 @@ const combinedReducer = combineSlices(
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
-export const PERSISTED_SLICES: (keyof RootState)[] = ['account', 'api', 'search'];
+export const PERSISTED_SLICES: (keyof RootState)[] = [
+  'account',
+  'api',
+  'chatDrafts',
+  'sendQueue',
+  'search',
+];
 
 /** Resets every slice that belongs to a user. */
 export const userDataCleared = createAction('userDataCleared');

@@ -1,3 +1,5 @@
+import { ChatScreen } from '@/app/chat/ChatScreen';
+
 import { Stack } from './stack';
 import type { LinkPaths } from './types';
 
@@ -9,4 +11,13 @@ export const chatLinks: LinkPaths<ChatParamList> = {
   Chat: 'chat/:conversationId',
 };
 
-export const chatScreens = <Stack.Group>{null}</Stack.Group>;
+export const chatScreens = (
+  <Stack.Group>
+    <Stack.Screen
+      name="Chat"
+      component={ChatScreen}
+      // A notification for another chat opens a new screen, and leaves this one's draft in place.
+      getId={({ params }) => params.conversationId}
+    />
+  </Stack.Group>
+);
