@@ -7,11 +7,14 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import SecretStr
 
+from dev.admin_routes import router as admin_router
 from dev.clock import MovableClock
 from dev.database import SERVER_DIRECTORY, get_database_name, get_database_url
 from dev.gateway import StandInGateway
 from dev.gateway_routes import router as gateway_router
 from dev.messages import RecordingSender
+from dev.network import StandInNetwork
+from dev.network import router as network_router
 from dev.router import create_dev_router
 from dev.socket_protocol import BearerSubprotocolMiddleware
 from roadstead.app import create_app
@@ -52,7 +55,9 @@ def create_dev_adapters(
 ) -> Adapters:
     gateway_path = get_state_directory(settings.database_url) / "gateway.sqlite3"
     gateway = StandInGateway(clock, str(gateway_path), settings.public_url)
-    return Adapters(clock=clock, gateway=gateway, mail=sender, sms=sender, push=sender)
+    return Adapters(
+        clock=clock, gateway=gateway, mail=sender, sms=sender, push=sender, network=StandInNetwork()
+    )
 
 
 def create_dev_app() -> FastAPI:
@@ -61,7 +66,9 @@ def create_dev_app() -> FastAPI:
     sender = RecordingSender(print_codes=True)
     app = create_app(settings, create_dev_adapters(settings, clock, sender))
     app.include_router(create_dev_router(clock, sender))
+    app.include_router(admin_router)
     app.include_router(gateway_router)
+    app.include_router(network_router)
     app.add_middleware(BearerSubprotocolMiddleware)
     app.add_middleware(
         CORSMiddleware,

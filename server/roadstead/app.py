@@ -6,17 +6,16 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 
-from roadstead.admin.router import router as admin_router
+from roadstead.admin.application import mount_back_office
 from roadstead.auth import jobs as auth_jobs
 from roadstead.auth.router import router as auth_router
 from roadstead.bookings import jobs as bookings_jobs
 from roadstead.bookings import tasks as bookings_tasks
 from roadstead.bookings.router import router as bookings_router
 from roadstead.calendars import jobs as calendars_jobs
-from roadstead.calendars import tasks as calendars_tasks
 from roadstead.calendars.router import router as calendars_router
 from roadstead.chat import jobs as chat_jobs
-from roadstead.chat import tasks as chat_tasks
+from roadstead.chat.history import load_message_frames
 from roadstead.chat.router import router as chat_router
 from roadstead.core.adapters import Adapters
 from roadstead.core.body_limit import BodyLimitMiddleware
@@ -45,13 +44,13 @@ from roadstead.monitoring.router import router as monitoring_router
 from roadstead.notifications import tasks as notifications_tasks
 from roadstead.notifications.router import router as notifications_router
 from roadstead.outbox import runner as outbox_runner
-from roadstead.payments import jobs as payments_jobs
 from roadstead.payments import tasks as payments_tasks
 from roadstead.places.router import router as places_router
 from roadstead.privacy import jobs as privacy_jobs
 from roadstead.privacy import tasks as privacy_tasks
 from roadstead.privacy.router import router as privacy_router
-from roadstead.realtime.router import router as realtime_router
+from roadstead.realtime.hub import SocketHub
+from roadstead.realtime.listener import listen_for_events
 from roadstead.reviews import jobs as reviews_jobs
 from roadstead.reviews import tasks as reviews_tasks
 from roadstead.reviews.router import router as reviews_router
@@ -69,7 +68,6 @@ ROUTERS = [
     users_router,
     images_router,
     notifications_router,
-    realtime_router,
     places_router,
     search_router,
     listings_router,
@@ -82,7 +80,6 @@ ROUTERS = [
     super_owner_router,
     chat_router,
     privacy_router,
-    admin_router,
 ]
 OUTBOX_HANDLERS = [
     *images_tasks.OUTBOX_HANDLERS,
@@ -92,8 +89,6 @@ OUTBOX_HANDLERS = [
     *earnings_tasks.OUTBOX_HANDLERS,
     *search_tasks.OUTBOX_HANDLERS,
     *bookings_tasks.OUTBOX_HANDLERS,
-    *calendars_tasks.OUTBOX_HANDLERS,
-    *chat_tasks.OUTBOX_HANDLERS,
     *handovers_tasks.OUTBOX_HANDLERS,
     *reviews_tasks.OUTBOX_HANDLERS,
     *disputes_tasks.OUTBOX_HANDLERS,
@@ -102,7 +97,6 @@ OUTBOX_HANDLERS = [
 ]
 JOBS = [
     *auth_jobs.JOBS,
-    *payments_jobs.JOBS,
     *listings_jobs.JOBS,
     *bookings_jobs.JOBS,
     *handovers_jobs.JOBS,
@@ -132,7 +126,7 @@ async def run_due_jobs(runtime: Runtime) -> None:
 @asynccontextmanager
 async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
-    async with schedule_jobs(runtime, JOBS):
+    async with listen_for_events(app.state.socket_hub), schedule_jobs(runtime, JOBS):
         yield
     await runtime.close()
 
@@ -154,6 +148,7 @@ def build_api() -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
+    mount_back_office(app)
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(MonitoringMiddleware)
@@ -163,4 +158,5 @@ def build_api() -> FastAPI:
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = build_api()
     app.state.runtime = create_runtime(settings, adapters)
+    app.state.socket_hub = SocketHub(app.state.runtime, load_message_frames)
     return app

@@ -1,4 +1,4 @@
-"""Maintenance commands. Those that use the database need only DATABASE_URL."""
+"""Runs and maintains the server. The maintenance commands need only DATABASE_URL."""
 
 import argparse
 import asyncio
@@ -14,7 +14,9 @@ from roadstead.app import build_api
 from roadstead.auth.addresses import normalize_email
 from roadstead.core.clock import SystemClock
 from roadstead.core.database import create_engine
+from roadstead.core.server import run_server
 from roadstead.core.settings import DatabaseSettings, load_settings
+from roadstead.main import create_production_app
 from roadstead.models.user import User
 from roadstead.places.gazetteer import import_gazetteer
 
@@ -47,11 +49,16 @@ def main() -> None:
     commands = parser.add_subparsers(dest="command", required=True)
     admin_parser = commands.add_parser("create-admin", help="let an account use the back office")
     admin_parser.add_argument("email", type=normalize_email)
+    serve_parser = commands.add_parser("serve", help="run one API process")
+    serve_parser.add_argument("--host", default="127.0.0.1")
+    serve_parser.add_argument("--port", type=int, default=8000)
     commands.add_parser("import-gazetteer", help="load or replace the places that search knows")
     commands.add_parser("export-openapi", help="write openapi.json")
     arguments = parser.parse_args()
 
     match arguments.command:
+        case "serve":
+            run_server(create_production_app(), arguments.host, arguments.port)
         case "create-admin":
             asyncio.run(run_in_transaction(partial(create_admin, email=arguments.email)))
             print(f"{arguments.email} can sign in at /admin.")

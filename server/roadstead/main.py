@@ -1,4 +1,4 @@
-"""The production entry: `uvicorn --factory roadstead.main:create_production_app`."""
+"""The production entry, which builds the real adapters from the settings."""
 
 from collections.abc import Callable
 
@@ -8,6 +8,7 @@ from pydantic import Field, ImportString
 from roadstead.app import create_app
 from roadstead.core.adapters import Adapters, PushSender, SmsSender
 from roadstead.core.clock import SystemClock
+from roadstead.core.network import SystemNetwork
 from roadstead.core.payment_gateway import PaymentGateway
 from roadstead.core.settings import PUBLIC_URL_PATTERN, Settings, load_settings
 from roadstead.core.smtp import SmtpMailSender, SmtpSettings
@@ -32,5 +33,6 @@ def create_production_app() -> FastAPI:
         mail=SmtpMailSender(settings),
         sms=settings.sms_sender() if settings.sms_sender else None,
         push=settings.push_sender() if settings.push_sender else None,
+        network=SystemNetwork(),
     )
     return create_app(settings, adapters)

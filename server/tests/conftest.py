@@ -11,13 +11,20 @@ from dev.database import (
     replace_database_name,
 )
 from dev.gateway import StandInGateway
+from dev.logs import configure_dev_logging
 from dev.messages import RecordingSender
+from dev.network import StandInNetwork
 from roadstead.app import build_api, create_runtime
 from roadstead.core.adapters import Adapters
 from roadstead.core.settings import Settings
 from tests.factories.places import load_test_places
 from tests.support.database import clear_tables
 from tests.support.server import FrozenClock, Server
+
+
+@pytest.fixture(autouse=True)
+def reset_logging():
+    configure_dev_logging()
 
 
 @pytest.fixture(scope="session")
@@ -42,7 +49,9 @@ def create_stand_in_adapters(settings):
     clock = MovableClock(FrozenClock())
     sender = RecordingSender()
     gateway = StandInGateway(clock, ":memory:", settings.public_url)
-    return Adapters(clock=clock, gateway=gateway, mail=sender, sms=sender, push=sender)
+    return Adapters(
+        clock=clock, gateway=gateway, mail=sender, sms=sender, push=sender, network=StandInNetwork()
+    )
 
 
 @pytest.fixture(scope="session")

@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from typing import Protocol
 
+import httpx
+
 from roadstead.core.clock import Clock
 from roadstead.core.payment_gateway import PaymentGateway
 
@@ -29,6 +31,15 @@ class PushSender(Protocol):
         """Push to the device with `token`. `link` is the roadstead:// URL that a tap opens."""
 
 
+class Network(Protocol):
+    """Name resolution and HTTP, for the calendar feeds that owners subscribe to."""
+
+    async def resolve_host(self, host: str) -> list[str]:
+        """Return the IP addresses of `host`, or raise OSError."""
+
+    def create_transport(self) -> httpx.AsyncBaseTransport: ...
+
+
 @dataclass(frozen=True)
 class Adapters:
     clock: Clock
@@ -36,3 +47,4 @@ class Adapters:
     mail: MailSender
     sms: SmsSender | None
     push: PushSender | None
+    network: Network

@@ -29,5 +29,3 @@ def configure_logging() -> None:
         ],
         wrapper_class=structlog.make_filtering_bound_logger(logging.INFO),
     )
-    # uvicorn's access log holds client addresses, search terms and calendar feed secrets.
-    logging.getLogger("uvicorn.access").disabled = True

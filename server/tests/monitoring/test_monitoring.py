@@ -2,7 +2,6 @@ import json
 from unittest.mock import AsyncMock
 
 import pytest
-import structlog
 from pydantic import SecretStr
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,8 +11,7 @@ from roadstead.monitoring.logs import configure_logging
 @pytest.fixture
 def read_log_lines(capsys):
     configure_logging()
-    yield lambda: capsys.readouterr().out.splitlines()
-    structlog.reset_defaults()
+    return lambda: capsys.readouterr().out.splitlines()
 
 
 async def test_log_line_carries_the_request_id(server, read_log_lines):

@@ -1,0 +1,27 @@
+import contextlib
+
+import uvicorn
+from starlette.types import ASGIApp
+
+MAX_FRAME_BYTES = 65_536
+SHUTDOWN_TIMEOUT_SECONDS = 20
+
+
+def build_server_config(app: ASGIApp, host: str, port: int) -> uvicorn.Config:
+    return uvicorn.Config(
+        app,
+        host=host,
+        port=port,
+        log_level="warning",
+        # The access log holds client addresses, search terms and calendar feed secrets.
+        access_log=False,
+        ws_max_size=MAX_FRAME_BYTES,
+        # Compression keeps buffers of about 100 KB for each socket.
+        ws_per_message_deflate=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+    )
+
+
+def run_server(app: ASGIApp, host: str, port: int) -> None:
+    with contextlib.suppress(KeyboardInterrupt):
+        uvicorn.Server(build_server_config(app, host, port)).run()
