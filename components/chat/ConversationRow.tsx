@@ -7,7 +7,7 @@ import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
 import { chatStrings } from '@/constants/strings/chat';
 import { useArchiveConversation } from '@/hooks/useArchiveConversation';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { ConversationSummary } from '@/services/api/generated';
 import { useAppSelector } from '@/stores/hooks';
 import { selectLastQueuedMessage, type QueuedMessage } from '@/stores/sendQueueSlice';
@@ -38,7 +38,7 @@ export const ConversationRow = memo(function ConversationRow({
 }) {
   const navigation = useNavigation();
   const toggleArchived = useArchiveConversation();
-  const now = useNow();
+  const now = useCurrentTime();
   const { id, listing, otherUser, unreadCount, lastMessageAt } = conversation;
   const queuedMessage = useAppSelector((state) => selectLastQueuedMessage(state, id));
   const isUnread = unreadCount > 0;

@@ -7,7 +7,7 @@ import { shadows } from '@/constants/shadows';
 import { spacing } from '@/constants/spacing';
 import { chatStrings } from '@/constants/strings/chat';
 import { commonStrings } from '@/constants/strings/common';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useTheme } from '@/providers/ThemeProvider';
 import { getDateInZone } from '@/utils/calendarDates';
 import { formatRelativeDay } from '@/utils/instants';
@@ -55,7 +55,7 @@ export function MessageList({ entries, otherName, olderMessages }: MessageListPr
   const listRef = useRef<FlashListRef<TimelineEntry>>(null);
   const [openPhotoUrl, setOpenPhotoUrl] = useState<string | null>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
-  const now = useNow();
+  const now = useCurrentTime();
 
   // Sending from further up the history returns to the end, where the new message is.
   const lastEntry = entries.at(-1);
