@@ -15,6 +15,7 @@ export const addTagTypes = [
   'Availability',
   'Alerts',
   'Quotes',
+  'Calendars',
   'Handovers',
   'Reviews',
   'Disputes',
@@ -542,6 +543,65 @@ const injectedRtkApi = api
           url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/receipt.html`,
         }),
         providesTags: ['Bookings'],
+      }),
+      getCalendarSync: build.query<GetCalendarSyncApiResponse, GetCalendarSyncApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/calendar-sync`,
+        }),
+        providesTags: ['Calendars'],
+      }),
+      importCalendarFile: build.mutation<ImportCalendarFileApiResponse, ImportCalendarFileApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/calendar-imports`,
+          method: 'POST',
+          body: queryArg.bodyImportCalendarFile,
+        }),
+        invalidatesTags: ['Calendars'],
+      }),
+      subscribeToCalendar: build.mutation<
+        SubscribeToCalendarApiResponse,
+        SubscribeToCalendarApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/calendar-feeds`,
+          method: 'POST',
+          body: queryArg.subscriptionRequest,
+        }),
+        invalidatesTags: ['Calendars'],
+      }),
+      syncCalendar: build.mutation<SyncCalendarApiResponse, SyncCalendarApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/calendar-feeds/${encodeURIComponent(String(queryArg.feedId))}/sync`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Calendars'],
+      }),
+      removeCalendar: build.mutation<RemoveCalendarApiResponse, RemoveCalendarApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/calendar-feeds/${encodeURIComponent(String(queryArg.feedId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Calendars'],
+      }),
+      createCalendarExport: build.mutation<
+        CreateCalendarExportApiResponse,
+        CreateCalendarExportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/calendar-export`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Calendars'],
+      }),
+      revokeCalendarExport: build.mutation<
+        RevokeCalendarExportApiResponse,
+        RevokeCalendarExportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.listingId))}/calendar-export`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Calendars'],
       }),
       checkIn: build.mutation<CheckInApiResponse, CheckInApiArg>({
         query: (queryArg) => ({
@@ -1118,6 +1178,38 @@ export type GetReceiptApiArg = {
 export type DownloadReceiptApiResponse = unknown;
 export type DownloadReceiptApiArg = {
   bookingId: string;
+};
+export type GetCalendarSyncApiResponse = /** status 200 Successful Response */ CalendarSync;
+export type GetCalendarSyncApiArg = {
+  listingId: string;
+};
+export type ImportCalendarFileApiResponse = /** status 200 Successful Response */ CalendarSync;
+export type ImportCalendarFileApiArg = {
+  listingId: string;
+  bodyImportCalendarFile: BodyImportCalendarFile;
+};
+export type SubscribeToCalendarApiResponse = /** status 200 Successful Response */ CalendarSync;
+export type SubscribeToCalendarApiArg = {
+  listingId: string;
+  subscriptionRequest: SubscriptionRequest;
+};
+export type SyncCalendarApiResponse = /** status 200 Successful Response */ CalendarSync;
+export type SyncCalendarApiArg = {
+  listingId: string;
+  feedId: string;
+};
+export type RemoveCalendarApiResponse = unknown;
+export type RemoveCalendarApiArg = {
+  listingId: string;
+  feedId: string;
+};
+export type CreateCalendarExportApiResponse = /** status 200 Successful Response */ CalendarSync;
+export type CreateCalendarExportApiArg = {
+  listingId: string;
+};
+export type RevokeCalendarExportApiResponse = unknown;
+export type RevokeCalendarExportApiArg = {
+  listingId: string;
 };
 export type CheckInApiResponse = /** status 200 Successful Response */ BookingDetail;
 export type CheckInApiArg = {
@@ -1987,6 +2079,35 @@ export type Receipt = {
   depositCharge: number;
   netAmount: number;
 };
+export type ImportedCalendar = {
+  id: string;
+  /** The file's name, or the link's host. */
+  name: string;
+  isSubscription: boolean;
+  syncedAt: string | null;
+  /** Why the latest fetch failed. The blocks stay. */
+  lastError: string | null;
+  /** While true, instant book turns into requests. */
+  isStale: boolean;
+  blockCount: number;
+};
+export type CalendarConflict = {
+  bookingId: string;
+  startDate: string;
+  endDate: string;
+  calendarName: string;
+};
+export type CalendarSync = {
+  calendars: ImportedCalendar[];
+  conflicts: CalendarConflict[];
+  exportUrl: string | null;
+};
+export type BodyImportCalendarFile = {
+  file: Blob;
+};
+export type SubscriptionRequest = {
+  url: string;
+};
 export type PhotoAngle =
   | 'front'
   | 'left'
@@ -2233,7 +2354,8 @@ export type EarningsOverview = {
 };
 export type TripEarningStatus = 'pending' | 'available' | 'disputed';
 export type TripEarning = {
-  bookingId: string;
+  /** The booking's id. */
+  id: string;
   listingTitle: string;
   listingKind: ListingKind;
   photoUrl: string | null;
@@ -2541,6 +2663,14 @@ export const {
   useLazyGetReceiptQuery,
   useDownloadReceiptQuery,
   useLazyDownloadReceiptQuery,
+  useGetCalendarSyncQuery,
+  useLazyGetCalendarSyncQuery,
+  useImportCalendarFileMutation,
+  useSubscribeToCalendarMutation,
+  useSyncCalendarMutation,
+  useRemoveCalendarMutation,
+  useCreateCalendarExportMutation,
+  useRevokeCalendarExportMutation,
   useCheckInMutation,
   useCheckOutMutation,
   useGetHandoversQuery,
