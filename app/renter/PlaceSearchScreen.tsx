@@ -1,4 +1,4 @@
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PlaceRow } from '@/components/place/PlaceRow';
 import { PlaceSearchField } from '@/components/place/PlaceSearchField';
@@ -7,8 +7,10 @@ import { commonStrings } from '@/constants/strings/common';
 import { exploreStrings, placeStrings } from '@/constants/strings/explore';
 import { usePlaceChoice } from '@/hooks/usePlaceChoice';
 import { useSearchCriteria } from '@/hooks/useSearchCriteria';
+import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 
 export function PlaceSearchScreen() {
+  const device = useDeviceServices();
   const { recentPlaces } = useSearchCriteria();
   const { choosePlace, chooseAnywhere, chooseCurrentLocation, locationStatus } = usePlaceChoice();
   const isLocating = locationStatus === 'locating';
@@ -24,7 +26,7 @@ export function PlaceSearchScreen() {
               message={placeStrings.locationDenied}
               action={{
                 label: commonStrings.openSettings,
-                onPress: () => void Linking.openSettings(),
+                onPress: () => void device.openSettings(),
               }}
             />
           )}

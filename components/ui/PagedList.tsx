@@ -49,7 +49,8 @@ export function PagedList<Item extends { id: string }>({
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
+      query.fetchNextPage();
   }
 
   return (
