@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { Controller } from 'react-hook-form';
+
+import type { RootScreenProps } from '@/app/navigation/types';
+import { REASON_ICONS } from '@/components/dispute/reasonIcons';
+import { StatementFields } from '@/components/dispute/StatementFields';
+import { DiscardChangesGuard } from '@/components/form/DiscardChangesGuard';
+import { SubmitFooter } from '@/components/handover/SubmitFooter';
+import { QueryScreen, TripEmptyScreen } from '@/components/handover/TripScreen';
+import { TripSummaryRow } from '@/components/handover/TripSummaryRow';
+import { BackHeader, FormAmountField, FormBody, Notice, OptionList, Screen } from '@/components/ui';
+import { reasonStrings, reportStrings } from '@/constants/strings/disputes';
+import { useReportForm } from '@/hooks/useDisputeForms';
+import { useSubmitSuccess } from '@/hooks/useSubmitSuccess';
+import { useGetBookingQuery } from '@/services/api/bookings';
+import type { BookingDetail, DisputeReason } from '@/services/api/generated';
+import { formatMoney } from '@/utils/money';
+
+/** Leaves out the reasons that make no sense for this party at this point of the trip. */
+function listReasonOptions({ role, checkedInAt }: BookingDetail) {
+  const reasons: DisputeReason[] = [
+    'damage',
+    role === 'owner' ? 'not_returned' : 'not_as_described',
+  ];
+  if (checkedInAt === null) reasons.unshift('no_show');
+  return reasons.map((value) => ({ value, icon: REASON_ICONS[value], ...reasonStrings[value] }));
+}
+
+export function ReportProblemScreen({ route }: RootScreenProps<'ReportProblem'>) {
+  const query = useGetBookingQuery({ bookingId: route.params.bookingId });
+  return (
+    <QueryScreen title={reportStrings.title} query={query}>
+      {(booking) => <ReportForm booking={booking} />}
+    </QueryScreen>
+  );
+}
+
+function ReportForm({ booking }: { booking: BookingDetail }) {
+  const navigation = useNavigation<RootScreenProps<'ReportProblem'>['navigation']>();
+  const { form, photos, submit } = useReportForm(booking);
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const { currency, role } = booking;
+  const hasInput = isDirty || photos.photos.length > 0;
+  const claimLimit = role === 'owner' ? booking.depositAmount : booking.subtotal;
+
+  useSubmitSuccess(isSubmitSuccessful, reportStrings.sent, () =>
+    navigation.replace('Dispute', { bookingId: booking.id }),
+  );
+
+  if (!hasInput && !booking.allowedActions.includes('report')) {
+    return (
+      <TripEmptyScreen
+        bookingId={booking.id}
+        screenTitle={reportStrings.title}
+        icon="flag-off-outline"
+        title={reportStrings.closedTitle}
+        message={reportStrings.closedMessage}
+      />
+    );
+  }
+
+  const footer = (
+    <SubmitFooter
+      label={reportStrings.submit}
+      error={errors.root?.message}
+      isSubmitting={isSubmitting}
+      isUploading={photos.isUploading}
+      onSubmit={submit}
+    />
+  );
+
+  return (
+    <Screen
+      background="surface"
+      header={<BackHeader title={reportStrings.title} />}
+      footer={footer}
+    >
+      <FormBody>
+        <TripSummaryRow booking={booking} />
+        <Controller
+          control={form.control}
+          name="reason"
+          render={({ field, fieldState }) => (
+            <OptionList
+              label={reportStrings.reason}
+              options={listReasonOptions(booking)}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+        <StatementFields control={form.control} name="text" photos={photos} />
+        {claimLimit > 0 && (
+          <FormAmountField
+            control={form.control}
+            name="claimedAmount"
+            currency={currency}
+            label={reportStrings.claim[role]}
+            hint={reportStrings.claimHint[role](formatMoney(claimLimit, currency))}
+          />
+        )}
+        <Notice
+          icon="scale-balance"
+          title={reportStrings.consequenceTitle}
+          message={reportStrings.consequence(booking.otherParty.firstName)}
+        />
+      </FormBody>
+      <DiscardChangesGuard hasChanges={hasInput && !isSubmitSuccessful} />
+    </Screen>
+  );
+}

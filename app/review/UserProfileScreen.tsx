@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import type { RootScreenProps } from '@/app/navigation/types';
+import { QueryScreen } from '@/components/handover/TripScreen';
+import { SuperOwnerBadge } from '@/components/listing/SuperOwnerBadge';
+import { ReputationCard } from '@/components/review/ReputationCard';
+import { ReviewRow } from '@/components/review/ReviewRow';
+import {
+  Avatar,
+  BackHeader,
+  Card,
+  Column,
+  EmptyState,
+  MenuCard,
+  MenuRow,
+  PagedList,
+  Row,
+  Screen,
+  SegmentedControl,
+  Text,
+} from '@/components/ui';
+import { reviewStrings, userProfileStrings } from '@/constants/strings/reviews';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { Role, UserProfile } from '@/services/api/generated';
+import {
+  useGetUserProfileQuery,
+  useListUserReviewPagesInfiniteQuery,
+} from '@/services/api/reviews';
+
+const ROLE_OPTIONS = (['owner', 'renter'] as const).map((role) => ({
+  value: role,
+  label: userProfileStrings.roles[role],
+}));
+
+export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>) {
+  const { userId, role } = route.params;
+  const query = useGetUserProfileQuery({ userId });
+  return (
+    <QueryScreen title={userProfileStrings.title} query={query}>
+      {(profile) => (
+        <Profile profile={profile} initialRole={role ?? (profile.isOwner ? 'owner' : 'renter')} />
+      )}
+    </QueryScreen>
+  );
+}
+
+function describeStatus({ isClosed, asRenter }: UserProfile): string {
+  if (isClosed) return userProfileStrings.closed;
+  return asRenter.licenceStatus === 'approved'
+    ? userProfileStrings.verified
+    : userProfileStrings.unverified;
+}
+
+function Profile({ profile, initialRole }: { profile: UserProfile; initialRole: Role }) {
+  const navigation = useNavigation();
+  const [role, setRole] = useState(initialRole);
+  const reviewsQuery = useListUserReviewPagesInfiniteQuery({ userId: profile.id, role });
+  const canReport = useCurrentUser().id !== profile.id && !profile.isClosed;
+  const user = role === 'owner' ? profile.asOwner : profile.asRenter;
+
+  const header = (
+    <BackHeader title={userProfileStrings.title}>
+      <Row gap="md">
+        <Avatar name={user.firstName} url={user.avatarUrl} size={64} hasRing />
+        <Column fill gap="none">
+          <Text role="heading" variant="heading" color="onHeader" numberOfLines={1}>
+            {user.firstName}
+          </Text>
+          <Text variant="small" color="accent">
+            {describeStatus(profile)}
+          </Text>
+        </Column>
+        {user.superOwner && <SuperOwnerBadge />}
+      </Row>
+      {profile.isOwner && (
+        <SegmentedControl options={ROLE_OPTIONS} value={role} onChange={setRole} />
+      )}
+    </BackHeader>
+  );
+  const listHeader = (
+    <Column>
+      <ReputationCard user={user} role={role} />
+      {canReport && (
+        <MenuCard>
+          <MenuRow
+            icon="flag-outline"
+            label={userProfileStrings.reportOrBlock(user.firstName)}
+            onPress={() => navigation.navigate('Report', { userId: profile.id })}
+          />
+        </MenuCard>
+      )}
+    </Column>
+  );
+
+  return (
+    <Screen header={header}>
+      <PagedList
+        query={reviewsQuery}
+        header={listHeader}
+        empty={
+          <EmptyState
+            icon="star-outline"
+            title={reviewStrings.emptyTitle}
+            message={reviewStrings.emptyUser(user.firstName)}
+          />
+        }
+        renderItem={(review) => (
+          <Card>
+            <ReviewRow review={review} />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactNode } from 'react';
+
+import { BackHeader, EmptyState, QueryView, Screen, ScrollBody } from '@/components/ui';
+import type { QueryState } from '@/components/ui/QueryView';
+import { handoverStrings } from '@/constants/strings/handovers';
+import { useGetBookingQuery } from '@/services/api/bookings';
+import type { BookingDetail } from '@/services/api/generated';
+
+interface QueryScreenProps<Data> {
+  title: string;
+  query: QueryState<Data>;
+  /** Returns a whole screen, whose footer can then depend on the data. */
+  children: (data: Data) => ReactNode;
+}
+
+export function QueryScreen<Data>({ title, query, children }: QueryScreenProps<Data>) {
+  if (query.currentData !== undefined) return children(query.currentData);
+  return (
+    <Screen header={<BackHeader title={title} />}>
+      <QueryView query={query}>{children}</QueryView>
+    </Screen>
+  );
+}
+
+interface TripScreenProps<Data> extends Omit<QueryScreenProps<Data>, 'children'> {
+  bookingId: string;
+  children: (booking: BookingDetail, data: Data) => ReactNode;
+}
+
+/** Renders `children` once both the booking and `query` have loaded. */
+export function TripScreen<Data>({ bookingId, title, query, children }: TripScreenProps<Data>) {
+  const bookingQuery = useGetBookingQuery({ bookingId });
+  const booking = bookingQuery.currentData;
+  const data = query.currentData;
+  const combinedQuery = {
+    currentData: booking && data ? { booking, data } : undefined,
+    error: bookingQuery.error ?? query.error,
+    isFetching: bookingQuery.isFetching || query.isFetching,
+    refetch: () => Promise.all([bookingQuery.refetch(), query.refetch()]),
+  };
+  return (
+    <QueryScreen title={title} query={combinedQuery}>
+      {(loaded) => children(loaded.booking, loaded.data)}
+    </QueryScreen>
+  );
+}
+
+interface TripEmptyScreenProps extends Omit<ComponentProps<typeof EmptyState>, 'action'> {
+  bookingId: string;
+  screenTitle: string;
+}
+
+/** Explains why a trip has nothing to do or show here, and leads back to it. */
+export function TripEmptyScreen({ bookingId, screenTitle, ...emptyState }: TripEmptyScreenProps) {
+  const navigation = useNavigation();
+  const openTrip = () => navigation.navigate('TripDetail', { bookingId }, { pop: true });
+  return (
+    <Screen header={<BackHeader title={screenTitle} />}>
+      <ScrollBody>
+        <EmptyState
+          {...emptyState}
+          action={{ label: handoverStrings.viewTrip, onPress: openTrip }}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

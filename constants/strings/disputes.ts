@@ -1,0 +1,80 @@
+export const reasonStrings = {
+  damage: { label: 'Damage', description: 'Something was scratched, broken or lost.' },
+  no_show: { label: 'No-show', description: 'Nobody came to the handover.' },
+  not_returned: { label: 'Not returned', description: 'It’s overdue and hasn’t come back.' },
+  not_as_described: { label: 'Not as described', description: 'It differs from the listing.' },
+} as const;
+
+export const statementStrings = {
+  text: 'What happened?',
+  textPlaceholder: 'Say what you saw, and when.',
+  textRequired: 'Tell us what happened.',
+  photos: 'Photos',
+  photosHint: 'Optional. We already have any check-in and check-out photos.',
+  photoLabel: (position: number) => `Photo ${position}`,
+  takePhoto: 'Camera',
+  choosePhotos: 'Library',
+} as const;
+
+export const reportStrings = {
+  title: 'Report a problem',
+  reason: 'What kind of problem?',
+  reasonRequired: 'Choose the kind of problem.',
+  claim: {
+    owner: 'Amount you’re asking for (optional)',
+    renter: 'Refund you’re asking for (optional)',
+  },
+  claimHint: {
+    owner: (limit: string) => `Up to ${limit}, the deposit.`,
+    renter: (limit: string) => `Up to ${limit}, the rental price.`,
+  },
+  invalidClaim: 'Enter an amount, such as 150.',
+  consequenceTitle: 'What happens next',
+  consequence: (name: string) =>
+    `${name} has 72 hours to answer, and then we decide. No money moves until we do. A trip can have only one report.`,
+  submit: 'Send report',
+  sent: 'Your report is sent',
+  closedTitle: 'You can’t report this trip',
+  closedMessage: 'A trip can be reported once, from its start until 24 hours after it ends.',
+} as const;
+
+export const disputeStrings = {
+  title: 'Reported problem',
+  status: {
+    decided: 'Decided',
+    answerNeeded: 'Your answer is needed',
+    inReview: 'We’re reviewing it',
+    waitingFor: (name: string) => `Waiting for ${name}`,
+  },
+  open: 'View case',
+  loadFailed: 'We couldn’t load the reported problem.',
+  answer: 'Give your side',
+  reportedByYou: 'You reported a problem',
+  reportedBy: (name: string) => `${name} reported a problem`,
+  nobodyCheckedIn: 'Nobody checked in',
+  youAnswered: 'You answered',
+  answeredBy: (name: string) => `${name} answered`,
+  yourAnswer: 'Your answer',
+  answerOf: (name: string) => `${name}’s answer`,
+  answerDue: (deadline: string) => `By ${deadline}`,
+  answerOverdue: 'The deadline has passed, so we may decide without it',
+  noAnswer: 'None was given',
+  weDecide: 'We decide',
+  weDecided: 'We decided',
+  noMoneyMoves: 'No money moves until then',
+  yourSide: 'Your side',
+  sideOf: (name: string) => `${name}’s side`,
+  claim: (name: string) => `${name} asked for`,
+  ownClaim: 'You asked for',
+  statementPhoto: (title: string, position: number) => `${title}, photo ${position}`,
+  compare: 'Compare handover photos',
+  submitAnswer: 'Send your answer',
+  answerHint: (name: string) => `${name} and our team can read this. You can answer once.`,
+  answerSent: 'Your answer is sent',
+  decisionTitle: 'Our decision',
+  refundToYou: 'Refunded to you',
+  refundTo: (name: string) => `Refunded to ${name}`,
+  yourEarning: 'Your earning for the trip',
+  awardToYou: 'Awarded from the deposit',
+  awardFromYou: 'Charged from your deposit',
+} as const;

@@ -1,0 +1,35 @@
+import { generatedApi, type DamageRecordPage, type ListDamageRecordsApiArg } from './generated';
+import { definePagedQuery, type Cursor } from './pagination';
+
+export const handoversApi = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      checkIn: { invalidatesTags: ['Bookings'] },
+      checkOut: { invalidatesTags: ['Bookings', 'Earnings', 'Handovers'] },
+      // The server announces the other party's photos as a change of the booking.
+      getHandovers: { providesTags: ['Bookings', 'Handovers'] },
+    },
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listDamageRecordPages: build.infiniteQuery<DamageRecordPage, ListDamageRecordsApiArg, Cursor>(
+        {
+          ...definePagedQuery(({ listingId, isRepaired }: ListDamageRecordsApiArg) => ({
+            url: `/listings/${listingId}/damage-records`,
+            params: { isRepaired },
+          })),
+          providesTags: ['Handovers'],
+        },
+      ),
+    }),
+  });
+
+export const {
+  useAddHandoverPhotosMutation,
+  useCheckInMutation,
+  useCheckOutMutation,
+  useGetHandoversQuery,
+  useLazyGetBookingAtTimeQuery,
+  useListDamageRecordPagesInfiniteQuery,
+  useUpdateDamageRecordMutation,
+} = handoversApi;
