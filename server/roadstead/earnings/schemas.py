@@ -79,7 +79,7 @@ class TripEarningStatus(StrEnum):
 
 
 class TripEarning(ApiModel):
-    booking_id: UUID
+    id: UUID = Field(description="The booking's id.")
     listing_title: str
     listing_kind: ListingKind
     photo_url: str | None

@@ -36,7 +36,7 @@ def build_trip_earning(booking: Booking, entries: list[LedgerEntry], now: dateti
     award = sum(entry.amount for entry in entries if entry.reason == LedgerReason.DEPOSIT_AWARD)
     available_at = max(entry.available_at for entry in entries)
     return TripEarning(
-        booking_id=booking.id,
+        id=booking.id,
         listing_title=booking.listing_title,
         listing_kind=booking.listing_kind,
         photo_url=build_image_url(booking.cover_image_id) if booking.cover_image_id else None,
