@@ -22,7 +22,7 @@ export function AvailabilityStep({ wizard, listing }: WizardStepProps) {
           icon="calendar-remove-outline"
           label={strings.blockDates}
           description={strings.blockDatesHint}
-          onPress={() => navigation.navigate('OwnerCalendar', { listingId })}
+          onPress={() => navigation.navigate('OwnerCalendar', { listingId, hidesSettings: true })}
         />
         <MenuRow
           icon="calendar-sync-outline"

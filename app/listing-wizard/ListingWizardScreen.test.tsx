@@ -109,7 +109,7 @@ test('the price step shows the earning that the server calculates', async () => 
 test('the summary links to the step of a missing field', async () => {
   await renderWizard({ missingFields: [MISSING_PHOTO] }, 'summary');
 
-  await pressButton(MISSING_PHOTO.message);
+  await pressButton(/You have 3 so far/);
 
   expect(screen.getByText('Show it from every side')).toBeOnTheScreen();
 });

@@ -2,7 +2,15 @@ import { useEffect, useState } from 'react';
 
 import { PhotoActionsSheet } from '@/components/listing-wizard/PhotoActionsSheet';
 import { WizardForm } from '@/components/listing-wizard/WizardForm';
-import { Button, FieldError, IconRow, PhotoGrid, PhotoTile, UploadArea } from '@/components/ui';
+import {
+  Button,
+  FieldError,
+  IconRow,
+  Notice,
+  PhotoGrid,
+  PhotoTile,
+  UploadArea,
+} from '@/components/ui';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
 import type { WizardStepProps } from '@/hooks/useListingWizard';
 import { usePhotoUploads } from '@/hooks/usePhotoUploads';
@@ -54,8 +62,11 @@ export function PhotosStep({ wizard, listing }: WizardStepProps) {
           <UploadArea label={strings.addPhotos} onPress={() => uploads.pickPhotos('library')} />
         )}
       </PhotoGrid>
-      {uploadError ? <FieldError message={strings.photosFailed(uploadError)} /> : null}
-      <FieldError message={countError} />
+      {uploadError ? (
+        <Notice tone="error" title={strings.photosFailed} message={uploadError} />
+      ) : (
+        <FieldError message={countError} />
+      )}
       {photos.length > 1 && <IconRow icon="gesture-tap" text={strings.reorderHint} />}
       {canAddPhotos && (
         <Button

@@ -5,7 +5,7 @@ import { toast } from 'sonner-native';
 import { SummaryRows } from '@/components/listing-wizard/SummaryRows';
 import { WizardLayout } from '@/components/listing-wizard/WizardLayout';
 import { OwnedListingRow } from '@/components/my-listings/OwnedListingRow';
-import { Button, Column, MenuRow, Notice, Text } from '@/components/ui';
+import { Button, Notice } from '@/components/ui';
 import { commonStrings } from '@/constants/strings/common';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
 import { myListingsStrings } from '@/constants/strings/myListings';
@@ -13,7 +13,7 @@ import type { WizardStepProps } from '@/hooks/useListingWizard';
 import { useWizardBackGuard } from '@/hooks/useWizardBackGuard';
 import { getErrorMessage } from '@/services/api/errors';
 import { useSubmitListingMutation } from '@/services/api/listings';
-import { getStepOfField, type WizardStep } from '@/utils/wizardSteps';
+import type { WizardStep } from '@/utils/wizardSteps';
 
 export function SummaryStep({ wizard, listing }: WizardStepProps) {
   const navigation = useNavigation();
@@ -54,22 +54,6 @@ export function SummaryStep({ wizard, listing }: WizardStepProps) {
       {state === 'pending_review' && <Notice tone="waiting" message={strings.inReview} />}
       {state === 'rejected' && rejectionReason !== null && (
         <Notice tone="error" title={strings.rejectedTitle} message={rejectionReason} />
-      )}
-      {missingFields.length > 0 && (
-        <Column gap="none">
-          <Text role="heading" variant="cardTitle">
-            {strings.missingTitle}
-          </Text>
-          {missingFields.map(({ field, message }) => (
-            <MenuRow
-              isDestructive
-              key={field}
-              icon="alert-circle-outline"
-              label={message}
-              onPress={() => openStep(getStepOfField(field))}
-            />
-          ))}
-        </Column>
       )}
       <SummaryRows listing={listing} canChangeType={!wizard.isSubmitted} onOpenStep={openStep} />
       {missingFields.length === 0 && (

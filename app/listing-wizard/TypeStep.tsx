@@ -1,7 +1,9 @@
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { WizardForm } from '@/components/listing-wizard/WizardForm';
-import { OptionList, type Option } from '@/components/ui';
+import { Column, IconRow, OptionList, Text, type Option } from '@/components/ui';
+import { spacing } from '@/constants/spacing';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
 import type { ListingWizard } from '@/hooks/useListingWizard';
 import { useWizardStep } from '@/hooks/useWizardStep';
@@ -27,6 +29,18 @@ export function TypeStep({ wizard }: { wizard: ListingWizard }) {
         error={fieldState.error?.message}
         onChange={field.onChange}
       />
+      <Column style={styles.preparation}>
+        <Text role="heading" variant="cardTitle">
+          {strings.preparationTitle}
+        </Text>
+        <IconRow icon="image-multiple-outline" text={strings.preparation.photos} />
+        <IconRow icon="map-marker-outline" text={strings.preparation.address} />
+        <IconRow icon="tag-outline" text={strings.preparation.price} />
+      </Column>
     </WizardForm>
   );
 }
+
+const styles = StyleSheet.create({
+  preparation: { marginTop: spacing.md },
+});

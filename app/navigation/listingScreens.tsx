@@ -7,7 +7,8 @@ import type { LinkPaths } from './types';
 
 export type ListingParamList = {
   ListingWizard: { listingId?: string; step?: string } | undefined;
-  OwnerCalendar: { listingId: string };
+  /** The wizard hides the link to the settings, which its own form holds at that moment. */
+  OwnerCalendar: { listingId: string; hidesSettings?: boolean };
   AvailabilitySettings: { listingId: string };
 };
 

@@ -36,7 +36,7 @@ function buildDayMark(entry: OwnerCalendarEntry | undefined): DayMark | undefine
 }
 
 export function OwnerCalendarScreen({ navigation, route }: RootScreenProps<'OwnerCalendar'>) {
-  const { listingId } = route.params;
+  const { listingId, hidesSettings } = route.params;
   const calendar = useOwnerCalendar(listingId);
   const { currentData } = calendar.query;
 
@@ -48,12 +48,14 @@ export function OwnerCalendarScreen({ navigation, route }: RootScreenProps<'Owne
         <BackHeader
           title={currentData?.title || strings.calendarTitle}
           right={
-            <IconButton
-              icon="tune-variant"
-              variant="headerPlain"
-              label={strings.settingsTitle}
-              onPress={() => navigation.navigate('AvailabilitySettings', { listingId })}
-            />
+            !hidesSettings && (
+              <IconButton
+                icon="tune-variant"
+                variant="headerPlain"
+                label={strings.settingsTitle}
+                onPress={() => navigation.navigate('AvailabilitySettings', { listingId })}
+              />
+            )
           }
         >
           <WeekdayRow />

@@ -1,7 +1,8 @@
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip, Column, Divider, Row, Stepper, SwitchRow, Text } from '@/components/ui';
+import { Chip, Column, Divider, Stepper, SwitchRow, Text } from '@/components/ui';
+import { spacing } from '@/constants/spacing';
 import { availabilityStrings as strings } from '@/constants/strings/availability';
 import type { AvailabilitySettings } from '@/utils/listingForms';
 import { pluralize } from '@/utils/text';
@@ -29,7 +30,7 @@ export function AvailabilityFields({ control }: { control: Control<AvailabilityS
         <Text variant="small" color="textSecondary">
           {strings.advanceNoticeHint}
         </Text>
-        <Row wrap role="radiogroup" aria-label={strings.advanceNotice} style={styles.chips}>
+        <View role="radiogroup" aria-label={strings.advanceNotice} style={styles.chips}>
           {NOTICE_HOURS.map((hours) => (
             <Chip
               key={hours}
@@ -38,7 +39,7 @@ export function AvailabilityFields({ control }: { control: Control<AvailabilityS
               onPress={() => notice.onChange(hours)}
             />
           ))}
-        </Row>
+        </View>
       </Column>
       <Divider />
       <Stepper
@@ -62,6 +63,5 @@ export function AvailabilityFields({ control }: { control: Control<AvailabilityS
 }
 
 const styles = StyleSheet.create({
-  // The chips' touch targets already space the rows.
-  chips: { rowGap: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

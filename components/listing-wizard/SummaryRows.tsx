@@ -10,7 +10,7 @@ import { formatTimeOfDay } from '@/utils/calendarDates';
 import { formatMoney, formatPrice } from '@/utils/money';
 import { formatNumber } from '@/utils/numbers';
 import { joinFacts, pluralize } from '@/utils/text';
-import type { WizardStep } from '@/utils/wizardSteps';
+import { getStepOfField, type WizardStep } from '@/utils/wizardSteps';
 
 function describeDetails(listing: OwnedListing): string {
   return joinFacts(
@@ -24,7 +24,6 @@ function describeDetails(listing: OwnedListing): string {
 
 function describePrice(listing: OwnedListing): string {
   const { currency, dailyPrice, depositAmount } = listing;
-  if (dailyPrice === 0) return '';
   return joinFacts(
     myListingsStrings.pricePerDay(formatPrice(dailyPrice, currency)),
     strings.earningSummary(formatMoney(listing.dailyEarning, currency)),
@@ -56,7 +55,7 @@ const ROWS: { step: WizardStep; icon: IconName; describe: (listing: OwnedListing
   {
     step: 'location',
     icon: 'map-marker-outline',
-    describe: ({ addressText, placeLabel }) => addressText || placeLabel,
+    describe: ({ addressText }) => addressText,
   },
   { step: 'price', icon: 'tag-outline', describe: describePrice },
   { step: 'availability', icon: 'calendar-check-outline', describe: describeAvailability },
@@ -68,22 +67,30 @@ interface SummaryRowsProps {
   onOpenStep: (step: WizardStep) => void;
 }
 
-/** One row for each step, with what the step holds. */
+/** One row for each step, with what the step holds or still lacks. */
 export function SummaryRows({ listing, canChangeType, onOpenStep }: SummaryRowsProps) {
   const rows = ROWS.filter(({ step }) => canChangeType || step !== 'type');
   return (
     <Column gap="xs">
-      {rows.map(({ step, icon, describe }) => (
-        <Fragment key={step}>
-          <Divider />
-          <MenuRow
-            icon={icon}
-            label={strings.steps[step].name}
-            description={describe(listing) || strings.notSet}
-            onPress={() => onOpenStep(step)}
-          />
-        </Fragment>
-      ))}
+      {rows.map(({ step, icon, describe }) => {
+        const missingMessages = listing.missingFields
+          .filter(({ field }) => getStepOfField(field) === step)
+          .map(({ message }) => message);
+        const isIncomplete = missingMessages.length > 0;
+        return (
+          <Fragment key={step}>
+            <Divider />
+            <MenuRow
+              isDestructive={isIncomplete}
+              icon={isIncomplete ? 'alert-circle-outline' : icon}
+              label={strings.steps[step].name}
+              description={isIncomplete ? missingMessages.join(' ') : describe(listing)}
+              value={isIncomplete ? strings.finish : undefined}
+              onPress={() => onOpenStep(step)}
+            />
+          </Fragment>
+        );
+      })}
     </Column>
   );
 }

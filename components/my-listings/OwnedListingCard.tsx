@@ -39,7 +39,7 @@ export function OwnedListingCard({ listing, onOpenMenu }: OwnedListingCardProps)
     <Card padding="compact">
       <Row gap="none" style={styles.summary}>
         <Touchable onPress={isApproved ? openPreview : openWizard} style={styles.row}>
-          <OwnedListingRow listing={listing} />
+          <OwnedListingRow listing={listing} showsProgress={state === 'draft'} />
         </Touchable>
         <IconButton
           icon="dots-vertical"
@@ -49,12 +49,15 @@ export function OwnedListingCard({ listing, onOpenMenu }: OwnedListingCardProps)
         />
       </Row>
       {state === 'rejected' && rejectionReason !== null && (
-        <Notice
-          tone="neutral"
-          icon="message-alert-outline"
-          message={rejectionReason}
-          action={{ label: strings.correct, onPress: openWizard }}
-        />
+        <Column gap="xs" style={styles.actions}>
+          <Notice tone="neutral" icon="message-alert-outline" message={rejectionReason} />
+          <CardAction
+            icon="pencil-outline"
+            label={strings.correct}
+            title={title}
+            onPress={openWizard}
+          />
+        </Column>
       )}
       {isApproved && (
         <Column gap="xs" style={styles.actions}>

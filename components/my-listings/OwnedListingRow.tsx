@@ -18,11 +18,12 @@ export function getListingTitle({ title, kind }: OwnedListing): string {
   return title || strings.untitled[kind];
 }
 
-function describeListing(listing: OwnedListing): string {
-  if (listing.state === 'draft' && listing.missingFields.length > 0) {
-    const stepNumber = getStepNumber(findResumeStep(listing.missingFields));
-    return commonStrings.stepPosition(stepNumber, WIZARD_STEPS.length);
-  }
+function describeProgress({ missingFields }: OwnedListing): string {
+  const stepNumber = getStepNumber(findResumeStep(missingFields));
+  return commonStrings.stepPosition(stepNumber, WIZARD_STEPS.length);
+}
+
+function describePriceAndTrips(listing: OwnedListing): string {
   return joinFacts(
     listing.dailyPrice > 0 &&
       strings.pricePerDay(formatPrice(listing.dailyPrice, listing.currency)),
@@ -30,12 +31,20 @@ function describeListing(listing: OwnedListing): string {
   );
 }
 
-export function OwnedListingRow({ listing }: { listing: OwnedListing }) {
+interface OwnedListingRowProps {
+  listing: OwnedListing;
+  /** Shows the step at which the wizard resumes instead of the price. */
+  showsProgress?: boolean;
+}
+
+export function OwnedListingRow({ listing, showsProgress }: OwnedListingRowProps) {
   return (
     <ThumbnailRow
       imageUrl={listing.photos[0]}
       title={getListingTitle(listing)}
-      subtitle={describeListing(listing)}
+      subtitle={
+        showsProgress ? describeProgress(listing) : describePriceAndTrips(listing) || undefined
+      }
     >
       <Badge label={strings.states[listing.state]} {...STATE_BADGES[listing.state]} />
     </ThumbnailRow>

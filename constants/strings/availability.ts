@@ -17,7 +17,7 @@ export const availabilityStrings = {
   noNotice: 'None',
   hour: 'hour',
   minimumDays: 'Shortest trip',
-  minimumDaysHint: 'Renters can’t book fewer days.',
+  minimumDaysHint: 'The fewest days to book.',
   turnaround: 'Same-day turnaround',
   turnaroundHint: 'A new trip can start on the day another one is returned.',
   blockDates: 'Block dates',

@@ -51,6 +51,13 @@ export const listingWizardStrings = {
     boat: { label: 'Boat', description: 'A motorboat, sailboat or yacht' },
   },
 
+  preparationTitle: 'What you’ll need',
+  preparation: {
+    photos: 'At least 4 clear photos, taken in daylight',
+    address: 'The address where renters pick it up',
+    price: 'A daily price, and a deposit if you want one',
+  },
+
   title: 'Title',
   titlePlaceholders: { vehicle: 'Family SUV with seven seats', boat: 'Day cruiser with sun deck' },
   make: 'Make',
@@ -79,7 +86,7 @@ export const listingWizardStrings = {
   moveEarlier: 'Move earlier',
   moveLater: 'Move later',
   removePhoto: 'Remove photo',
-  photosFailed: (cause: string) => `${cause} Retry or remove the photo to continue.`,
+  photosFailed: 'Retry or remove the photo to continue',
 
   place: 'Town or city',
   useCurrentLocation: 'Use my current location',
@@ -110,12 +117,11 @@ export const listingWizardStrings = {
   },
   inReview: 'We’re reviewing this listing, and will tell you as soon as it’s done.',
   rejectedTitle: 'Please change this first',
-  missingTitle: 'Still to do',
-  notSet: 'Not set yet',
+  finish: 'Finish',
   seat: 'seat',
   photo: 'photo',
   lengthInFeet: (length: string) => `${length} ft`,
-  earningSummary: (earning: string) => `you earn ${earning}`,
+  earningSummary: (earning: string) => `You earn ${earning}`,
   depositSummary: (deposit: string) => `${deposit} deposit`,
   noDeposit: 'No deposit',
   handoverSummary: (time: string) => `Pick-up at ${time}`,
