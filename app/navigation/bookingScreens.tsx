@@ -1,3 +1,8 @@
+import { CheckoutScreen } from '@/app/booking/CheckoutScreen';
+import { ReceiptScreen } from '@/app/booking/ReceiptScreen';
+import { ReplaceCardScreen } from '@/app/booking/ReplaceCardScreen';
+import { TripDetailScreen } from '@/app/booking/TripDetailScreen';
+
 import { Stack } from './stack';
 import type { LinkPaths } from './types';
 
@@ -15,4 +20,11 @@ export const bookingLinks: LinkPaths<BookingParamList> = {
   Receipt: 'trips/:bookingId/receipt',
 };
 
-export const bookingScreens = <Stack.Group>{null}</Stack.Group>;
+export const bookingScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Checkout" component={CheckoutScreen} />
+    <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+    <Stack.Screen name="ReplaceCard" component={ReplaceCardScreen} />
+    <Stack.Screen name="Receipt" component={ReceiptScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Avatar, Column, Icon, Rating, Row, Text, Touchable } from '@/components/ui';
+import { spacing } from '@/constants/spacing';
+import { tripDetailStrings } from '@/constants/strings/tripDetail';
+import { requestsStrings } from '@/constants/strings/trips';
+import type { BookingSummary, LicenceStatus } from '@/services/api/generated';
+
+function LicenceMark({ status }: { status: LicenceStatus }) {
+  const isApproved = status === 'approved';
+  return (
+    <Row gap="xs">
+      <Icon
+        name={isApproved ? 'check-decagram' : 'card-account-details-outline'}
+        size={14}
+        color={isApproved ? 'success' : 'textSecondary'}
+      />
+      <Text variant="caption" color="textSecondary">
+        {requestsStrings.licence[status]}
+      </Text>
+    </Row>
+  );
+}
+
+interface PartyRowProps {
+  booking: BookingSummary;
+  fullName?: string | null;
+  right: ReactNode;
+}
+
+/** The other party of `booking`, as a link to their profile. */
+export function PartyRow({ booking: { otherParty, role }, fullName, right }: PartyRowProps) {
+  const navigation = useNavigation();
+  const name = fullName ?? otherParty.firstName;
+  const otherRole = role === 'owner' ? 'renter' : 'owner';
+  return (
+    <Row>
+      <Touchable
+        accessibilityHint={tripDetailStrings.profileLabel(otherParty.firstName)}
+        onPress={() =>
+          navigation.navigate('UserProfile', { userId: otherParty.id, role: otherRole })
+        }
+        style={styles.profile}
+      >
+        <Avatar name={name} url={otherParty.avatarUrl} />
+        <Column fill gap="none">
+          <Text variant="cardTitle" numberOfLines={2}>
+            {name}
+          </Text>
+          <Row wrap style={styles.facts}>
+            <Rating average={otherParty.ratingAvg} count={otherParty.ratingCount} />
+            {otherRole === 'renter' && <LicenceMark status={otherParty.licenceStatus} />}
+          </Row>
+        </Column>
+      </Touchable>
+      {right}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  facts: { rowGap: 0 },
+});

@@ -1,0 +1,66 @@
+import { toast } from 'sonner-native';
+
+import { Button, Card, Column, ConfirmSheet, IconCircle, Row, Text } from '@/components/ui';
+import { weatherStrings as strings } from '@/constants/strings/tripDetail';
+import { showErrorToast } from '@/hooks/toasts';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import {
+  useAcceptWeatherCancellationMutation,
+  useDismissWeatherCancellationMutation,
+} from '@/services/api/bookings';
+import type { BookingDetail } from '@/services/api/generated';
+import { formatMoney } from '@/utils/money';
+
+/** An open proposal to cancel for weather, for the party who made it or the one who answers. */
+export function WeatherProposalCard({ booking }: { booking: BookingDetail }) {
+  const request = { bookingId: booking.id };
+  const [acceptProposal] = useAcceptWeatherCancellationMutation();
+  const [dismissProposal, dismissal] = useDismissWeatherCancellationMutation();
+  const agreement = useConfirmation(() => acceptProposal(request).unwrap(), strings.cancelled);
+  const name = booking.otherParty.firstName;
+  const isOwnProposal = booking.weatherProposedBy === booking.role;
+  const consequence = strings.consequence(formatMoney(booking.total, booking.currency));
+
+  function dismiss() {
+    dismissProposal(request)
+      .unwrap()
+      .then(() => toast.success(strings.dismissed), showErrorToast);
+  }
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconCircle icon="weather-windy" />
+        <Column fill gap="xs">
+          <Text role="heading" variant="cardTitle">
+            {isOwnProposal ? strings.waitingTitle(name) : strings.receivedTitle(name)}
+          </Text>
+          <Text variant="small" color="textSecondary">
+            {isOwnProposal ? strings.waitingMessage : consequence}
+          </Text>
+        </Column>
+      </Row>
+      <Row gap="md">
+        <Button
+          fill
+          variant="outline"
+          size="small"
+          label={isOwnProposal ? strings.withdraw : strings.refuse}
+          loading={dismissal.isLoading}
+          onPress={dismiss}
+        />
+        {booking.allowedActions.includes('accept_weather_cancellation') && (
+          <Button fill size="small" label={strings.agree} onPress={agreement.open} />
+        )}
+      </Row>
+      <ConfirmSheet
+        {...agreement.sheetProps}
+        isDestructive
+        title={strings.agreeTitle}
+        message={consequence}
+        confirmLabel={strings.confirmAgreement}
+        cancelLabel={strings.notNow}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+export const tripsStrings = {
+  title: 'Trips',
+  defaultSubtitle: 'Everything you have booked',
+  startsIn: (duration: string) => `Your next one starts in ${duration}`,
+  readyForCheckIn: 'Your trip is ready for check-in',
+  inProgress: (trips: string) => `${trips} in progress`,
+  waiting: (requests: string) => `${requests} waiting for an answer`,
+  segmentsLabel: 'Trips to show',
+  segments: { pending: 'Pending', upcoming: 'Upcoming', active: 'Active', past: 'Past' },
+  explore: 'Explore',
+  dueBack: (time: string) => `Due back ${time}`,
+  neverBookedTitle: 'No trips yet — explore',
+  emptyTitles: {
+    upcoming: 'Nothing coming up',
+    active: 'No trip in progress',
+    past: 'No past trips',
+  },
+  emptyMessage: 'Find a car for the weekend or a boat for the day.',
+};
+
+export const requestsStrings = {
+  title: 'Requests',
+  waiting: (count: number) => `${count} waiting for your answer`,
+  defaultSubtitle: 'Trips on your listings',
+  allAnswered: 'Nothing is waiting for you',
+  forYou: 'for you',
+  accept: 'Accept',
+  decline: 'Decline',
+  acceptLabel: (name: string) => `Accept ${name}’s request`,
+  declineLabel: (name: string) => `Decline ${name}’s request`,
+  accepted: (name: string) => `${name}’s trip is confirmed`,
+  declined: 'Request declined',
+  declineTitle: (name: string) => `Decline ${name}’s request?`,
+  declineMessage: (name: string) =>
+    `${name} is told at once and isn’t charged. Declining counts as an answer in time.`,
+  confirmDecline: 'Decline request',
+  keep: 'Keep it',
+  licence: {
+    approved: 'Licence',
+    pending: 'Licence in review',
+    rejected: 'No valid licence',
+    missing: 'No licence',
+  },
+  viewListings: 'View my listings',
+  empty: {
+    pending: {
+      title: 'No requests waiting',
+      message: 'When someone asks to book, you have 24 hours to answer here.',
+    },
+    upcoming: { title: 'No upcoming trips', message: 'Requests that you accept show up here.' },
+    active: { title: 'Nothing is out right now', message: 'A trip moves here at check-in.' },
+    past: { title: 'No past trips', message: 'Finished and cancelled trips are kept here.' },
+  },
+};
+
+export const statusStrings = {
+  cardNeeded: 'Card needed',
+  waitingFor: (name: string) => `Waiting for ${name}`,
+  needsAnswer: 'Needs your answer',
+  noDeposit: 'Deposit not held',
+  weatherProposed: 'Weather cancellation proposed',
+  overdue: 'Overdue',
+  withdrawn: 'Withdrawn',
+  awaitingReview: 'Completed · review it',
+  requested: 'Requested',
+  confirmed: 'Confirmed',
+  active: 'In progress',
+  completed: 'Completed',
+  declined: 'Declined',
+  expired: 'Expired',
+  cancelled: 'Cancelled',
+  disputed: 'Problem reported',
+};

@@ -1,0 +1,61 @@
+import { useCreateBookingMutation, useGetQuoteQuery } from '@/services/api/bookings';
+import { toApiError } from '@/services/api/errors';
+import type { BookingDetail, BookingInput, GetQuoteApiArg } from '@/services/api/generated';
+
+import { useBookingPayment } from './useBookingPayment';
+import { useCardForm } from './useCardForm';
+import { useIdempotencyKey } from './useIdempotencyKey';
+import { useIsOffline } from './useIsOffline';
+
+/** Statuses that say this trip cannot be booked, so that Retry would not help. */
+const REFUSAL_STATUSES = [404, 409, 422];
+
+function getQuoteRefusal(error: unknown): string | null {
+  if (!error) return null;
+  const { status, message } = toApiError(error);
+  return REFUSAL_STATUSES.includes(status ?? 0) ? message : null;
+}
+
+function isLapsed(booking: BookingDetail): boolean {
+  return booking.endedAt !== null || !(booking.paidAt || booking.allowedActions.includes('pay'));
+}
+
+export function useCheckout(trip: GetQuoteApiArg, onBooked: (booking: BookingDetail) => void) {
+  const quoteQuery = useGetQuoteQuery(trip);
+  const quote = quoteQuery.currentData;
+  const [createBooking] = useCreateBookingMutation();
+  const submitPayment = useBookingPayment();
+  const { getKey, resetKey } = useIdempotencyKey();
+  const isOffline = useIsOffline();
+
+  function sendRequest(bookingInput: BookingInput) {
+    return createBooking({ bookingInput, 'Idempotency-Key': getKey(bookingInput) }).unwrap();
+  }
+
+  /** Each attempt replays the first request, until that has lapsed. */
+  async function openRequest(bookingInput: BookingInput): Promise<BookingDetail> {
+    const booking = await sendRequest(bookingInput);
+    if (!isLapsed(booking)) return booking;
+    resetKey();
+    return sendRequest(bookingInput);
+  }
+
+  const cardForm = useCardForm(async (card) => {
+    if (!quote) return;
+    try {
+      const booking = await openRequest({ ...trip, expectedTotal: quote.total });
+      // It is paid already when only the response to the previous attempt was lost.
+      onBooked(booking.paidAt ? booking : await submitPayment(booking.id, card));
+    } catch (error) {
+      if (getQuoteRefusal(error)) void quoteQuery.refetch();
+      throw error;
+    }
+  });
+
+  return {
+    quoteQuery,
+    quoteRefusal: getQuoteRefusal(quoteQuery.error),
+    cardForm,
+    canSubmit: quote !== undefined && quote.missingLicence === null && !isOffline,
+  };
+}
