@@ -13,7 +13,7 @@ import { useSearchListingPagesInfiniteQuery } from '@/services/api/search';
 import { createRegion, WORLD_REGION } from '@/utils/mapRegion';
 import { buildSearchParameters } from '@/utils/searchCriteria';
 
-const MAP_SPAN_KM = 18;
+const MAP_SPAN_KM = 24;
 
 export function ExploreScreen() {
   const criteria = useSearchCriteria();

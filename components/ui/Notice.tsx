@@ -59,7 +59,7 @@ export function Notice({ message, title, tone = 'accent', icon, value, action }:
             {message}
           </Text>
         </Column>
-        {action && <TextLink {...action} color={roles.text} />}
+        {action && <TextLink {...action} color={roles.text} isUnderlined />}
       </Column>
       {value !== undefined && <Text variant="smallStrong">{value}</Text>}
     </Row>

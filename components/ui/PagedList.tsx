@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/spacing';
@@ -48,8 +49,14 @@ export function PagedList<Item extends { id: string }>({
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
 
+  // A list that is mounted beneath a deep-linked screen has no size, and would render every row.
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  if (!hasBeenFocused) return null;
+
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
+    if (isFocused && query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
       query.fetchNextPage();
   }
 

@@ -9,13 +9,14 @@ import { Touchable } from './Touchable';
 
 interface TextLinkProps extends Action {
   color?: ColorRole;
+  isUnderlined?: boolean;
 }
 
 /** An inline action. The negative margin gives it a full touch target in a one-line row. */
-export function TextLink({ label, onPress, color = 'accentText' }: TextLinkProps) {
+export function TextLink({ label, onPress, color = 'accentText', isUnderlined }: TextLinkProps) {
   return (
     <Touchable onPress={onPress} style={styles.link}>
-      <Text variant="smallStrong" color={color}>
+      <Text variant="smallStrong" color={color} style={isUnderlined && styles.underlined}>
         {label}
       </Text>
     </Touchable>
@@ -23,6 +24,7 @@ export function TextLink({ label, onPress, color = 'accentText' }: TextLinkProps
 }
 
 const styles = StyleSheet.create({
+  underlined: { textDecorationLine: 'underline' },
   link: {
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
