@@ -1,7 +1,7 @@
 """The indexes behind search, one for each order in which it reads live listings.
 
 Each covers every column that a filter or the availability rule reads, so a listing that does not
-match costs no table access. `tests/search/test_query_plans.py` fails when a column is missing.
+match costs no table access. `tests/search/test_indexes.py` fails when a column is missing.
 """
 
 from sqlalchemy import ColumnElement, Index, func, text

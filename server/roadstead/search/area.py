@@ -2,9 +2,9 @@
 
 import math
 
-from sqlalchemy import Boolean, Double, Integer, bindparam, func, literal_column
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Boolean, Double, Integer, func, literal_column
 
+from roadstead.core.sql import bind_array
 from roadstead.models.listing import Listing
 from roadstead.places.geometry import (
     CENTER,
@@ -25,7 +25,7 @@ IS_IN_RADIUS = DISTANCE <= RADIUS
 IS_IN_BOX = Listing.public_point.op("<@", return_type=Boolean)(
     func.cube_enlarge(CENTER, RADIUS, literal_column("3"))
 )
-CELLS = bindparam("cells", type_=ARRAY(Integer))
+CELLS = func.unnest(bind_array("cells", Integer())).table_valued("cell").render_derived()
 
 
 def list_cell_indexes(low_degrees: float, high_degrees: float) -> range:
@@ -50,4 +50,4 @@ def list_cells(lat: float, lng: float) -> list[int]:
 
 
 def build_area_parameters(lat: float, lng: float) -> dict[str, object]:
-    return {**build_center_parameters(lat, lng), CELLS.key: list_cells(lat, lng)}
+    return {**build_center_parameters(lat, lng), "cells": list_cells(lat, lng)}

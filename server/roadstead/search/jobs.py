@@ -44,7 +44,7 @@ async def send_alert(context: Context, alert_id: UUID) -> None:
         category=NotificationCategory.ALERTS,
         title="Your dates are free",
         body=f"{listing.title} is now available for {dates}.",
-        link=f"listings/{listing.id}",
+        link=f"listings/{listing.id}?startDate={alert.start_date}&endDate={alert.end_date}",
         actor_id=listing.owner_id,
     )
     await create_notification(context, alert.user_id, content)

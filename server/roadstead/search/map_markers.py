@@ -2,11 +2,10 @@
 
 from functools import cache
 
-from sqlalchemy import Boolean, Double, Row, Select, Text, bindparam, func, select, true
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Boolean, Double, Row, Select, Text, func, select, true
 
 from roadstead.core.context import Context
-from roadstead.core.sql import inline_constant
+from roadstead.core.sql import bind_array, inline_constant
 from roadstead.listings.public_grid import COORDINATE_DECIMALS
 from roadstead.models.listing import Listing
 from roadstead.models.search_indexes import MAP_POINT
@@ -38,7 +37,7 @@ SELECT_PINS = select(
 def select_tile_matches(has_dates: bool) -> Select[*tuple[object, ...]]:
     """Select each tile's number, the count, centre and extent of its matches, and one of them."""
     tiles = (
-        func.unnest(*(bindparam(edge, type_=ARRAY(Double)) for edge in EDGES))
+        func.unnest(*(bind_array(edge, Double()) for edge in EDGES))
         .table_valued(*EDGES, with_ordinality="number")
         .render_derived()
     )

@@ -12,7 +12,6 @@ from sqlalchemy import (
     Subquery,
     Uuid,
     and_,
-    any_,
     bindparam,
     exists,
     func,
@@ -81,9 +80,8 @@ def select_candidates(
         return first_matches.subquery()
     if sort in PRICE_SORTS:
         first_matches = first_matches.where(Listing.currency == CURRENCY)
-    cells = func.unnest(CELLS).table_valued("cell").render_derived()
-    cell_matches = first_matches.where(Listing.cell == cells.c.cell, IS_IN_RADIUS).lateral()
-    return select(cell_matches).select_from(cells).join(cell_matches, true()).subquery()
+    cell_matches = first_matches.where(Listing.cell == CELLS.c.cell, IS_IN_RADIUS).lateral()
+    return select(cell_matches).select_from(CELLS).join(cell_matches, true()).subquery()
 
 
 def select_match_count(has_place: bool, predicate: ColumnElement[bool]) -> Select[int]:
@@ -129,7 +127,7 @@ def select_page(
 def select_has_other_currencies(has_dates: bool) -> Select[bool]:
     """Select whether a listing would match, were it not priced in another currency."""
     nearby_match = exists().where(
-        Listing.cell == any_(CELLS), IS_IN_RADIUS, build_match_predicate(has_dates)
+        Listing.cell == CELLS.c.cell, IS_IN_RADIUS, build_match_predicate(has_dates)
     )
     # Each inequality is a range of the price index; "<>" would read every listing of the cells.
     return select(
