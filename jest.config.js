@@ -9,6 +9,7 @@ const TRANSPILED_PACKAGES = [
   '@reduxjs/toolkit',
   '@shopify/flash-list',
   '@gorhom',
+  '@notifee',
   'immer',
   'react-redux',
   'sonner-native',

@@ -106,7 +106,7 @@ test('a chosen avatar is saved', async ({ openApp, createUser }) => {
 
 test('an added boating licence goes to review', async ({ openApp, createUser }) => {
   const user = await createUser();
-  const page = await openApp(user, '/profile/licences');
+  const page = await openApp(user, '/licences');
 
   await addLicencePhoto(page, 'Add boating licence');
 

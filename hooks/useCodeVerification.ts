@@ -4,6 +4,7 @@ import { toast } from 'sonner-native';
 
 import { signInStrings } from '@/constants/strings/account';
 import { useRequestCodeMutation, useSignInMutation } from '@/services/api/account';
+import { toApiError } from '@/services/api/errors';
 import type { SignInAddress } from '@/services/api/generated';
 import { useAppDispatch } from '@/stores/hooks';
 import { startSession } from '@/stores/sessionActions';
@@ -29,6 +30,8 @@ export function useCodeVerification(signInAddress: SignInAddress, resendAfterSec
       const session = await signIn({ signInRequest: { ...signInAddress, code } }).unwrap();
       await dispatch(startSession(session));
     } catch (error) {
+      // A refused code makes room for the next attempt. After a network failure it can be resent.
+      if (toApiError(error).fields.code) form.setValue('code', '');
       setFormErrors(form, error);
     }
   });

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useGetSignInOptionsQuery, useRequestCodeMutation } from '@/services/api/account';
+import { toApiError } from '@/services/api/errors';
 import { signInSchemas, type SignInMethod } from '@/utils/accountSchemas';
 
 import { setFormErrors } from './formErrors';
@@ -13,6 +14,7 @@ export function useSignInForm() {
   const { data: options } = useGetSignInOptionsQuery();
   const [requestCode] = useRequestCodeMutation();
   const [method, setMethod] = useState<SignInMethod>('email');
+  const lastRecipient = useRef<string | null>(null);
   const form = useForm({
     defaultValues: { email: '', phone: '' },
     resolver: zodResolver(signInSchemas[method]),
@@ -23,15 +25,23 @@ export function useSignInForm() {
     setMethod(nextMethod);
   }
 
-  const submit = form.handleSubmit(async (values) => {
+  async function sendCode(values: Record<SignInMethod, string>): Promise<void> {
     const signInAddress = { [method]: values[method] };
     try {
       const { resendAfterSeconds } = await requestCode({ signInAddress }).unwrap();
+      lastRecipient.current = values[method];
       navigation.navigate('VerifyCode', { ...signInAddress, resendAfterSeconds });
     } catch (error) {
-      setFormErrors(form, error);
+      // A user who went back from code entry is refused a new code, but still has the first one.
+      if (toApiError(error).status === 429 && lastRecipient.current === values[method]) {
+        navigation.navigate('VerifyCode', { ...signInAddress, resendAfterSeconds: 0 });
+      } else {
+        setFormErrors(form, error);
+      }
     }
-  });
+  }
+
+  const submit = () => form.handleSubmit(sendCode)();
 
   return { form, method, changeMethod, isSmsAvailable: options?.smsAvailable ?? false, submit };
 }

@@ -2,7 +2,7 @@ import { buildNotification } from '@/dev/api-stand-in/notifications';
 import { apiStandIn } from '@/test/apiStandIn';
 import { createTestStore } from '@/test/createTestStore';
 
-import { announceNotification, registerPushToken } from './notificationActions';
+import { announceNotification, receivePush, registerPushToken } from './notificationActions';
 
 describe('announceNotification', () => {
   beforeEach(() => {
@@ -37,6 +37,20 @@ describe('announceNotification', () => {
     await store.dispatch(announceNotification('accepted'));
 
     expect(device.localNotifications.show).not.toHaveBeenCalled();
+  });
+});
+
+test('receivePush shows the notification with its link as an app path', async () => {
+  const { store, device } = await createTestStore();
+
+  await store.dispatch(
+    receivePush({ title: 'Paid', body: '$120.00', link: 'roadstead://earnings' }),
+  );
+
+  expect(device.localNotifications.show).toHaveBeenCalledWith({
+    title: 'Paid',
+    body: '$120.00',
+    link: 'earnings',
   });
 });
 

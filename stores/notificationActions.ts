@@ -1,3 +1,4 @@
+import { LINK_PREFIX } from '@/constants/links';
 import { accountApi } from '@/services/api/account';
 import { notificationsApi } from '@/services/api/notifications';
 import type { DeviceNotification } from '@/services/device/types';
@@ -23,7 +24,9 @@ function showOnDevice(notification: DeviceNotification): AppThunk<Promise<void>>
 export function receivePush(notification: DeviceNotification): AppThunk<Promise<void>> {
   return (dispatch) => {
     dispatch(refreshNotifications());
-    return dispatch(showOnDevice(notification));
+    // The server pushes a full URL. As a path, it replaces the socket's copy of the notification.
+    const link = notification.link.replace(LINK_PREFIX, '');
+    return dispatch(showOnDevice({ ...notification, link }));
   };
 }
 

@@ -46,6 +46,8 @@ export function createAppStore({ apiUrl, device }: Omit<ApiDependencies, 'httpCl
         immutableCheck: false,
         serializableCheck: false,
       }).concat(generatedApi.middleware),
+    // The default waits for an animation frame, and a phone draws none in the background.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
     // Mutation arguments include card numbers, which must reach no debugging tool.
     devTools: false,
   });

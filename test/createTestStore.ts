@@ -35,6 +35,8 @@ export async function createTestStore({ user = {}, isOffline, ...options }: Test
     const me = buildMe({ ...apiStandIn.state.account.me, ...user });
     apiStandIn.state.account.me = me;
     await store.dispatch(startSession({ token: STAND_IN_TOKEN, user: me }));
+    // RootNavigator holds this subscription in the app; without it, invalidation drops the entry.
+    await store.dispatch(generatedApi.endpoints.getMe.initiate(undefined, { forceRefetch: false }));
   }
   if (isOffline) store.dispatch(networkChanged(false));
   return { store, device };

@@ -50,3 +50,12 @@ test('restarts the countdown after sending a new code', async () => {
 
   expect(await screen.findByText(/new code in (30|2\d) s/)).toBeOnTheScreen();
 });
+
+test('empties the boxes after a wrong code', async () => {
+  await renderCodeEntry();
+
+  await userEvent.paste(screen.getByLabelText('6-digit code'), '000000');
+
+  await screen.findByRole('alert');
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});

@@ -61,3 +61,14 @@ test('offers no phone sign-in when the server cannot send SMS', async () => {
 
   expect(screen.queryByRole('tab', { name: 'Phone' })).toBeNull();
 });
+
+test('reopens code entry when a second code for the same address is rate limited', async () => {
+  const { navigate } = await renderScreen(WelcomeScreen, { user: null });
+  await requestCode('E-mail address', 'sofia@example.com');
+  await waitFor(() => expect(navigate).toHaveBeenCalledTimes(1));
+  apiStandIn.fail('POST /auth/codes', 429);
+
+  await requestCode('E-mail address', 'sofia@example.com');
+
+  await waitFor(() => expect(navigate).toHaveBeenCalledTimes(2));
+});

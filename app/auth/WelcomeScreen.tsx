@@ -67,9 +67,9 @@ export function WelcomeScreen() {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="send"
-          onSubmitEditing={() => submit()}
+          onSubmitEditing={submit}
         />
-        <Button label={signInStrings.sendCode} loading={isSubmitting} onPress={() => submit()} />
+        <Button label={signInStrings.sendCode} loading={isSubmitting} onPress={submit} />
         <LegalConsent />
       </Column>
     </KeyboardAwareScrollView>

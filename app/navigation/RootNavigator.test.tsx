@@ -74,7 +74,7 @@ test('returns to Welcome after a 401', async () => {
 });
 
 test('opens the screen of a roadstead:// link', async () => {
-  jest.mocked(Linking.getInitialURL).mockResolvedValue('roadstead://profile/licences');
+  jest.mocked(Linking.getInitialURL).mockResolvedValue('roadstead://licences');
 
   await renderApp();
 
@@ -83,7 +83,7 @@ test('opens the screen of a roadstead:// link', async () => {
 
 test('opens the screen of the notification that launched the app', async () => {
   const device = createTestDevice();
-  jest.mocked(device.localNotifications.getInitialLink).mockResolvedValue('profile/licences');
+  jest.mocked(device.localNotifications.getInitialLink).mockResolvedValue('licences');
 
   await renderApp({ device });
 
@@ -94,7 +94,7 @@ test('opens the screen of a notification that is pressed while the app runs', as
   const { device } = await renderApp();
   await findHeading('Sofia Lopez');
 
-  act(() => jest.mocked(device.localNotifications.onPress).mock.lastCall?.[0]('profile/licences'));
+  act(() => jest.mocked(device.localNotifications.onPress).mock.lastCall?.[0]('licences'));
 
   expect(await findHeading('Licences')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { toast } from 'sonner-native';
 
 import { AccountLoadingScreen } from '@/app/auth/AccountLoadingScreen';
+import { OfflineTrips } from '@/components/app/OfflineTrips';
 import { ChatConnection } from '@/components/chat/ChatConnection';
 import { NotificationReceiver } from '@/components/notification/NotificationReceiver';
 import { appStrings } from '@/constants/strings/app';
@@ -84,6 +85,7 @@ export function RootNavigator() {
         <>
           <ChatConnection />
           <NotificationReceiver />
+          <OfflineTrips />
         </>
       )}
     </NavigationContainer>

@@ -12,6 +12,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useUnreadMessageCount } from '@/hooks/useUnreadMessageCount';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
+import { BackToTab } from './BackToTab';
 import { TABS, type TabDefinition } from './tabs';
 import type { TabParamList } from './types';
 
@@ -67,8 +68,14 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       initialRouteName={homeTab}
-      // Going back through the history could land on a tab of the other role.
+      // The built-in behaviours could land on a tab of the other role.
       backBehavior="none"
+      layout={({ state, children }) => (
+        <>
+          {children}
+          {homeTab && state.routes[state.index]?.name !== homeTab && <BackToTab name={homeTab} />}
+        </>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

@@ -11,7 +11,7 @@ export type AccountParamList = {
 
 export const accountLinks: LinkPaths<AccountParamList> = {
   EditProfile: 'profile/edit',
-  Licences: 'profile/licences',
+  Licences: 'licences',
 };
 
 export const accountScreens = (

@@ -6,7 +6,7 @@ export type CalendarParamList = {
 };
 
 export const calendarLinks: LinkPaths<CalendarParamList> = {
-  CalendarSync: 'my-listings/:listingId/calendar-sync',
+  CalendarSync: 'listings/:listingId/calendar-sync',
 };
 
 export const calendarScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,6 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
 
+import { LINK_PREFIX } from '@/constants/links';
 import type { LocalNotificationService } from '@/services/device/types';
 
 import { authLinks } from './authScreens';
@@ -15,8 +16,6 @@ import { listingLinks } from './listingScreens';
 import { notificationLinks } from './notificationScreens';
 import { privacyLinks } from './privacyScreens';
 import type { RootParamList } from './types';
-
-const LINK_PREFIX = 'roadstead://';
 
 const linkConfig: LinkingOptions<RootParamList>['config'] = {
   // Puts the tabs under a linked screen, so that it has somewhere to go back to.

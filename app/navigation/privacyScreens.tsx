@@ -9,7 +9,7 @@ export type PrivacyParamList = {
 };
 
 export const privacyLinks: LinkPaths<PrivacyParamList> = {
-  DeleteData: 'profile/delete-data',
+  DeleteData: 'delete-data',
   DownloadData: 'profile/download-data',
   Report: 'report',
   BlockedUsers: 'profile/blocked',

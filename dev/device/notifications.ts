@@ -35,7 +35,7 @@ export function emitTestPush(): void {
   receivedPushes.emit({
     title: 'Test notification',
     body: 'Tap to open your notification settings.',
-    link: 'notifications/settings',
+    link: 'roadstead://notifications/settings',
   });
 }
 

@@ -1,5 +1,6 @@
 import { completeProfileSetup, requestCode } from '../support/accounts';
-import { choosePhotos, setOffline } from '../support/device';
+import { LICENCE_PATH } from '../support/api';
+import { chooseFiles, setOffline } from '../support/device';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
@@ -71,12 +72,14 @@ test('Profile with a long name, and Edit profile', async ({ openApp, createUser 
 });
 
 test('Licences', async ({ openApp, signInAs }) => {
-  const page = await openApp(await signInAs('renter2@example.com'), '/profile/licences');
+  const page = await openApp(await signInAs('renter2@example.com'), '/licences');
   await page.getByRole('button', { name: 'Add boating licence' }).waitFor();
   await captureScreen(page, 'accounts/licences');
 
   await page.route(`${API_URL}/images`, (route) => route.abort());
-  await choosePhotos(page, () => page.getByRole('button', { name: 'Add boating licence' }).click());
+  await chooseFiles(page, () => page.getByRole('button', { name: 'Add boating licence' }).click(), [
+    LICENCE_PATH,
+  ]);
   await page.getByRole('button', { name: 'Retry Boating licence' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'accounts/licences-upload-failed');
 });

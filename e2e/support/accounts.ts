@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { ApiClient } from './api';
-import { choosePhotos, pickDateTime } from './device';
+import { LICENCE_PATH, type ApiClient } from './api';
+import { chooseFiles, pickDateTime } from './device';
 import { readSignInCode } from './users';
 
 export async function requestCode(page: Page, email: string): Promise<void> {
@@ -19,7 +19,9 @@ export async function addLicencePhoto(page: Page, buttonName: string): Promise<v
   const upload = page.waitForResponse(
     (response) => response.url().endsWith('/images') && response.request().method() === 'POST',
   );
-  await choosePhotos(page, () => page.getByRole('button', { name: buttonName }).click());
+  await chooseFiles(page, () => page.getByRole('button', { name: buttonName }).click(), [
+    LICENCE_PATH,
+  ]);
   await upload;
   await page.getByRole('progressbar', { name: /^Uploading/ }).waitFor({ state: 'detached' });
 }

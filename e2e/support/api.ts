@@ -11,6 +11,8 @@ export const PHOTO_PATHS = [1, 2, 3, 4].map((index) =>
   path.join(__dirname, `../../dev/assets/camera-${index}.jpg`),
 );
 
+export const LICENCE_PATH = path.join(__dirname, '../assets/licence.jpg');
+
 type FetchOptions = Parameters<APIRequestContext['fetch']>[1];
 
 /** Arranges a test's data through the real API. Every method throws unless the status is 2xx. */

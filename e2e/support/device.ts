@@ -21,15 +21,25 @@ export function setOffline(page: Page, isOffline: boolean): Promise<void> {
   return setDeviceSetting(page, 'isOffline', isOffline);
 }
 
-export async function choosePhotos(
+export async function chooseFiles(
+  page: Page,
+  openPicker: () => Promise<unknown>,
+  paths: string[],
+): Promise<void> {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
+  await chooser.setFiles(paths);
+}
+
+export function choosePhotos(
   page: Page,
   openPicker: () => Promise<unknown>,
   count = 1,
 ): Promise<void> {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
-  await chooser.setFiles(
-    Array.from({ length: count }, (_, index) => PHOTO_PATHS[index % PHOTO_PATHS.length]!),
+  const paths = Array.from(
+    { length: count },
+    (_, index) => PHOTO_PATHS[index % PHOTO_PATHS.length]!,
   );
+  return chooseFiles(page, openPicker, paths);
 }
 
 /** Sets a `DateTimeField` to `YYYY-MM-DD` or `HH:mm`, and closes its picker. */

@@ -1,14 +1,23 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page, type Route } from '@playwright/test';
+import { expect, type CDPSession, type Page, type Route } from '@playwright/test';
 
 import { setOffline } from './device';
 import { API_URL } from './environment';
 
-const STANDARD_VARIANT = { colorScheme: 'light', width: 390, height: 844 } as const;
+// The areas that a phone's status bar and home indicator cover.
+const NOTCHED_INSETS = { top: 47, bottom: 34 };
+const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
+
+const STANDARD_VARIANT = {
+  colorScheme: 'light',
+  width: 390,
+  height: 844,
+  insets: NOTCHED_INSETS,
+} as const;
 const OTHER_VARIANTS = [
-  { colorScheme: 'dark', width: 390, height: 844 },
-  { colorScheme: 'light', width: 320, height: 568 },
-  { colorScheme: 'light', width: 430, height: 932 },
+  { colorScheme: 'dark', width: 390, height: 844, insets: NOTCHED_INSETS },
+  { colorScheme: 'light', width: 320, height: 568, insets: SMALL_PHONE_INSETS },
+  { colorScheme: 'light', width: 430, height: 932, insets: NOTCHED_INSETS },
 ] as const;
 
 type Variant = typeof STANDARD_VARIANT | (typeof OTHER_VARIANTS)[number];
@@ -26,7 +35,21 @@ export async function expectNoSeriousAxeViolations(page: Page): Promise<void> {
   expect.soft(descriptions, `axe violations on ${page.url()}`).toEqual([]);
 }
 
-async function applyVariant(page: Page, { colorScheme, width, height }: Variant): Promise<void> {
+// An override lasts as long as its session, so each page keeps one.
+const devToolsSessions = new WeakMap<Page, CDPSession>();
+
+async function getDevToolsSession(page: Page): Promise<CDPSession> {
+  const session = devToolsSessions.get(page) ?? (await page.context().newCDPSession(page));
+  devToolsSessions.set(page, session);
+  return session;
+}
+
+async function applyVariant(
+  page: Page,
+  { colorScheme, width, height, insets }: Variant,
+): Promise<void> {
+  const session = await getDevToolsSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ width, height });
   await page.waitForTimeout(ANIMATION_DURATION_MS);

@@ -4,7 +4,7 @@ import type { APIRequestContext } from '@playwright/test';
 
 import type { SignInResult } from '@/services/api/generated';
 
-import { ApiClient } from './api';
+import { ApiClient, LICENCE_PATH } from './api';
 
 export interface TestUser {
   id: string;
@@ -38,7 +38,7 @@ export async function createUser(
   const user = await signInAs(request, createEmailAddress());
   if (!hasProfile) return user;
 
-  const uploadLicence = async () => (await user.api.uploadImage('licence')).id;
+  const uploadLicence = async () => (await user.api.uploadImage('licence', LICENCE_PATH)).id;
   await user.api.patch('/me', {
     fullName,
     phone: '+13055550123',

@@ -1,0 +1,2 @@
+/** The app's URL scheme, as app.config.ts registers it. */
+export const LINK_PREFIX = 'roadstead://';
