@@ -22,6 +22,9 @@ export const addTagTypes = [
   'Earnings',
   'SuperOwner',
   'Chat',
+  'Deletion',
+  'Export',
+  'Reports',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -877,6 +880,30 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Chat'],
       }),
+      getDeletionStatus: build.query<GetDeletionStatusApiResponse, GetDeletionStatusApiArg>({
+        query: () => ({ url: `/me/deletion` }),
+        providesTags: ['Deletion'],
+      }),
+      requestDeletion: build.mutation<RequestDeletionApiResponse, RequestDeletionApiArg>({
+        query: () => ({ url: `/me/deletion`, method: 'POST' }),
+        invalidatesTags: ['Deletion'],
+      }),
+      withdrawDeletion: build.mutation<WithdrawDeletionApiResponse, WithdrawDeletionApiArg>({
+        query: () => ({ url: `/me/deletion`, method: 'DELETE' }),
+        invalidatesTags: ['Deletion'],
+      }),
+      exportMyData: build.query<ExportMyDataApiResponse, ExportMyDataApiArg>({
+        query: () => ({ url: `/me/export` }),
+        providesTags: ['Export'],
+      }),
+      reportAbuse: build.mutation<ReportAbuseApiResponse, ReportAbuseApiArg>({
+        query: (queryArg) => ({
+          url: `/reports`,
+          method: 'POST',
+          body: queryArg.reportRequest,
+        }),
+        invalidatesTags: ['Reports'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1377,6 +1404,18 @@ export type MarkConversationReadApiResponse = unknown;
 export type MarkConversationReadApiArg = {
   conversationId: string;
   readMark: ReadMark;
+};
+export type GetDeletionStatusApiResponse = /** status 200 Successful Response */ DeletionStatus;
+export type GetDeletionStatusApiArg = void;
+export type RequestDeletionApiResponse = /** status 200 Successful Response */ DeletionStatus;
+export type RequestDeletionApiArg = void;
+export type WithdrawDeletionApiResponse = unknown;
+export type WithdrawDeletionApiArg = void;
+export type ExportMyDataApiResponse = /** status 200 Successful Response */ Blob;
+export type ExportMyDataApiArg = void;
+export type ReportAbuseApiResponse = unknown;
+export type ReportAbuseApiArg = {
+  reportRequest: ReportRequest;
 };
 export type Health = {
   status: 'ok';
@@ -2570,6 +2609,42 @@ export type ChatMessagePage = {
 export type ReadMark = {
   sequence: number;
 };
+export type AffectedTrip = {
+  bookingId: string;
+  title: string;
+  role: Role;
+  startDate: string;
+  endDate: string;
+  currency: string;
+  /** What the renter gets back; null if the trip goes ahead. */
+  refund: number | null;
+};
+export type OwedAmount = {
+  currency: string;
+  /** The available and the pending balance together. */
+  amount: number;
+};
+export type ClosureBlocker =
+  'open_dispute' | 'open_trip' | 'pending_payout' | 'unpaid_balance' | 'missing_payout_account';
+export type DeletionStatus = {
+  requestedAt: string | null;
+  /** The request can be undone until at least then. */
+  earliestClosureAt: string;
+  deadline: string;
+  activeListingCount: number;
+  openRequestCount: number;
+  cancelledTrips: AffectedTrip[];
+  remainingTrips: AffectedTrip[];
+  owedAmounts: OwedAmount[];
+  blockers: ClosureBlocker[];
+};
+export type ReportReason = 'scam' | 'harassment' | 'unsafe' | 'misleading' | 'offensive' | 'other';
+export type ReportRequest = {
+  userId?: string | null;
+  listingId?: string | null;
+  reason: ReportReason;
+  details?: string;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -2726,4 +2801,11 @@ export const {
   useListMessagesQuery,
   useLazyListMessagesQuery,
   useMarkConversationReadMutation,
+  useGetDeletionStatusQuery,
+  useLazyGetDeletionStatusQuery,
+  useRequestDeletionMutation,
+  useWithdrawDeletionMutation,
+  useExportMyDataQuery,
+  useLazyExportMyDataQuery,
+  useReportAbuseMutation,
 } = injectedRtkApi;
