@@ -47,7 +47,6 @@ from roadstead.outbox import runner as outbox_runner
 from roadstead.payments import tasks as payments_tasks
 from roadstead.places.router import router as places_router
 from roadstead.privacy import jobs as privacy_jobs
-from roadstead.privacy import tasks as privacy_tasks
 from roadstead.privacy.router import router as privacy_router
 from roadstead.realtime.hub import SocketHub
 from roadstead.realtime.listener import listen_for_events
@@ -55,7 +54,6 @@ from roadstead.reviews import jobs as reviews_jobs
 from roadstead.reviews import tasks as reviews_tasks
 from roadstead.reviews.router import router as reviews_router
 from roadstead.search import jobs as search_jobs
-from roadstead.search import tasks as search_tasks
 from roadstead.search.router import router as search_router
 from roadstead.super_owner import jobs as super_owner_jobs
 from roadstead.super_owner import tasks as super_owner_tasks
@@ -87,13 +85,11 @@ OUTBOX_HANDLERS = [
     *payments_tasks.OUTBOX_HANDLERS,
     *listings_tasks.OUTBOX_HANDLERS,
     *earnings_tasks.OUTBOX_HANDLERS,
-    *search_tasks.OUTBOX_HANDLERS,
     *bookings_tasks.OUTBOX_HANDLERS,
     *handovers_tasks.OUTBOX_HANDLERS,
     *reviews_tasks.OUTBOX_HANDLERS,
     *disputes_tasks.OUTBOX_HANDLERS,
     *super_owner_tasks.OUTBOX_HANDLERS,
-    *privacy_tasks.OUTBOX_HANDLERS,
 ]
 JOBS = [
     *auth_jobs.JOBS,

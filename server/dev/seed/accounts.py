@@ -50,6 +50,7 @@ ACCOUNTS = [
     Account("lucas@example.com", "Lucas Moreau", "+33639981219", date(1987, 12, 1)),
     Account("hannah@example.com", "Hannah Berg", "+447700900120", date(1996, 8, 23)),
     Account("ravi@example.com", "Ravi Patel", "+13055550121", date(1983, 5, 27)),
+    Account("tomas@example.com", "Tomas Lind", "+13055550123", date(1981, 1, 30)),
     Account(
         "elena@example.com", "Elena Rossi", "+13055550122", date(1998, 10, 8), is_verified=False
     ),

@@ -33,7 +33,8 @@ class User(Entity):
         Index(
             "ix_users_deletion_requested_at",
             "deletion_requested_at",
-            postgresql_where=text("deletion_requested_at IS NOT NULL AND closed_at IS NULL"),
+            "id",
+            postgresql_where=text("deletion_requested_at IS NOT NULL AND erased_at IS NULL"),
         ),
         Index(None, "created_at", "id"),
     )
@@ -70,6 +71,8 @@ class User(Entity):
     suspended_at: Mapped[datetime | None]
     deletion_requested_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
+    # Later than `closed_at` if a trip or a balance was still open then.
+    erased_at: Mapped[datetime | None]
 
     @property
     def first_name(self) -> str:
