@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 
 from roadstead.core.context import Context
-from roadstead.core.errors import ConflictError
+from roadstead.core.errors import ApiError, ConflictError
 from roadstead.core.pagination import PageParameters, fetch_page_by_time
 from roadstead.images.service import build_image_url
 from roadstead.listings.availability import require_available
@@ -17,6 +17,8 @@ from roadstead.search.schemas import AvailabilityAlertPage, AvailabilityAlertRes
 from roadstead.users.service import lock_user
 
 MAX_ALERT_COUNT = 20
+# `require_available` checks this last, so it means that only a booking or block is in the way.
+TAKEN_CODE = "dates_unavailable"
 
 
 def build_alert_response(alert: AvailabilityAlert, listing: Listing) -> AvailabilityAlertResponse:
@@ -38,15 +40,21 @@ async def find_alert(
     )
 
 
-async def require_taken(context: Context, listing: Listing, dates: SearchedDates) -> None:
-    """Raise unless a booking or block is all that prevents a trip on `dates`."""
+async def find_refusal(context: Context, listing: Listing, dates: SearchedDates) -> ApiError | None:
+    """Return the error that booking these dates would give."""
     try:
         await require_available(context, listing, dates.start_date, dates.end_date)
-    except ConflictError as error:
-        if error.code == "dates_unavailable":
-            return
-        raise
-    raise ConflictError("dates_available", "Those dates are free. You can book them now.")
+    except ApiError as error:
+        return error
+    return None
+
+
+async def require_taken(context: Context, listing: Listing, dates: SearchedDates) -> None:
+    refusal = await find_refusal(context, listing, dates)
+    if refusal is None:
+        raise ConflictError("dates_available", "Those dates are free. You can book them now.")
+    if refusal.code != TAKEN_CODE:
+        raise refusal
 
 
 async def require_alert_capacity(context: Context, user: User) -> None:

@@ -3,22 +3,27 @@ from uuid import UUID
 
 from roadstead.core.context import Context
 from roadstead.listings.schedule import validate_trip_dates
-from roadstead.listings.trip_options import TripOption, build_trip_options, list_unavailabilities
+from roadstead.listings.trip_options import TripOption, list_trip_options
 from roadstead.models.user import User
-from roadstead.search.alerts import find_alert
+from roadstead.search.alerts import TAKEN_CODE, find_alert, find_refusal
 from roadstead.search.detail import get_listing_and_owner
 from roadstead.search.schemas import AlternativeDates, SearchedDates
 
 MAX_ALTERNATIVE_COUNT = 3
 
 
-def list_free_ranges(options: Iterable[TripOption], dates: SearchedDates) -> list[SearchedDates]:
-    """Return every bookable range that is as long as `dates`."""
+def list_nearest_ranges(options: Iterable[TripOption], dates: SearchedDates) -> list[SearchedDates]:
+    """Return the bookable ranges of the same length that start closest to `dates`, in order."""
     span = dates.end_date - dates.start_date
-    return [
-        SearchedDates(start_date=option.start_date, end_date=option.start_date + span)
+    start_dates = [
+        option.start_date
         for option in options
         if option.earliest_end_date <= option.start_date + span <= option.latest_end_date
+    ]
+    start_dates.sort(key=lambda start_date: abs(start_date - dates.start_date))
+    return [
+        SearchedDates(start_date=start_date, end_date=start_date + span)
+        for start_date in sorted(start_dates[:MAX_ALTERNATIVE_COUNT])
     ]
 
 
@@ -27,17 +32,14 @@ async def find_alternative_dates(
 ) -> AlternativeDates:
     validate_trip_dates(dates.start_date, dates.end_date)
     listing, _ = await get_listing_and_owner(context, user, listing_id)
-    occupied_dates = await list_unavailabilities(context, listing)
-    free_ranges = list_free_ranges(build_trip_options(listing, occupied_dates, context.now), dates)
-    if dates in free_ranges:
+    refusal = await find_refusal(context, listing, dates)
+    if refusal is None:
         return AlternativeDates(is_available=True, is_taken=False, items=[], alert_id=None)
 
-    free_ranges.sort(key=lambda free_range: abs(free_range.start_date - dates.start_date))
-    ranges_if_unoccupied = list_free_ranges(build_trip_options(listing, [], context.now), dates)
     alert = await find_alert(context, user, listing_id, dates)
     return AlternativeDates(
         is_available=False,
-        is_taken=dates in ranges_if_unoccupied,
-        items=sorted(free_ranges[:MAX_ALTERNATIVE_COUNT], key=lambda item: item.start_date),
+        is_taken=refusal.code == TAKEN_CODE,
+        items=list_nearest_ranges(await list_trip_options(context, listing), dates),
         alert_id=alert.id if alert else None,
     )
