@@ -27,6 +27,7 @@ const TEXT_PAIRS = [
   ...combine(['onHeader', 'onHeaderMuted', 'accent'], ['header', 'headerControl']),
   ...combine(['onSelected', 'onSelectedMuted'], ['selected']),
   ...combine(['text'], ['dateRange', 'neutralFill', 'infoFill', 'successFill', 'waitingFill']),
+  ...combine(['accent'], ['avatar']),
   ...combine(['onError'], ['error']),
   ...combine(['success'], ['page', 'surface']),
   ...Object.values(toneColorRoles).map(({ text, fill }) => ({

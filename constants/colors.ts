@@ -4,6 +4,7 @@ export const lightColors = {
   divider: '#E9ECEF',
   fieldBorder: '#818D9A',
   skeleton: '#E2E6EA',
+  avatar: '#1A2B4C',
   /** Translucent backing for controls on a photo, and the backdrop of a sheet. */
   overlay: 'rgba(14, 37, 56, 0.62)',
 
@@ -54,6 +55,7 @@ export const darkColors: ThemeColors = {
   divider: '#2A465E',
   fieldBorder: '#7F93A6',
   skeleton: '#26445D',
+  avatar: '#040F19',
   overlay: 'rgba(4, 13, 21, 0.66)',
 
   header: '#081826',

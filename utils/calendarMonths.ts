@@ -1,4 +1,3 @@
-import type { Day } from 'date-fns';
 import { addMonths } from 'date-fns/addMonths';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { getWeeksInMonth } from 'date-fns/getWeeksInMonth';
@@ -6,11 +5,11 @@ import { getCalendars } from 'expo-localization';
 
 import { addCalendarDays, formatCalendarDate, toCalendarDate, toLocalDate } from './calendarDates';
 
-const WEEKDAYS: Day[] = [0, 1, 2, 3, 4, 5, 6];
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 const REFERENCE_SUNDAY = '2000-01-02';
 
 /** Returns the device's first day of the week, where 0 is Sunday. */
-export function getFirstWeekday(): Day {
+export function getFirstWeekday(): (typeof WEEKDAYS)[number] {
   // expo-localization counts from 1 for Sunday.
   return WEEKDAYS[(getCalendars()[0].firstWeekday ?? 1) - 1] ?? 0;
 }

@@ -28,7 +28,7 @@ export function Avatar({ name, url, size = 44, hasRing }: AvatarProps) {
           variant="cardTitle"
           color="accent"
           allowFontScaling={false}
-          style={{ fontSize: size * 0.35, lineHeight: size * 0.5 }}
+          style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
         >
           {getInitials(name)}
         </Text>
@@ -43,7 +43,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.full,
-    backgroundColor: colors.onAccent,
+    backgroundColor: colors.avatar,
   },
   ring: { borderWidth: 2, borderColor: colors.accent },
 }));

@@ -69,7 +69,6 @@ export function buildPublicListing(overrides: Partial<PublicListing> = {}): Publ
     timeZone: 'America/New_York',
     minimumDays: 1,
     advanceNoticeHours: 0,
-    ownerId: 'owner-1',
     owner: {
       id: 'owner-1',
       firstName: 'Daniel',

@@ -11,7 +11,7 @@ import split from './coastlines/split.json';
 import { projectPoint, type Size } from './viewport';
 
 const LIGHT_PALETTE = { land: '#F3EFE4', water: '#BFDDF0', shore: '#B5C3CB' };
-const DARK_PALETTE = { land: '#24384A', water: '#0C1F30', shore: '#3F586E' };
+const DARK_PALETTE = { land: '#2E3B46', water: '#123D5C', shore: '#52687A' };
 
 // Path coordinates are scaled up, because SVG renderers lose precision on fractions of a unit.
 const UNITS_PER_DEGREE = 10_000;
