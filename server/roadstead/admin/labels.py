@@ -13,8 +13,6 @@ LABELS = {
     "driving": "Driver’s licence",
     "boating": "Boating licence",
     "no_show": "No-show",
-    "checkin": "Check-in",
-    "checkout": "Check-out",
     "unpaid": "Not paid in time",
     "unanswered": "Not answered in time",
     "auto_completed": "Completed automatically",

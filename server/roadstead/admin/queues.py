@@ -4,7 +4,17 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Text, case, func, null, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Text,
+    case,
+    cast,
+    func,
+    null,
+    select,
+)
 
 from roadstead.admin.labels import get_label
 from roadstead.admin.payment_operations import IS_FAILED_PAYMENT_TASK, OPERATION_LABELS
@@ -56,7 +66,7 @@ class QueueSummary:
 
 
 def select_label(column: SQLColumnExpression[str], values: list[str]) -> ColumnElement[str]:
-    return case({value: get_label(value) for value in values}, value=column.cast(Text))
+    return case({value: get_label(value) for value in values}, value=cast(column, Text))
 
 
 QUEUES = [

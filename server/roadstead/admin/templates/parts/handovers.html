@@ -37,7 +37,7 @@
           <strong>{{ record.angle | label }}</strong>
           <p>{{ record.note }}</p>
           <p class="hint">
-            Noted at {{ record.stage | label | lower }}, {{ record.created_at | instant(booking.time_zone) }}
+            {{ record.created_at | instant(booking.time_zone) }}
             {% if record.repaired_at %}· repaired {{ record.repaired_at | instant(booking.time_zone) }}{% endif %}
           </p>
         </div>
@@ -60,7 +60,9 @@
 
 {% call ui.card("Damage records") %}
   {{ damage_list("Before this trip", handovers.damage_records | selectattr("predates_trip"), "No earlier damage is on record.") }}
-  {{ damage_list("Noted at check-out", handovers.damage_records | rejectattr("predates_trip"), "No new damage was noted.") }}
+  {% set trip_records = handovers.damage_records | rejectattr("predates_trip") | list %}
+  {{ damage_list("Noted at check-in", trip_records | selectattr("stage", "==", "checkin"), "Nothing was noted.") }}
+  {{ damage_list("Noted at check-out", trip_records | selectattr("stage", "==", "checkout"), "Nothing was noted.") }}
 {% endcall %}
 
 {% if handovers.pairs %}
