@@ -40,7 +40,7 @@ export function useChatSocket(): ChatSocket | null {
       onClose() {
         setOpenSocket(null);
         // A WebSocket does not say why it failed. A request finds a 401 or an unreachable server.
-        dispatch(accountApi.util.invalidateTags(['Me']));
+        dispatch(accountApi.util.prefetch('getMe', undefined, { force: true }));
       },
     });
     socket.connect();

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { toast } from 'sonner-native';
 
 import { buildConversation, buildMessage } from '@/dev/api-stand-in/chat';
@@ -43,7 +43,8 @@ test('badges the Archived toggle with unread archived messages', async () => {
 
   await renderScreen(InboxScreen);
 
-  expect(await screen.findByRole('tab', { name: /Archived\s*3/ })).toBeOnTheScreen();
+  const toggle = screen.getByRole('tab', { name: 'Archived' });
+  expect(await within(toggle).findByText('3')).toBeOnTheScreen();
 });
 
 test('archives a chat with the screen-reader action', async () => {
@@ -76,7 +77,7 @@ test('keeps a chat whose archiving fails', async () => {
   await runArchiveAction();
 
   await waitFor(() => expect(toast.error).toHaveBeenCalledWith('Try again.'));
-  expect(screen.getByRole('button', { name: /^Marta/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Marta/ })).toBeOnTheScreen();
 });
 
 test('moves a chat with a new message to the top without refetching the inbox', async () => {
