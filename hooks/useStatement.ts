@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useListEarningMonthsQuery } from '@/services/api/earnings';
-import { getDecimalSeparator } from '@/utils/money';
+import { getDecimalSeparator } from '@/utils/numbers';
 import {
   buildStatementParams,
   listPeriodOptions,

@@ -5,11 +5,13 @@ from roadstead.admin.errors import register_error_pages
 from roadstead.admin.rendering import redirect_to
 from roadstead.admin.routes import (
     bookings,
+    deletions,
     disputes,
     licences,
     listings,
     overview,
     payments,
+    reports,
     sign_in,
     super_owners,
     users,
@@ -30,6 +32,8 @@ SIGNED_IN_ROUTERS = [
     disputes.router,
     payments.router,
     super_owners.router,
+    reports.router,
+    deletions.router,
 ]
 
 

@@ -15,6 +15,7 @@ LABELS = {
     "no_show": "No-show",
     "unpaid": "Not paid in time",
     "unanswered": "Not answered in time",
+    "missing_payout_account": "Money is owed, and no payout account is linked",
     "auto_completed": "Completed automatically",
     "super_owner_job_run": "Super owners recalculated",
 }

@@ -3,7 +3,7 @@ from fastapi.responses import HTMLResponse, RedirectResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from roadstead.admin import labels
-from roadstead.admin.queues import QUEUES
+from roadstead.admin.queue_definitions import QUEUES
 from roadstead.admin.records import MAX_REASON_LENGTH
 from roadstead.admin.security import BASE_PATH, build_csrf_token, get_cookie
 from roadstead.core.context import get_runtime

@@ -18,6 +18,7 @@ class AuditAction(StrEnum):
     USER_SUSPENDED = "user_suspended"
     USER_REINSTATED = "user_reinstated"
     DISPUTE_DECIDED = "dispute_decided"
+    REPORT_CLOSED = "report_closed"
     PAYMENT_RETRIED = "payment_retried"
     SUPER_OWNER_JOB_RUN = "super_owner_job_run"
 

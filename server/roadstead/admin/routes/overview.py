@@ -6,7 +6,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 
 from roadstead.admin.audit import fetch_audit_page, list_recent_actions, record_action
-from roadstead.admin.queues import QUEUES, fetch_queue_page, summarize_queue
+from roadstead.admin.queue_definitions import QUEUES
+from roadstead.admin.queues import fetch_queue_page, summarize_queue
 from roadstead.admin.records import get_record
 from roadstead.admin.rendering import render_page
 from roadstead.admin.security import CurrentAdmin

@@ -41,8 +41,7 @@ async def show_report(
 @router.post("/{report_id}/close")
 async def close_report(context: RequestContext, admin: CurrentAdmin, report_id: UUID) -> Response:
     report = await get_record(context, Report, report_id)
-    require_not_own_case(admin, report.reporter_id)
-    require_not_own_case(admin, report.reported_user_id)
+    require_not_own_case(admin, report.reporter_id, report.reported_user_id)
     await resolve_report(context, report_id)
     action = AuditAction.REPORT_CLOSED
     record_action(

@@ -1,6 +1,6 @@
 /* Photos, statements and chat messages. */
 
-.photo { display: block; aspect-ratio: 4 / 3; overflow: hidden; border-radius: 12px; background: var(--page); }
+.photo { display: block; aspect-ratio: 3 / 2; overflow: hidden; border-radius: 12px; background: var(--page); }
 
 /* A reviewer needs the whole picture, so it is never cropped. */
 .photo img { display: block; width: 100%; height: 100%; object-fit: contain; }

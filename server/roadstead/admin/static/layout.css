@@ -8,7 +8,7 @@
 
 .brand:hover { text-decoration: none; }
 
-.brand small { display: block; color: var(--gold); font: 13px/1.4 system-ui, sans-serif; }
+.brand small { display: block; color: var(--gold); font: 13px/1.4 var(--text-font); }
 
 .sidebar ul + ul { margin-top: 12px; padding-top: 12px; border-top: 1px solid var(--header-raised); }
 
@@ -39,6 +39,13 @@
 .panel-page { display: flex; flex-direction: column; align-items: center; justify-content: center; gap: 32px; min-height: 100vh; padding: 24px 24px 12vh; background: var(--header); }
 
 .panel { width: min(420px, 100%); padding: 32px; border-radius: 24px; background: var(--card); }
+
+.stack > h3 { margin-bottom: -8px; }
+
+/* A mouse needs less room than a finger, and every link then fits a laptop's screen. */
+@media (pointer: fine) {
+  .sidebar nav a { min-height: 38px; }
+}
 
 @media (max-width: 1023px) {
   .frame { display: block; background: none; }

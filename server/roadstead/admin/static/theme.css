@@ -18,7 +18,8 @@
   --success: #1f6b40; --success-fill: #e3f3ea; --waiting: #7a5d10; --waiting-fill: #faf4df;
   --info: #2f6089; --info-fill: #e4eef7; --neutral: #495057; --neutral-fill: #e9ecef;
   --error: #b80f31; --error-fill: #fde7eb;
-  --heading-font: Montserrat, system-ui, sans-serif;
+  --text-font: -apple-system, 'Segoe UI', Roboto, 'Helvetica Neue', Arial, sans-serif;
+  --heading-font: Montserrat, var(--text-font);
 }
 
 @media (prefers-color-scheme: dark) {
@@ -33,7 +34,7 @@
 
 * { box-sizing: border-box; margin: 0; }
 
-body { background: var(--page); color: var(--text); font: 15px/1.5 system-ui, sans-serif; overflow-wrap: anywhere; }
+body { background: var(--page); color: var(--text); font: 15px/1.5 var(--text-font); overflow-wrap: anywhere; }
 
 h1, h2, h3 { font-family: var(--heading-font); font-weight: 600; line-height: 1.3; }
 

@@ -14,7 +14,7 @@
     {% call ui.card("It should show") %}
       {{ ui.facts([
         ("Name", records.user_link(user)),
-        ("Date of birth", user.birth_date | date if user.birth_date else "Not entered yet"),
+        ("Born", user.birth_date | date if user.birth_date else "Not entered yet"),
       ]) }}
     {% endcall %}
     {% call ui.card("Decision") %}

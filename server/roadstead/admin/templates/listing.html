@@ -9,7 +9,7 @@
   {{ [listing.kind | label, listing.place_label] | select | join(" · ") }}
   {% if is_in_review %}· waiting {{ listing.submitted_at | age(now) }}{% endif %}
 {% endblock %}
-{% block actions %}<a class="button" href="/admin/bookings?query={{ listing.id }}">Its bookings</a>{% endblock %}
+{% block actions %}<a class="button" href="/admin/bookings?query={{ listing.id }}">See bookings</a>{% endblock %}
 {% block content %}
 {% set path = "listings/" ~ listing.id %}
 <div class="columns">

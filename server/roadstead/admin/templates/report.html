@@ -12,7 +12,7 @@
     {{ ui.facts([
       ("Listing", listing_link),
       ("Member", user_link),
-      ("Reports about this member", report_count),
+      ("Reports so far", report_count),
       ("Reported by", records.user_link(reporter)),
       ("Their words", report.details or "None given"),
     ]) }}

@@ -2,7 +2,7 @@
 {% import "parts/ui.html" as ui with context %}
 
 {% macro user_name(user) -%}
-  {{ user.full_name or user.first_name }}
+  {{ user.full_name or (user.first_name if user.closed_at else "No name yet") }}
 {%- endmacro %}
 
 {% macro user_link(user) -%}
@@ -22,7 +22,7 @@
 {% macro reputation(rating_sum, rating_count, trip_count) -%}
   {{ trip_count }} {{ "trip" if trip_count == 1 else "trips" }} ·
   {% if rating_count %}
-    rated {{ (rating_sum / rating_count) | round_down(2) }} by {{ rating_count }}
+    {{ (rating_sum / rating_count) | round_down(2) }} stars from {{ rating_count }} {{ "review" if rating_count == 1 else "reviews" }}
   {%- else %}
     no reviews
   {%- endif %}
