@@ -6,10 +6,12 @@ import { availabilityStrings as strings } from '@/constants/strings/availability
 import { getErrorMessage } from '@/services/api/errors';
 import type { OwnerCalendarEntry } from '@/services/api/generated';
 import {
+  listingsApi,
   useBlockDatesMutation,
   useGetOwnerCalendarQuery,
   useUnblockDatesMutation,
 } from '@/services/api/listings';
+import { useAppDispatch } from '@/stores/hooks';
 import { formatDateRange, listDatesInRange } from '@/utils/calendarDates';
 import {
   EMPTY_SELECTION,
@@ -31,6 +33,7 @@ function findEntry(entries: OwnerCalendarEntry[], date: string): OwnerCalendarEn
 
 export function useOwnerCalendar(listingId: string) {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const query = useGetOwnerCalendarQuery({ listingId });
   const [blockDates, blocking] = useBlockDatesMutation();
   const [unblockDates, unblocking] = useUnblockDatesMutation();
@@ -57,7 +60,14 @@ export function useOwnerCalendar(listingId: string) {
   async function setBlocked(isBlocked: boolean): Promise<void> {
     if (!range) return;
     try {
-      await (isBlocked ? blockDates : unblockDates)({ listingId, blockDates: range }).unwrap();
+      const changeDates = isBlocked ? blockDates : unblockDates;
+      const value = await changeDates({ listingId, blockDates: range }).unwrap();
+      // Marks the days in the same render that clears the selection.
+      dispatch(
+        listingsApi.util.upsertQueryEntries([
+          { endpointName: 'getOwnerCalendar', arg: { listingId }, value },
+        ]),
+      );
       const dates = formatDateRange(range.startDate, range.endDate);
       toast.success(isBlocked ? strings.blocked(dates) : strings.unblocked(dates));
       changeSelection(EMPTY_SELECTION);

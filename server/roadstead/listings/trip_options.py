@@ -1,8 +1,8 @@
 """Every trip that a listing can take: the conditions of `availability`, solved for the dates."""
 
+from bisect import bisect_right
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
-from itertools import takewhile
 
 from sqlalchemy import select
 
@@ -87,20 +87,21 @@ def build_trip_options(
 ) -> list[TripOption]:
     today = get_local_date(listing, now)
     no_start_dates, no_end_dates = find_excluded_dates(listing, rows, today)
+    stop_dates = [*sorted(no_end_dates), date.max]
     # A trip that ends on its start date counts as one day.
     shortest_span = timedelta(days=0 if listing.minimum_days == 1 else listing.minimum_days)
     options = []
     for start_date in list_dates(find_first_start_date(listing, now), today + BOOKING_HORIZON):
         if start_date in no_start_dates:
             continue
-        later_dates = list_dates(start_date + ONE_DAY, start_date + MAX_TRIP_SPAN)
-        end_dates = [start_date, *takewhile(lambda day: day not in no_end_dates, later_dates)]
-        if end_dates[-1] >= start_date + shortest_span:
+        next_stop_date = stop_dates[bisect_right(stop_dates, start_date)]
+        latest_end_date = min(start_date + MAX_TRIP_SPAN, next_stop_date - ONE_DAY)
+        if latest_end_date >= start_date + shortest_span:
             options.append(
                 TripOption(
                     start_date=start_date,
                     earliest_end_date=start_date + shortest_span,
-                    latest_end_date=end_dates[-1],
+                    latest_end_date=latest_end_date,
                 )
             )
     return options
