@@ -4,6 +4,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from roadstead.core.settings import DatabaseSettings
 
 AUTOCOMMIT_POOL_SIZE = 5
+# Above the number of distinct statements, so that none is compiled or planned twice.
+STATEMENT_CACHE_SIZE = 1000
 
 
 async def connect_to_database(settings: DatabaseSettings) -> "asyncpg.Connection[asyncpg.Record]":
@@ -23,7 +25,13 @@ async def connect_to_database(settings: DatabaseSettings) -> "asyncpg.Connection
 def create_engine(settings: DatabaseSettings, pool_size: int | None = None) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=lambda: connect_to_database(settings),
+        connect_args={
+            "async_creator_fn": lambda: connect_to_database(settings),
+            "prepared_statement_cache_size": STATEMENT_CACHE_SIZE,
+        },
+        query_cache_size=STATEMENT_CACHE_SIZE,
+        # Reuses the connections that have already prepared the frequent statements.
+        pool_use_lifo=True,
         pool_size=pool_size or settings.database_pool_size,
         max_overflow=0,
         pool_timeout=settings.database_pool_timeout_seconds,
