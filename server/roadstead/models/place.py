@@ -6,6 +6,8 @@ from roadstead.models.listing import Cube
 
 # Few names have this weight, so a partial index ranks those with a short prefix in a few pages.
 MAJOR_NAME_WEIGHT = 100_000
+# A large city has hundreds of alternate names, which would otherwise match most prefixes first.
+ALTERNATE_NAME_DIVISOR = 50
 
 
 class Place(Base):
@@ -45,7 +47,7 @@ POINT_INDEX = Index(None, Place.point, postgresql_using="gist", postgresql_with=
 
 
 class PlaceName(Base):
-    """A normalised name of a place: its own, or an alternate one with a lower `weight`."""
+    """A normalised name. `weight` is the population, divided for an alternate name."""
 
     __tablename__ = "place_names"
     __table_args__ = (

@@ -9,7 +9,8 @@ from roadstead.places.names import normalize_name
 
 MAX_NAME_WORD_COUNT = 5
 MIN_AREA_PREFIX_LENGTH = 3
-SEGMENT_SEPARATOR = re.compile(r"[,;，、\n]")
+DIGIT = re.compile(r"\d")
+SEGMENT_SEPARATOR = re.compile(r"[,;，、\n]| [-–] ")
 COUNTRY_ALIASES = {
     "US": ("usa", "united states of america"),
     "GB": ("uk", "england", "scotland", "wales", "northern ireland"),
@@ -23,6 +24,7 @@ class Phrase:
     """Adjacent words of one comma-separated segment, which may be the name of a town."""
 
     name: str
+    segment_index: int
     starts_segment: bool
     ends_segment: bool
     following_words: list[str]
@@ -31,7 +33,7 @@ class Phrase:
 def split_segments(address: str) -> list[list[str]]:
     """Return the words of each segment, without house numbers and postal codes."""
     return [
-        [word for word in normalize_name(segment).split() if word.isalpha()]
+        [word for word in normalize_name(segment).split() if not DIGIT.search(word)]
         for segment in SEGMENT_SEPARATOR.split(address)
     ]
 
@@ -46,7 +48,7 @@ def list_phrases(address: str) -> dict[str, Phrase]:
             for end in range(start + 1, min(start + MAX_NAME_WORD_COUNT, len(words)) + 1):
                 name = " ".join(words[start:end])
                 phrases[name] = Phrase(
-                    name, start == 0, end == len(words), words[end:] + later_words
+                    name, segment_index, start == 0, end == len(words), words[end:] + later_words
                 )
     return phrases
 
@@ -62,13 +64,16 @@ def mentions_area(words: list[str], area_names: Iterable[str | None]) -> bool:
     )
 
 
-def score_match(phrase: Phrase, place: Place) -> tuple[int, int, int]:
+def score_match(phrase: Phrase, place: Place) -> tuple[int, ...]:
     """Score the evidence that `phrase` names `place`. A higher tuple is a better match."""
     words = phrase.following_words
     aliases = COUNTRY_ALIASES.get(place.country_code, ())
     mentions_region = mentions_area(words, [place.region, place.region_code])
     mentions_country = mentions_area(words, [place.country, place.country_code, *aliases])
-    # "Washington" in "Washington Street, Boston" does not end its segment; "Boston" fills one.
-    boundary_count = phrase.ends_segment + (phrase.ends_segment and phrase.starts_segment)
-    word_count = 0 if boundary_count == 2 else len(phrase.name.split())
-    return 2 * mentions_region + mentions_country, boundary_count, word_count
+    area_score = 2 * mentions_region + mentions_country
+    boundary_count = phrase.starts_segment + phrase.ends_segment
+    if boundary_count == 2:
+        # A district, a town and a region may each fill a segment, so population decides.
+        return area_score, boundary_count
+    # In "Via Roma 5, Milano MI", the town is in the later segment.
+    return area_score, boundary_count, phrase.segment_index, len(phrase.name.split())

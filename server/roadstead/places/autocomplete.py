@@ -1,54 +1,58 @@
-"""Place search: exact names, then names with the typed prefix, then the town in an address."""
+"""Place search: by the first letters of a name, or for the town in an address."""
+
+import sys
 
 from sqlalchemy import ColumnElement, Select, Text, and_, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from roadstead.core.context import Context
 from roadstead.core.sql import inline_constant
-from roadstead.models.place import MAJOR_NAME_WEIGHT, Place, PlaceName
+from roadstead.models.place import ALTERNATE_NAME_DIVISOR, MAJOR_NAME_WEIGHT, Place, PlaceName
 from roadstead.places.addresses import list_phrases, score_match
 from roadstead.places.names import normalize_name
 
 MAX_RESULT_COUNT = 8
 MAX_EXACT_MATCH_COUNT = 5
+# An alternate name that is typed in full counts the whole population: "Roma" is Rome.
+EXACT_MATCH_MULTIPLIER = ALTERNATE_NAME_DIVISOR
 MAX_ADDRESS_CANDIDATE_COUNT = 300
 
 NAME = bindparam("name", type_=Text)
 IS_EXACT = PlaceName.name == NAME
-# "~" follows every character of a normalised name.
-HAS_PREFIX = and_(PlaceName.name > NAME, PlaceName.name < NAME.concat("~"))
+LAST_CHARACTER = chr(sys.maxunicode)
+HAS_PREFIX = and_(PlaceName.name > NAME, PlaceName.name < NAME.concat(LAST_CHARACTER))
 IS_MAJOR = PlaceName.weight >= inline_constant(MAJOR_NAME_WEIGHT)
 
 
-def select_ranked_ids(
-    condition: ColumnElement[bool], rank: int, limit: int
-) -> Select[int, int, int]:
-    weight = func.max(PlaceName.weight).label("weight")
+def select_best_matches(
+    condition: ColumnElement[bool], limit: int, multiplier: int = 1
+) -> Select[int, int]:
+    score = (func.max(PlaceName.weight) * inline_constant(multiplier)).label("score")
     return (
-        select(PlaceName.place_id, inline_constant(rank).label("rank"), weight)
+        select(PlaceName.place_id, score)
         .where(condition)
         .group_by(PlaceName.place_id)
-        .order_by(weight.desc(), PlaceName.place_id)
+        .order_by(score.desc(), PlaceName.place_id)
         .limit(inline_constant(limit))
     )
 
 
 def select_name_matches() -> Select[Place]:
-    # UNION ALL stops at the limit, so a prefix of many major names never reads the minor ones.
-    # The limit leaves room for places that match in more than one branch.
+    # UNION ALL stops at the limit. So the exact matches are always among the results, and a prefix
+    # of many major names never reads the minor ones.
     matches = (
-        select_ranked_ids(IS_EXACT, 0, MAX_EXACT_MATCH_COUNT)
+        select_best_matches(IS_EXACT, MAX_EXACT_MATCH_COUNT, EXACT_MATCH_MULTIPLIER)
         .union_all(
-            select_ranked_ids(HAS_PREFIX & IS_MAJOR, 1, MAX_RESULT_COUNT + 2),
-            select_ranked_ids(HAS_PREFIX & ~IS_MAJOR, 2, MAX_RESULT_COUNT + 2),
+            select_best_matches(HAS_PREFIX & IS_MAJOR, MAX_RESULT_COUNT),
+            select_best_matches(HAS_PREFIX & ~IS_MAJOR, MAX_RESULT_COUNT),
         )
-        .limit(inline_constant(MAX_RESULT_COUNT + 2))
+        .limit(inline_constant(MAX_RESULT_COUNT))
         .subquery()
     )
     return (
         select(Place)
         .join(matches, matches.c.place_id == Place.id)
-        .order_by(matches.c.rank, matches.c.weight.desc(), Place.id)
+        .order_by(matches.c.score.desc(), Place.id)
     )
 
 
@@ -79,9 +83,10 @@ async def find_in_address(context: Context, address: str) -> list[Place]:
 
 
 async def find_places(context: Context, query: str) -> list[Place]:
-    # A comma marks an address, whose words may also begin an alternate name of some other place.
-    finders = (find_in_address, find_by_name) if "," in query else (find_by_name, find_in_address)
-    for find in finders:
-        if places := await find(context, query):
-            return list(dict.fromkeys(places))[:MAX_RESULT_COUNT]
-    return []
+    if "," in query:
+        # The last part of an address may be a town whose name is not fully typed yet.
+        last_part = query.rpartition(",")[2]
+        places = await find_in_address(context, query) or await find_by_name(context, last_part)
+    else:
+        places = await find_by_name(context, query) or await find_in_address(context, query)
+    return list(dict.fromkeys(places))[:MAX_RESULT_COUNT]

@@ -1,15 +1,28 @@
 import re
+import unicodedata
+from functools import lru_cache
 
 from anyascii import anyascii
 
 # Dropped without leaving a space, so that "L'Aquila" equals "Laquila" and "D.C." equals "DC".
-JOINING_PUNCTUATION = re.compile(r"['`.]")
-WORD = re.compile(r"[a-z0-9]+")
+JOINING_PUNCTUATION = "'’‘ʻʼ`."
+SAINT_ABBREVIATION = re.compile(r"^st ")
+
+
+@lru_cache(maxsize=20_000)
+def fold_character(character: str) -> str:
+    if unicodedata.combining(character) or character in JOINING_PUNCTUATION:
+        return ""
+    if unicodedata.category(character)[0] not in "LMN":
+        return " "
+    # Letters such as "ø" and "ł" do not decompose. Other scripts stay as they are: transliterated,
+    # the vowelless spelling of one town would match the name of another.
+    is_latin = unicodedata.name(character, "").startswith("LATIN")
+    return anyascii(character).lower() if is_latin else character
 
 
 def normalize_name(text: str) -> str:
-    """Return lower-case ASCII words with single spaces: "Šibenik " becomes "sibenik"."""
-    lower_text = anyascii(text).lower()
-    if lower_text.isalnum():
-        return lower_text
-    return " ".join(WORD.findall(JOINING_PUNCTUATION.sub("", lower_text)))
+    """Return lower-case words without accents, one space apart: "Šibenik " becomes "sibenik"."""
+    characters = unicodedata.normalize("NFKD", text.casefold())
+    name = " ".join("".join(map(fold_character, characters)).split())
+    return SAINT_ABBREVIATION.sub("saint ", name)

@@ -9,6 +9,7 @@ TOWN_NAMES = {
     "Los Angeles", "San Diego", "Paris", "London", "Rome", "Munich", "Brussels", "Split", "Šibenik",
     "Zagreb", "Basel", "Saint-Louis", "Tokyo", "Mendoza", "São Paulo", "Tijuana", "Kuwait City",
     "Sydney", "Suva", "Labasa", "Tromsø", "Allapattah", "Barcelona", "Bar",
+    "Bari", "Milan", "Saint-Denis",
 }  # fmt: skip
 
 
