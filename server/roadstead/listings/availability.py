@@ -1,6 +1,6 @@
 """The definition of "available". Search and booking evaluate the same SQL conditions."""
 
-from datetime import date, datetime, timedelta
+from datetime import date, datetime, time, timedelta
 
 from sqlalchemy import (
     ColumnElement,
@@ -28,17 +28,18 @@ from roadstead.models.unavailability import Unavailability
 DateExpression = SQLColumnExpression[date]
 InstantExpression = SQLColumnExpression[datetime]
 
-# Same-day turnaround applies between two trips with one handover time. A block has no such time.
-ALLOWS_TURNAROUND = and_(
-    Listing.same_day_turnaround,
-    Unavailability.handover_time.is_not_distinct_from(Listing.handover_time),
-)
-
 
 def build_conflict_predicate(
-    start_date: DateExpression, end_date: DateExpression
+    start_date: DateExpression,
+    end_date: DateExpression,
+    handover_time: SQLColumnExpression[time] = Listing.handover_time,
 ) -> ColumnElement[bool]:
     """Return whether a booking or block of `Listing` conflicts with a trip on these dates."""
+    # Turnaround applies between two trips with one handover time. A block has no such time.
+    allows_turnaround = and_(
+        Listing.same_day_turnaround,
+        Unavailability.handover_time.is_not_distinct_from(handover_time),
+    )
     starts_on_return_date = and_(
         Unavailability.end_date == start_date, Unavailability.start_date < start_date
     )
@@ -51,7 +52,7 @@ def build_conflict_predicate(
             Unavailability.listing_id == Listing.id,
             Unavailability.end_date >= start_date,
             Unavailability.start_date <= end_date,
-            ~and_(ALLOWS_TURNAROUND, or_(starts_on_return_date, returns_on_start_date)),
+            ~and_(allows_turnaround, or_(starts_on_return_date, returns_on_start_date)),
         )
         .correlate_except(Unavailability)
     )

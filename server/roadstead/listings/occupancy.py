@@ -2,28 +2,29 @@
 
 from datetime import date
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import delete, literal, select, update
 
 from roadstead.core.context import Context
 from roadstead.listings.availability import build_availability_error, build_conflict_predicate
+from roadstead.models.booking import Booking
 from roadstead.models.listing import Listing
 from roadstead.models.unavailability import Unavailability, UnavailabilityReason
-
-
-async def require_no_conflict(
-    context: Context, listing: Listing, start_date: date, end_date: date
-) -> None:
-    has_conflict = build_conflict_predicate(literal(start_date), literal(end_date))
-    if await context.session.scalar(select(has_conflict).where(Listing.id == listing.id)):
-        raise build_availability_error("dates_unavailable", listing)
 
 
 async def occupy_dates(
     context: Context, listing: Listing, booking_id: UUID, start_date: date, end_date: date
 ) -> None:
     """Check conflicts alone: pausing and later settings do not affect an existing request."""
-    await require_no_conflict(context, listing, start_date, end_date)
+    # The request keeps its handover time, even if the listing's has changed since.
+    booking = await context.session.get_one(Booking, booking_id)
+    handover_time = booking.starts_at.astimezone(ZoneInfo(listing.time_zone)).time()
+    has_conflict = build_conflict_predicate(
+        literal(start_date), literal(end_date), literal(handover_time)
+    )
+    if await context.session.scalar(select(has_conflict).where(Listing.id == listing.id)):
+        raise build_availability_error("dates_unavailable", listing)
     context.session.add(
         Unavailability(
             listing_id=listing.id,
@@ -31,7 +32,7 @@ async def occupy_dates(
             end_date=end_date,
             reason=UnavailabilityReason.BOOKING,
             booking_id=booking_id,
-            handover_time=listing.handover_time,
+            handover_time=handover_time,
             frees_end_date=listing.same_day_turnaround and start_date < end_date,
         )
     )

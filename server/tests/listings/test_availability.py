@@ -10,7 +10,7 @@ from roadstead.listings.availability import build_availability_predicate
 from roadstead.listings.trip_options import list_dates, list_trip_options
 from roadstead.models.listing import Listing
 from roadstead.models.unavailability import Unavailability
-from tests.factories.bookings import create_confirmed_booking
+from tests.factories.bookings import create_confirmed_booking, create_requested_booking
 from tests.factories.listings import block_dates, create_listing
 from tests.factories.users import create_user
 
@@ -104,6 +104,19 @@ async def test_turnaround_does_not_apply_after_the_handover_time_changes(server,
         await get_refusal_code(server, listing, to_march_date(12), to_march_date(14))
         == "dates_unavailable"
     )
+
+
+async def test_request_accepted_after_a_handover_time_change_keeps_its_return_day(server, owner):
+    listing = await create_listing(server, owner, same_day_turnaround=True)
+    request = await create_requested_booking(
+        server, owner=owner, listing=listing, end_date=to_march_date(13)
+    )
+    await owner.client.patch(f"/listings/{listing.id}", json={"handoverTime": "08:00"})
+
+    await owner.client.post(f"{request.url}/accept")
+
+    code = await get_refusal_code(server, listing, to_march_date(13), to_march_date(15))
+    assert code == "dates_unavailable"
 
 
 async def test_switching_turnaround_on_frees_the_return_day_of_an_existing_trip(server, owner):
