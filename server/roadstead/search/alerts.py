@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 
 from roadstead.core.context import Context
-from roadstead.core.errors import ApiError, ConflictError
+from roadstead.core.errors import ApiError, ConflictError, NotFoundError
 from roadstead.core.pagination import PageParameters, fetch_page_by_time
 from roadstead.images.service import build_image_url
 from roadstead.listings.availability import require_available
@@ -103,8 +103,9 @@ async def list_alerts(context: Context, user: User, page: PageParameters) -> Ava
 
 
 async def remove_alert(context: Context, user: User, alert_id: UUID) -> None:
-    """Do nothing for an unknown `alert_id`: the alert may have fired a moment ago."""
-    await context.session.execute(delete(AvailabilityAlert).filter_by(id=alert_id, user_id=user.id))
+    statement = delete(AvailabilityAlert).filter_by(id=alert_id, user_id=user.id)
+    if not await context.session.scalar(statement.returning(AvailabilityAlert.id)):
+        raise NotFoundError("alert_not_found", "This alert has already been sent or removed.")
 
 
 async def erase_alerts(context: Context, user_id: UUID) -> None:

@@ -1,4 +1,4 @@
-from datetime import date, time
+from datetime import date
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from roadstead.core.pagination import Page
-from roadstead.core.schemas import Amount, ApiModel, Latitude, Longitude
+from roadstead.core.schemas import Amount, ApiModel, Latitude, LocalTime, Longitude
 from roadstead.models.listing import ListingKind, ListingState, Transmission
 from roadstead.users.schemas import PublicUser
 
@@ -102,7 +102,7 @@ class ListingDetail(ListingFacts):
     year: int | None
     rules: str
     deposit_amount: int
-    handover_time: time
+    handover_time: LocalTime
     time_zone: str
     minimum_days: int
     advance_notice_hours: int

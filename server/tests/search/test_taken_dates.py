@@ -134,9 +134,9 @@ async def test_user_deletes_their_alert(renter, listing):
 async def test_another_user_cannot_delete_an_alert(owner, renter, listing):
     alert = (await post_alert(renter, listing)).json()
 
-    await owner.client.delete(f"/me/availability-alerts/{alert['id']}")
+    response = await owner.client.delete(f"/me/availability-alerts/{alert['id']}")
 
-    assert len(await list_alerts(renter)) == 1
+    assert (response.status_code, len(await list_alerts(renter))) == (404, 1)
 
 
 async def test_alert_is_deleted_after_its_start_date(server, renter, listing):
