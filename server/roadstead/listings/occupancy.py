@@ -1,6 +1,6 @@
 """The dates that confirmed bookings occupy. The caller holds the listing's lock."""
 
-from datetime import date
+from datetime import date, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -13,6 +13,21 @@ from roadstead.models.listing import Listing
 from roadstead.models.unavailability import Unavailability, UnavailabilityReason
 
 
+async def require_no_conflict(
+    context: Context,
+    listing: Listing,
+    start_date: date,
+    end_date: date,
+    handover_time: time | None = None,
+) -> None:
+    """`handover_time` defaults to the listing's."""
+    has_conflict = build_conflict_predicate(
+        literal(start_date), literal(end_date), literal(handover_time or listing.handover_time)
+    )
+    if await context.session.scalar(select(has_conflict).where(Listing.id == listing.id)):
+        raise build_availability_error("dates_unavailable", listing)
+
+
 async def occupy_dates(
     context: Context, listing: Listing, booking_id: UUID, start_date: date, end_date: date
 ) -> None:
@@ -20,11 +35,7 @@ async def occupy_dates(
     # The request keeps its handover time, even if the listing's has changed since.
     booking = await context.session.get_one(Booking, booking_id)
     handover_time = booking.starts_at.astimezone(ZoneInfo(listing.time_zone)).time()
-    has_conflict = build_conflict_predicate(
-        literal(start_date), literal(end_date), literal(handover_time)
-    )
-    if await context.session.scalar(select(has_conflict).where(Listing.id == listing.id)):
-        raise build_availability_error("dates_unavailable", listing)
+    await require_no_conflict(context, listing, start_date, end_date, handover_time)
     context.session.add(
         Unavailability(
             listing_id=listing.id,
