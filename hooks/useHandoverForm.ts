@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { useFieldArray, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { handoverStrings } from '@/constants/strings/handovers';
+import { damageStrings, handoverStrings } from '@/constants/strings/handovers';
 import type {
   HandoverComparison,
   HandoverPhotosInput,
@@ -67,9 +67,9 @@ export function useHandoverForm(
     damages.remove(damages.fields.findIndex((damage) => damage.photoKey === photoKey));
   }
 
-  function findPhotoError(): string | null {
+  function findPhotoError(): string | undefined {
     if (photos.hasFailed || damagePhotos.hasFailed) return handoverStrings.uploadFailed;
-    if (isAddition || photos.photos.length >= handovers.minPhotoCount) return null;
+    if (isAddition || photos.photos.length >= handovers.minPhotoCount) return undefined;
     return handoverStrings.tooFewPhotos(handovers.minPhotoCount, photos.photos.length);
   }
 
@@ -92,9 +92,15 @@ export function useHandoverForm(
     return (stage === 'checkin' ? checkIn : checkOut)({ bookingId, handoverInput });
   }
 
+  // A photo error follows the photos, so that it disappears once they are fixed.
+  function findFormError(): string | undefined {
+    const { root, notedDamages } = form.formState.errors;
+    if (root?.type === 'photos') return findPhotoError();
+    return root?.message ?? (notedDamages && damageStrings.incomplete);
+  }
+
   const submit = form.handleSubmit(async (values) => {
-    const message = findPhotoError();
-    if (message) return form.setError('root', { message });
+    if (findPhotoError()) return form.setError('root', { type: 'photos' });
     const { error } = await sendHandover(values);
     if (error) setFormErrors(form, error);
   });
@@ -108,6 +114,7 @@ export function useHandoverForm(
     addDamage,
     removeDamage,
     isAddition,
+    error: findFormError(),
     hasPhotos: photos.photos.length + damagePhotos.photos.length > 0,
     isUploading: photos.isUploading || damagePhotos.isUploading,
     successMessage: addition.isSuccess ? handoverStrings.added : handoverStrings.confirmed[stage],

@@ -47,7 +47,7 @@ function HandoverForm({ booking, stage, handovers }: HandoverFormProps) {
   const handover = useHandoverForm(booking.id, stage, handovers);
   const { form, photos, hasPhotos, isAddition } = handover;
   const camera = useHandoverCamera({ angles, photos, onDamagePhoto: handover.addDamage });
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const name = booking.otherParty.firstName;
 
   useSubmitSuccess(isSubmitSuccessful, handover.successMessage, () => {
@@ -79,7 +79,7 @@ function HandoverForm({ booking, stage, handovers }: HandoverFormProps) {
       {hasPhotos ? (
         <SubmitFooter
           label={isAddition ? handoverStrings.confirmAddition : handoverStrings.confirm[stage]}
-          error={errors.root?.message ?? (errors.notedDamages && damageStrings.incomplete)}
+          error={handover.error}
           isSubmitting={isSubmitting}
           isUploading={handover.isUploading}
           onSubmit={handover.submit}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { RootScreenProps } from '@/app/navigation/types';
 import { QueryScreen } from '@/components/handover/TripScreen';
@@ -12,14 +13,14 @@ import {
   Card,
   Column,
   EmptyState,
-  MenuCard,
-  MenuRow,
+  IconButton,
   PagedList,
   Row,
   Screen,
   SegmentedControl,
   Text,
 } from '@/components/ui';
+import { spacing } from '@/constants/spacing';
 import { reviewStrings, userProfileStrings } from '@/constants/strings/reviews';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { Role, UserProfile } from '@/services/api/generated';
@@ -59,9 +60,17 @@ function Profile({ profile, initialRole }: { profile: UserProfile; initialRole: 
   const canReport = useCurrentUser().id !== profile.id && !profile.isClosed;
   const user = role === 'owner' ? profile.asOwner : profile.asRenter;
 
+  const reportButton = canReport && (
+    <IconButton
+      icon="flag-outline"
+      variant="headerPlain"
+      label={userProfileStrings.reportOrBlock(user.firstName)}
+      onPress={() => navigation.navigate('Report', { userId: profile.id })}
+    />
+  );
   const header = (
-    <BackHeader title={userProfileStrings.title}>
-      <Row gap="md">
+    <BackHeader title={userProfileStrings.title} right={reportButton}>
+      <Row gap="md" style={styles.identity}>
         <Avatar name={user.firstName} url={user.avatarUrl} size={64} hasRing />
         <Column fill gap="none">
           <Text role="heading" variant="heading" color="onHeader" numberOfLines={1}>
@@ -78,26 +87,12 @@ function Profile({ profile, initialRole }: { profile: UserProfile; initialRole: 
       )}
     </BackHeader>
   );
-  const listHeader = (
-    <Column>
-      <ReputationCard user={user} role={role} />
-      {canReport && (
-        <MenuCard>
-          <MenuRow
-            icon="flag-outline"
-            label={userProfileStrings.reportOrBlock(user.firstName)}
-            onPress={() => navigation.navigate('Report', { userId: profile.id })}
-          />
-        </MenuCard>
-      )}
-    </Column>
-  );
 
   return (
     <Screen header={header}>
       <PagedList
         query={reviewsQuery}
-        header={listHeader}
+        header={<ReputationCard user={user} role={role} />}
         empty={
           <EmptyState
             icon="star-outline"
@@ -114,3 +109,5 @@ function Profile({ profile, initialRole }: { profile: UserProfile; initialRole: 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ identity: { paddingBottom: spacing.xs } });

@@ -24,13 +24,14 @@ export function PhotoPairCard({ booking, pair }: PhotoPairCardProps) {
 
   function renderStage(stageName: string, photos: HandoverPhoto[]) {
     return (
-      <Column fill gap="sm">
+      <Column fill gap="xs">
+        <Text variant="captionStrong">{stageName}</Text>
         {photos.map(({ imageId, url, authorRole, takenAt }) => (
           <Column key={imageId} gap="xs">
             <PhotoTile
               url={url}
               label={comparisonStrings.photoLabel(label, stageName)}
-              badge={stageName}
+
               onPress={() => setOpenIndex(urls.indexOf(url))}
             />
             <Text variant="caption" color="textSecondary">

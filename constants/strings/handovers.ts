@@ -114,7 +114,7 @@ export const comparisonStrings = {
   notRecorded: 'Not recorded',
   noPhoto: (stage: string) => `No ${stage.toLowerCase()} photo`,
   photoLabel: (angle: string, stage: string) => `${angle} at ${stage.toLowerCase()}`,
-  takenBy: (name: string, time: string) => `By ${name} · ${time}`,
+  takenBy: (name: string, time: string) => `${time} · ${name}`,
   view: 'View all',
   compare: 'Compare',
   loadFailed: 'We couldn’t load the handover photos.',

@@ -38,6 +38,12 @@ OWNER_REVIEWS = [
     "A pleasure from the first message to the return.",
     "Asked good questions and treated it like their own.",
     "Punctual and friendly. I’d happily hand over the keys again.",
+    "Let me know about a short delay well ahead. No fuss at all.",
+    "Left it tidier than it was at pick-up.",
+    "Knew what they were doing, and took proper photos at both ends.",
+    "Quick replies and an easy handover. Recommended.",
+    "No surprises, which is all that an owner wants.",
+    "Good company at the briefing, and everything came back in its place.",
 ]
 
 
