@@ -99,6 +99,7 @@ export const darkColors: ThemeColors = {
 export const gradients = {
   primary: ['#E6C757', '#C9A227'],
   balance: ['#1A2B4C', '#1F4E79'],
+  photoScrim: ['rgba(14, 37, 56, 0.45)', 'rgba(14, 37, 56, 0)'],
 } as const;
 
 export type StatusTone = 'success' | 'waiting' | 'info' | 'neutral' | 'error' | 'accent';

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { z } from 'zod';
 
-import { useGetQuoteQuery } from '@/services/api/generated';
+import { generatedApi, useGetQuoteQuery } from '@/services/api/generated';
 import { useGetAlternativeDatesQuery, useGetListingQuery } from '@/services/api/search';
 import { useAppDispatch } from '@/stores/hooks';
 import { datesChanged } from '@/stores/searchSlice';
@@ -32,8 +32,14 @@ export function useListingDetail({
   const { currentData: alternatives } = useGetAlternativeDatesQuery(trip);
   const { currentData: quote } = useGetQuoteQuery(alternatives?.isAvailable ? trip : skipToken);
 
+  function refetchAll() {
+    dispatch(generatedApi.util.invalidateTags(['Availability', 'Reviews']));
+    return query.refetch();
+  }
+
   return {
     query,
+    refetchAll,
     dates,
     total: quote?.total,
     /** Present only when the searched dates cannot be booked. */

@@ -16,8 +16,8 @@ import { toApiError } from '@/services/api/errors';
 const GALLERY_ASPECT_RATIO = 1.26;
 
 export function ListingDetailScreen({ route }: RootScreenProps<'ListingDetail'>) {
-  const { query, dates, total, alternatives } = useListingDetail(route.params);
-  const { isRefreshing, refresh } = usePullToRefresh(query.refetch);
+  const { query, refetchAll, dates, total, alternatives } = useListingDetail(route.params);
+  const { isRefreshing, refresh } = usePullToRefresh(refetchAll);
   const galleryHeight = useWindowDimensions().width / GALLERY_ASPECT_RATIO;
   const [isPastGallery, setIsPastGallery] = useState(false);
   const scrollRef = useRef<ScrollView>(null);

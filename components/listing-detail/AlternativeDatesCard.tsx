@@ -38,7 +38,7 @@ export function AlternativeDatesCard({
         <Text variant="small" color="textSecondary">
           {items.length > 0 ? strings.alternativesHint : strings.noAlternatives}
         </Text>
-        <Row wrap style={{ rowGap: 0 }}>
+        <Row wrap>
           {items.map((range) => (
             <Chip
               key={range.startDate}

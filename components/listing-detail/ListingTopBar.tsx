@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import Animated from 'react-native-reanimated';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { SaveButton } from '@/components/listing/SaveButton';
 import { IconButton, Row, Text, useHeaderTopPadding } from '@/components/ui';
+import { gradients } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 import { commonStrings } from '@/constants/strings/common';
 import { createThemedStyles } from '@/providers/ThemeProvider';
@@ -23,6 +25,8 @@ export function ListingTopBar({ listing, isSolid }: ListingTopBarProps) {
   const paddingTop = useHeaderTopPadding();
   return (
     <Row justify="between" style={[styles.bar, { paddingTop }]}>
+      {/* Keeps the light status bar readable over a pale photo. */}
+      <LinearGradient colors={gradients.photoScrim} style={styles.scrim} />
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.background, FADE, { opacity: isSolid ? 1 : 0 }]}
       />
@@ -52,6 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
+  scrim: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   background: { backgroundColor: colors.header, pointerEvents: 'none' },
   title: { flex: 1, textAlign: 'center' },
 }));

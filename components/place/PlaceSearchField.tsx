@@ -105,7 +105,8 @@ export function PlaceSearchField({
             <ActivityIndicator aria-label={commonStrings.loading} color={colors.accentIcon} />
           )
         }
-        selectTextOnFocus
+        placeholder={placeStrings.placeholder}
+        selectTextOnFocus={!isEditing && text !== ''}
         onChangeText={(nextText) => {
           setText(nextText);
           setIsEditing(true);

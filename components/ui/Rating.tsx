@@ -21,7 +21,7 @@ export function Rating({ average, count, isVerbose }: RatingProps) {
       accessible
       role="img"
       aria-label={score ? commonStrings.ratingLabel(score, reviews) : commonStrings.unrated}
-      style={{ gap: 3 }}
+      gap="xs"
     >
       <Icon name={score ? 'star' : 'star-outline'} size={16} color="accentIcon" />
       <Text variant="smallStrong">{score ?? commonStrings.unrated}</Text>

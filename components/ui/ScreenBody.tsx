@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, Ref } from 'react';
 import {
   RefreshControl,
   ScrollView,
@@ -6,7 +6,10 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/spacing';
@@ -52,10 +55,15 @@ export function ScrollBody({
   );
 }
 
-export function FormBody({ contentStyle, children }: BodyProps) {
+export function FormBody({
+  ref,
+  contentStyle,
+  children,
+}: BodyProps & { ref?: Ref<KeyboardAwareScrollViewRef> }) {
   const paddingBottom = useBodyBottomPadding();
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={FOCUSED_FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

@@ -32,7 +32,7 @@ export const exploreStrings = {
     action: 'Try other dates',
   },
   emptyPlace: {
-    message: 'No one is renting this out around here so far.',
+    message: 'Owners haven’t listed anything like this near here.',
     action: 'Try another place',
   },
 
@@ -61,6 +61,7 @@ export const filterStrings = {
 export const placeStrings = {
   title: 'Where to?',
   field: 'Town or address',
+  placeholder: 'Start typing a name',
   currentLocation: 'Use my current location',
   currentLocationLabel: 'Current location',
   locating: 'Finding you…',
