@@ -6,7 +6,15 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, model_validator
 
 from roadstead.core.pagination import Page, PageParameters
-from roadstead.core.schemas import Amount, ApiModel, Latitude, Longitude, Text, limit_text
+from roadstead.core.schemas import (
+    Amount,
+    ApiModel,
+    Latitude,
+    LocalTime,
+    Longitude,
+    Text,
+    limit_text,
+)
 from roadstead.listings.completeness import MAX_PHOTO_COUNT
 from roadstead.listings.schedule import MAX_TRIP_DAYS
 from roadstead.listings.trip_options import TripOption
@@ -64,7 +72,9 @@ class ListingChanges(ApiModel):
     deposit_amount: Amount = 0
     instant_book: bool = False
     rules: Text = ""
-    handover_time: Annotated[time, AfterValidator(validate_handover_time)] = DEFAULT_HANDOVER_TIME
+    handover_time: Annotated[LocalTime, AfterValidator(validate_handover_time)] = (
+        DEFAULT_HANDOVER_TIME
+    )
     advance_notice_hours: int = Field(default=0, ge=0, le=MAX_ADVANCE_NOTICE_HOURS)
     minimum_days: int = Field(default=1, ge=1, le=MAX_TRIP_DAYS)
     same_day_turnaround: bool = False
@@ -112,7 +122,7 @@ class OwnedListing(ApiModel):
     deposit_amount: int
     instant_book: bool
     rules: str
-    handover_time: time
+    handover_time: LocalTime
     advance_notice_hours: int
     minimum_days: int
     same_day_turnaround: bool
