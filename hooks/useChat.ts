@@ -24,7 +24,8 @@ export function useChat(conversationId: string) {
   const conversation = conversationQuery.currentData ?? listedConversation;
   const history = historyQuery.currentData;
   const otherReadSequence = conversation?.otherReadSequence ?? 0;
-  useReadMark(conversationId, history?.at(-1)?.sequence ?? 0, conversation?.unreadCount ?? 0);
+  const lastIncomingMessage = history?.findLast(({ senderId }) => senderId !== userId);
+  useReadMark(conversationId, lastIncomingMessage);
 
   const entries = useMemo(() => {
     const queuedMessages = sendQueue.filter((message) => message.conversationId === conversationId);

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { chatStrings } from '@/constants/strings/chat';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
@@ -24,7 +25,14 @@ export function useComposer(conversationId: string) {
   const canSend = body !== '' && excessCount <= 0;
 
   const keepDraft = useEffectEvent(() => dispatch(saveDraft(conversationId, text)));
-  useEffect(() => () => keepDraft(), []);
+  useEffect(() => {
+    // The system may end the app at any time after it leaves the foreground.
+    const subscription = AppState.addEventListener('change', () => keepDraft());
+    return () => {
+      subscription.remove();
+      keepDraft();
+    };
+  }, []);
 
   function sendText() {
     if (!canSend) return;

@@ -3,6 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { chatApi } from '@/services/api/chat';
+import type { ChatMessage } from '@/services/api/generated';
 import { useAppDispatch } from '@/stores/hooks';
 
 import { useIsOffline } from './useIsOffline';
@@ -16,18 +17,18 @@ function isAppInBackground(): boolean {
   return AppState.currentState === 'background';
 }
 
-/** Marks the messages up to `lastSequence` as read while the user can see them. */
-export function useReadMark(conversationId: string, lastSequence: number, unreadCount: number) {
+/** Marks the messages up to `lastIncomingMessage` as read while the user can see them. */
+export function useReadMark(conversationId: string, lastIncomingMessage?: ChatMessage): void {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const isInBackground = useSyncExternalStore(subscribeToAppState, isAppInBackground);
   const isOffline = useIsOffline();
-  const needsMark =
-    unreadCount > 0 && lastSequence > 0 && isFocused && !isInBackground && !isOffline;
+  const canMark = isFocused && !isInBackground && !isOffline;
+  const sequence = lastIncomingMessage?.readAt === null ? lastIncomingMessage.sequence : null;
 
   useEffect(() => {
-    if (!needsMark) return;
-    const args = { conversationId, readMark: { sequence: lastSequence } };
+    if (!canMark || sequence === null) return;
+    const args = { conversationId, readMark: { sequence } };
     dispatch(chatApi.endpoints.markConversationRead.initiate(args, { track: false }));
-  }, [conversationId, dispatch, lastSequence, needsMark]);
+  }, [canMark, conversationId, dispatch, sequence]);
 }

@@ -7,6 +7,7 @@ import * as bubbleModule from '@/components/chat/MessageBubble';
 import { buildConversation, buildMessage } from '@/dev/api-stand-in/chat';
 import { addMessages } from '@/services/api/chat';
 import type { ChatMessage, ConversationSummary } from '@/services/api/generated';
+import { selectDraft } from '@/stores/chatDraftsSlice';
 import { networkChanged } from '@/stores/connectivitySlice';
 import { apiStandIn } from '@/test/apiStandIn';
 import { startEchoServer } from '@/test/echoServer';
@@ -190,6 +191,15 @@ test.each([
   fireEvent.changeText(await screen.findByLabelText('Message'), '🚤'.repeat(emojiCount));
 
   expect(screen.getByRole('button', { name: 'Send', disabled: !isSendable })).toBeOnTheScreen();
+});
+
+test('keeps unsent text as a draft when the chat closes', async () => {
+  const { store } = await openChat();
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Half a thought');
+
+  await screen.unmountAsync();
+
+  expect(selectDraft(store.getState(), 'conversation-1')).toBe('Half a thought');
 });
 
 test('renders no message again while the user types', async () => {

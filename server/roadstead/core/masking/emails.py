@@ -26,7 +26,7 @@ PROVIDER = "(?:gmail|googlemail|hotmail|outlook|yahoo|icloud|protonmail|proton|g
 DOMAIN_FORMS = (
     rf"(?:@|{BRACKETED_AT}){HOST}{DOT}{ANY_SUFFIX}",
     rf" {{0,3}}@ {{0,3}}{HOST}{DOT}{COMMON_SUFFIX}",
-    rf" {AT_NAME} {HOST}{SPELLED_DOT}(?:com|net|org|edu|co{DOT}[a-z]{{2}})\b",
+    rf" {AT_NAME} (?!www\.){HOST}{DOT}(?:com|net|org|edu|co{DOT}[a-z]{{2}})\b",
     rf" {AT_NAME} {HOST} dot {COMMON_SUFFIX}",
     rf"(?: ?@ ?|{BRACKETED_AT}| {AT_NAME} ){PROVIDER}\b(?:{DOT}{COMMON_SUFFIX}){{0,2}}",
 )

@@ -21,6 +21,10 @@ DIGIT_NAME = rf"\b(?:{'|'.join(' '.join(DIGIT_NAMES).split())})\b"
 DIGIT = re.compile(rf"\d|{DIGIT_NAME}")
 SEPARATOR = r"(?:[.,]| \. | {0,3}\)? {0,3}(?:[-/_*·・~|]{1,2} {0,3})?\(?)"
 DIGIT_RUN = re.compile(rf"\(?(?:\+ ?)?\(?\d(?:{SEPARATOR}\d)*+")
+# Groups of 3, 3 and 4 digits with any separator, unless they end like a list of prices.
+TEN_DIGIT_GROUPS = re.compile(
+    r"(?<!\d)\d{3}(?:[^\w#]{1,3}|x)\d{3}(?:[^\w#]{1,3}|x)\d{3}[1-9](?!\d)"
+)
 SPELLED_RUN = re.compile(rf"(?:\d|{DIGIT_NAME})(?:[ ,-]{{0,3}}(?:\d|{DIGIT_NAME}))*+")
 
 DAY = r"(?:[12]\d|3[01]|0?[1-9])"
@@ -29,6 +33,7 @@ HOUR = r"(?:2[0-4]|[01]?\d)"
 DATE = rf"(?:{YEAR}[-./]{DAY}[-./]{DAY}|{DAY}[-./]{DAY}[-./]{YEAR})"
 TIME = rf"(?:{HOUR}[:h][0-5]\d(?::[0-5]\d)?|{HOUR}(?:\.[0-5]\d)? ?[ap]\.?m\b)"
 NUMBER = r"(?:[1-9]\d{0,2}(?:[ ,.']\d{2,3})?[ ,.']\d{3}|[1-9]\d{0,7})(?:[.,]\d{1,2})?"
+ROUND_NUMBER = r"[1-9]\d{0,4}0"
 CURRENCY = (
     r"(?:[$€£¥₹₩₽₺₫฿₪₱]|(?<![a-z])(?:usd|eur|gbp|jpy|chf|cad|aud|nzd|inr|idr|krw|vnd|cop|clp|ars"
     r"|mxn|brl|huf|czk|pln|sek|nok|dkk|thb|aed|zar|rub|cny|rp|rs|kr)(?![a-z]))"
@@ -52,7 +57,7 @@ AMBIGUOUS_VALUE_FORMS = (
     rf"{SHORT_DATE} ?- ?{DAY}(?P=separator){DAY}(?:(?P=separator)\d\d)?",  # 10/07 - 12/07
     rf"{DAY} ?- ?{DAY}[./]{DAY}[./]\d\d",  # 10-12.07.27
     rf"{HOUR}\.?[0-5][05] ?- ?{HOUR}\.?[0-5][05]",  # 10.30-14.00
-    r"[1-9]\d{0,4}0(?:[ /-]{1,3}[1-9]\d{0,4}0){1,2}",  # 500-1000
+    rf"{ROUND_NUMBER}(?:[ /-]{{1,3}}{ROUND_NUMBER})(?: / {ROUND_NUMBER})?",  # 500-1000
     r"[1-9]\d?(?:[,.]\d{3}){1,2}(?:[.,]\d\d)?",  # 1,250,000
     r"[1-9]\d{0,2}[,.]\d{3}(?:[.,]\d\d| ?- ?[1-9]\d{0,2}[,.]\d{3})",  # 1,200-1,500
     r"[1-9]\d{0,3}[.,]\d\d ?[-/] ?[1-9]\d{0,3}[.,]\d\d",  # 120.50 - 150.00
@@ -61,7 +66,7 @@ AMBIGUOUS_VALUE_FORMS = (
     r"[1-3]\d5/\d[05][/ -][12]\d",  # 225/45/17, a tyre size
 )
 AMBIGUOUS_VALUE = re.compile("|".join(AMBIGUOUS_VALUE_FORMS))
-QUANTITY = re.compile(rf"(?:{YEAR}[ ,/-]{{1,3}})?{NUMBER}(?: ?[-/] ?{NUMBER})?")
+QUANTITY = re.compile(rf"(?:(?:\d{{1,4}} )?{YEAR}[ ,/-]{{1,3}})?{NUMBER}(?: ?[-/] ?{NUMBER})?")
 QUANTITY_SUFFIX = re.compile(rf" ?(?:{CURRENCY}|{UNIT})")
 
 
@@ -95,6 +100,7 @@ def is_spelled_phone_number(match: re.Match[str]) -> bool:
 def find_phone_spans(normalized_text: str) -> Iterator[Span]:
     text = UNAMBIGUOUS_VALUE.sub(lambda match: "#" * len(match[0]), normalized_text)
     yield from (match.span() for match in DIGIT_RUN.finditer(text) if is_phone_number(match))
+    yield from (match.span() for match in TEN_DIGIT_GROUPS.finditer(text))
     yield from (
         match.span() for match in SPELLED_RUN.finditer(text) if is_spelled_phone_number(match)
     )
