@@ -1952,6 +1952,8 @@ export type PickupPoint = {
 export type PartyContact = {
   fullName: string | null;
   phone: string | null;
+  /** `phone` with its digits grouped. */
+  displayPhone: string | null;
 };
 export type BookingDeadlines = {
   fullRefundUntil: string | null;
