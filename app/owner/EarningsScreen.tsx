@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { BalanceCard } from '@/components/earnings/BalanceCard';
 import { EarningsSkeleton } from '@/components/earnings/EarningsSkeleton';
@@ -21,12 +20,10 @@ import {
   TabHeader,
 } from '@/components/ui';
 import { earningsStrings as strings } from '@/constants/strings/earnings';
+import { useEarnings } from '@/hooks/useEarnings';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useGetEarningsQuery, useListTripEarningsQuery } from '@/services/api/earnings';
 import type { EarningsBalance } from '@/services/api/generated';
 import { formatMoney } from '@/utils/money';
-
-const RECENT_TRIP_COUNT = 3;
 
 function describeRecentTotal(balance: EarningsBalance | undefined): string {
   if (!balance) return strings.emptySubtitle;
@@ -37,11 +34,7 @@ function describeRecentTotal(balance: EarningsBalance | undefined): string {
 export function EarningsScreen() {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const query = useGetEarningsQuery();
-  const tripsQuery = useListTripEarningsQuery({ limit: RECENT_TRIP_COUNT });
-  const [chosenCurrency, setChosenCurrency] = useState<string>();
-  const balances = query.currentData?.balances ?? [];
-  const balance = balances.find(({ currency }) => currency === chosenCurrency) ?? balances[0];
+  const { query, tripsQuery, balances, balance, chooseCurrency, refresh } = useEarnings();
 
   return (
     <Screen
@@ -56,13 +49,13 @@ export function EarningsScreen() {
     >
       <QueryView query={query} skeleton={<EarningsSkeleton />}>
         {({ payoutAccount, payouts }) => (
-          <ScrollBody onRefresh={() => Promise.all([query.refetch(), tripsQuery.refetch()])}>
+          <ScrollBody onRefresh={refresh}>
             {balance && balances.length > 1 && (
               <ChipGroup
                 label={strings.currency}
                 options={balances.map(({ currency }) => ({ value: currency, label: currency }))}
                 value={balance.currency}
-                onChange={setChosenCurrency}
+                onChange={chooseCurrency}
               />
             )}
             {balance ? (

@@ -1,6 +1,7 @@
+import { HistoryCard } from '@/components/earnings/HistoryCard';
 import { NoEarningsState } from '@/components/earnings/NoEarningsState';
 import { TripEarningRow } from '@/components/earnings/TripEarningRow';
-import { BackHeader, Card, PagedList, Screen } from '@/components/ui';
+import { BackHeader, PagedList, Screen } from '@/components/ui';
 import { earningsStrings as strings } from '@/constants/strings/earnings';
 import { useListTripEarningPagesInfiniteQuery } from '@/services/api/earnings';
 
@@ -10,10 +11,10 @@ export function TripEarningsScreen() {
     <Screen header={<BackHeader title={strings.tripsTitle} />}>
       <PagedList
         query={query}
-        renderItem={(trip) => (
-          <Card>
+        renderItem={(trip, index, trips) => (
+          <HistoryCard date={trip.endDate} previousDate={trips[index - 1]?.endDate}>
             <TripEarningRow trip={trip} />
-          </Card>
+          </HistoryCard>
         )}
         empty={<NoEarningsState />}
       />

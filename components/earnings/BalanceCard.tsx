@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { gradients } from '@/constants/colors';
+import { gradients, lightColors } from '@/constants/colors';
 import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
 import { earningsStrings as strings } from '@/constants/strings/earnings';
@@ -76,7 +76,7 @@ export function BalanceCard({
           />
         )}
       </View>
-      {children}
+      {children ? <View style={styles.action}>{children}</View> : null}
     </LinearGradient>
   );
 }
@@ -84,4 +84,6 @@ export function BalanceCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.lg, padding: spacing.gutter, borderRadius: radius.card },
   figures: { gap: spacing.xs },
+  // A disabled or pressed button is translucent, and gold over navy would turn olive.
+  action: { borderRadius: radius.button + 1, backgroundColor: lightColors.surface },
 });

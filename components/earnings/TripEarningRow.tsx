@@ -67,6 +67,6 @@ export function TripEarningRow({ trip }: { trip: TripEarning }) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm },
-  figure: { minWidth: 56 },
+  figure: { minWidth: 68 },
   total: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -22,6 +22,7 @@ import { formatAmountInput, formatMoney } from '@/utils/money';
 
 import { BalanceCard } from './BalanceCard';
 import { PayoutAccountPrompt } from './PayoutAccountPrompt';
+import { PayoutRow } from './PayoutRow';
 
 interface WithdrawalFormProps {
   header: ReactNode;
@@ -35,7 +36,14 @@ function renderRestriction(earnings: EarningsOverview, balance: EarningsBalance)
   if (pendingPayout) {
     const amount = formatMoney(pendingPayout.amount, pendingPayout.currency);
     const message = strings.pendingMessage(amount);
-    return <Notice tone="waiting" title={strings.pendingTitle} message={message} />;
+    return (
+      <>
+        <Notice tone="waiting" title={strings.pendingTitle} message={message} />
+        <Card>
+          <PayoutRow payout={pendingPayout} />
+        </Card>
+      </>
+    );
   }
   if (!payoutAccount) return <PayoutAccountPrompt />;
   if (balance.available < balance.minimumWithdrawal) {

@@ -14,7 +14,7 @@ export const earningsStrings = {
   pending: (amount: string) => `${amount} pending`,
   availableOn: (date: string) => `available ${date}`,
   availableFrom: (date: string) => `available from ${date}`,
-  nothingPending: 'Nothing pending',
+  nothingPending: 'No pending earnings',
   disputed: (amount: string) => `${amount} in dispute`,
   disputedNote: 'held until we decide',
   withdraw: 'Withdraw',
@@ -43,8 +43,8 @@ export const earningsStrings = {
 
   account: {
     current: (digits: string) => `Payouts go to the account ending ${digits}`,
-    promptTitle: 'Where should we send your money?',
-    promptMessage: 'Link a bank account on our payment partner’s secure page.',
+    promptTitle: 'Link a payout account',
+    promptMessage: 'Enter your bank details on our payment partner’s secure page.',
     setUp: 'Set up payouts',
     confirmLinked: 'I’ve linked my account',
     reopen: 'Open the page again',

@@ -60,6 +60,19 @@ test('listing and licence review', async ({ page, createUser }) => {
   await capturePage(page, 'licence-review');
 });
 
+test('reports and deletion requests', async ({ page }) => {
+  await signInToBackOffice(page);
+  for (const [name, itemText, heading] of [
+    ['report', 'Misleading', 'What was reported'],
+    ['deletion', 'Tomas Lind', 'What holds it up'],
+  ] as const) {
+    await capturePath(page, `${name}-queue`, `/queues/${name}s`);
+    await page.getByRole('link', { name: itemText }).first().click();
+    await page.getByRole('heading', { name: heading }).waitFor();
+    await capturePage(page, name);
+  }
+});
+
 test('records', async ({ page, signInAs }) => {
   await signInToBackOffice(page);
   for (const name of ['users', 'listings', 'bookings', 'payouts', 'super-owners', 'audit-log']) {
