@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/app/App';
 
+import './browser.css';
 import { browserDeviceServices } from './device/browserDeviceServices';
 import { DevOverlay } from './overlay/DevOverlay';
 import { NotificationBanner } from './overlay/NotificationBanner';

@@ -1,6 +1,8 @@
 import { Toaster } from 'sonner-native';
 
+import { Icon } from '@/components/ui';
 import { radius } from '@/constants/radius';
+import { spacing } from '@/constants/spacing';
 import { useTheme } from '@/providers/ThemeProvider';
 
 export function AppToaster() {
@@ -10,6 +12,11 @@ export function AppToaster() {
       position="top-center"
       theme={isDark ? 'dark' : 'light'}
       visibleToasts={2}
+      icons={{
+        success: <Icon name="check-circle" color="success" />,
+        error: <Icon name="alert-circle" color="error" />,
+        info: <Icon name="information" color="accentIcon" />,
+      }}
       toastOptions={{
         style: {
           backgroundColor: colors.surface,
@@ -17,8 +24,10 @@ export function AppToaster() {
           borderRadius: radius.button,
           borderWidth: 1,
         },
-        titleStyle: { color: colors.text },
-        descriptionStyle: { color: colors.textSecondary },
+        toastContentStyle: { alignItems: 'center', gap: spacing.md },
+        textContainerStyle: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+        titleStyle: { flex: 1, color: colors.text },
+        buttonsStyle: { marginTop: 0 },
         actionButtonStyle: { backgroundColor: colors.accent, borderColor: colors.accent },
         actionButtonTextStyle: { color: colors.onAccent },
       }}

@@ -14,9 +14,9 @@ export interface OpenOptions {
 // Chromium itself logs every failed request, including those that a test provokes on purpose.
 const NETWORK_FAILURE_PATTERN = /Failed to load resource|WebSocket (connection to|is closed)/;
 
-// Logged by libraries in the browser only, and only in development bundles.
+// Logged in the browser only: for the bottom sheet's props, and for the toasts' custom animation.
 const LIBRARY_NOTICE_PATTERN =
-  /props\.pointerEvents is deprecated|style props are deprecated|useNativeDriver|Reduced motion setting/;
+  /props\.pointerEvents is deprecated|Couldn't load entering\/exiting animation/;
 
 /** Appends the console errors, warnings and uncaught exceptions of `context` to `problems`. */
 export function collectConsoleProblems(context: BrowserContext, problems: string[]): void {
