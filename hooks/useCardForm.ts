@@ -30,6 +30,8 @@ export function useCardForm(submitCard: (card: CardDetails) => Promise<void>) {
     control: form.control,
     setFocus: form.setFocus,
     refusal: form.formState.errors.root?.message,
+    hasErrors: Object.keys(form.formState.errors).length > 0,
+    submitCount: form.formState.submitCount,
     isSubmitting: form.formState.isSubmitting,
     submit: () => void form.handleSubmit((card) => submitCard(card).catch(showError))(),
   };

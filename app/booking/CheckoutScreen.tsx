@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 
 import type { RootScreenProps } from '@/app/navigation/types';
@@ -10,6 +10,7 @@ import { LicenceUpload } from '@/components/profile/LicenceUpload';
 import { BackHeader, Card, EmptyState, FormBody, QueryView, Screen, Text } from '@/components/ui';
 import { spacing } from '@/constants/spacing';
 import { checkoutStrings as strings } from '@/constants/strings/checkout';
+import { useCardErrorScroll } from '@/hooks/useCardErrorScroll';
 import { useCheckout } from '@/hooks/useCheckout';
 import type { BookingDetail, Quote } from '@/services/api/generated';
 import { formatMoney } from '@/utils/money';
@@ -50,6 +51,7 @@ export function CheckoutScreen({ route, navigation }: RootScreenProps<'Checkout'
     { listingId, startDate, endDate },
     openTrip,
   );
+  const { scrollRef, recordCardLayout } = useCardErrorScroll(cardForm);
   const header = <BackHeader title={strings.title} />;
 
   function openTrip({ id, confirmedAt, otherParty }: BookingDetail) {
@@ -80,11 +82,13 @@ export function CheckoutScreen({ route, navigation }: RootScreenProps<'Checkout'
     >
       <QueryView query={quoteQuery}>
         {(quote) => (
-          <FormBody contentStyle={styles.content}>
+          <FormBody ref={scrollRef} contentStyle={styles.content}>
             {quote.missingLicence && <MissingLicenceCard kind={quote.missingLicence} />}
             <QuoteCard quote={quote} />
             <MoneyTimelineCard quote={quote} />
-            <CardFields form={cardForm} />
+            <View onLayout={recordCardLayout}>
+              <CardFields form={cardForm} />
+            </View>
             {quote.listing.rules !== '' && <RulesCard listing={quote.listing} />}
           </FormBody>
         )}

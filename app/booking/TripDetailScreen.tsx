@@ -88,7 +88,11 @@ export function TripDetailScreen({ route, navigation }: RootScreenProps<'TripDet
       ) : (
         <QueryView query={query}>
           {(loadedBooking) => (
-            <ScrollBody onRefresh={query.refetch}>
+            // The key scrolls back to the top, where a new state or proposal is shown.
+            <ScrollBody
+              key={`${loadedBooking.state}:${loadedBooking.weatherProposedBy}`}
+              onRefresh={query.refetch}
+            >
               <TripSections booking={loadedBooking} />
             </ScrollBody>
           )}

@@ -13,7 +13,7 @@ function buildChargeItem({ timeline, listing, total, currency, timeZone }: Quote
   if (!timeline.answerDeadline) return { title: strings.now, description: strings.charged, value };
   return {
     title: strings.onAcceptance(listing.ownerFirstName),
-    description: strings.chargedIfAnswered(formatDateTime(timeline.answerDeadline, timeZone)),
+    description: strings.chargedIfAnswered(formatInstantDate(timeline.answerDeadline, timeZone)),
     value,
   };
 }

@@ -23,7 +23,7 @@ export function TripMenu({ booking }: { booking: BookingDetail }) {
         <MenuRow
           icon="phone-outline"
           label={strings.call(booking.otherParty.firstName)}
-          description={phone}
+          description={booking.otherPartyContact?.displayPhone ?? phone}
           onPress={() => callPhone(phone)}
         />
       ) : null}

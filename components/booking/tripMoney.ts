@@ -89,13 +89,16 @@ export function summarizeMoney(booking: BookingDetail): MoneySummary {
 
 /** Null when the booking has no deposit, or ended as a request. */
 export function summarizeDeposit(booking: BookingDetail): PriceLine | null {
-  const { depositState, deadlines } = booking;
+  const { depositState, depositAmount, deadlines, timeZone } = booking;
   if (depositState === 'none' || (booking.endedAt && !booking.confirmedAt)) return null;
-  const isAward = depositState === 'awarded' || depositState === 'captured';
-  return {
-    label: deadlines.depositHoldAt
-      ? strings.deposit.scheduledFor(formatDateTime(deadlines.depositHoldAt, booking.timeZone))
-      : strings.deposit[depositState],
-    amount: isAward ? booking.depositAward : booking.depositAmount,
-  };
+  if (depositState === 'awarded' || depositState === 'captured') {
+    return { label: strings.deposit[depositState], amount: booking.depositAward };
+  }
+  let label = strings.deposit[depositState];
+  if (deadlines.depositHoldAt) {
+    label = strings.deposit.scheduledFor(formatDateTime(deadlines.depositHoldAt, timeZone));
+  } else if (depositState === 'held' && deadlines.reportUntil) {
+    label = strings.deposit.heldUntil(formatDateTime(deadlines.reportUntil, timeZone));
+  }
+  return { label, amount: depositAmount };
 }

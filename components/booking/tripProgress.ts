@@ -4,6 +4,9 @@ import type { BookingDetail } from '@/services/api/generated';
 import { formatWeekdayDate, getDateInZone } from '@/utils/calendarDates';
 import { formatDateTime, formatTime, formatWeekdayDateTime } from '@/utils/instants';
 
+const ENDED_EARLY_MARKER = { icon: 'close-circle', color: 'textSecondary' } as const;
+const REPORTED_MARKER = { icon: 'alert-circle', color: 'error' } as const;
+
 function getPartyNames({ role, otherParty }: BookingDetail) {
   return role === 'renter'
     ? { renter: strings.you, owner: otherParty.firstName }
@@ -14,17 +17,20 @@ function listPastSteps(booking: BookingDetail): TimelineItem[] {
   const { confirmedAt, disputedAt, completedAt, endReason } = booking;
   const { renter, owner } = getPartyNames(booking);
   const endedBeforeDispute = disputedAt && completedAt && completedAt !== booking.endedAt;
-  const steps: [string, string | null][] = [
+  const steps: [string, string | null, TimelineItem['marker']?][] = [
     [strings.requested(renter), confirmedAt ? null : booking.paidAt],
     [booking.isInstant ? strings.bookedInstantly(renter) : strings.accepted(owner), confirmedAt],
     [strings.checkedIn, booking.checkedInAt],
     [strings.tripEnded, endedBeforeDispute ? completedAt : null],
-    [strings.reported, disputedAt],
+    [strings.reported, disputedAt, REPORTED_MARKER],
   ];
-  if (endReason) steps.push([strings.endings(renter, owner)[endReason], booking.endedAt]);
-  return steps.flatMap(([title, instant]) =>
+  if (endReason) {
+    const marker = booking.state === 'completed' ? undefined : ENDED_EARLY_MARKER;
+    steps.push([strings.endings(renter, owner)[endReason], booking.endedAt, marker]);
+  }
+  return steps.flatMap(([title, instant, marker]) =>
     instant
-      ? [{ title, description: formatDateTime(instant, booking.timeZone), isDone: true }]
+      ? [{ title, description: formatDateTime(instant, booking.timeZone), isDone: true, marker }]
       : [],
   );
 }

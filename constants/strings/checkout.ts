@@ -25,15 +25,14 @@ export const checkoutStrings = {
     now: 'Right away',
     onAcceptance: (name: string) => `When ${name} accepts`,
     charged: 'Your card is charged',
-    chargedIfAnswered: (deadline: string) =>
-      `Your card is charged. No answer by ${deadline}: no charge`,
+    chargedIfAnswered: (date: string) => `Your card is charged (answer due ${date})`,
     until: (deadline: string) => `Until ${deadline}`,
     fullRefund: (lateRefund: string) => `Cancel for a full refund, then ${lateRefund} back`,
     lateRefund: (lateRefund: string) => `Cancel for ${lateRefund} back, as the trip starts soon`,
     afterReturn: '24 hours after you return it',
-    depositReleased: (date: string) => `The deposit hold is released, on ${date}`,
+    depositReleased: (date: string) => `The deposit hold is released (${date})`,
     deferredDepositReleased: (holdDate: string, date: string) =>
-      `The deposit, held from ${holdDate}, is released on ${date}`,
+      `Deposit held ${holdDate}, released ${date}`,
   },
 };
 

@@ -101,6 +101,7 @@ export const moneyStrings = {
   noEarning: 'Nothing was earned from this booking.',
   deposit: {
     held: 'Deposit, held but not charged',
+    heldUntil: (time: string) => `Deposit, held until ${time}`,
     scheduled: 'Deposit, to be held',
     scheduledFor: (time: string) => `Deposit, to be held from ${time}`,
     declined: 'Deposit, declined by the card',

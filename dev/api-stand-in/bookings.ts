@@ -78,7 +78,11 @@ export function buildBooking(overrides: Partial<BookingDetail> = {}): BookingDet
       superOwner: false,
       answerRate: null,
     },
-    otherPartyContact: { fullName: 'Daniel Kim', phone: '+13055550113' },
+    otherPartyContact: {
+      fullName: 'Daniel Kim',
+      phone: '+13055550113',
+      displayPhone: '+1 305-555-0113',
+    },
     addressText: '420 Harbor Lane, Miami',
     pickupPoint: { lat: 25.77, lng: -80.19 },
     rules: 'No smoking.',

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select, update
+from sqlalchemy import ColumnElement, case, exists, or_, select, update
 
 from roadstead.bookings.access import COMMITTED_STATES, lock_booking
 from roadstead.bookings.confirmation import close_listing_requests
@@ -66,7 +66,10 @@ async def list_trips_ending_after(
 
 
 async def erase_booking_snapshots(context: Context, user_id: UUID) -> None:
-    """Erase the user's listings and cards from their bookings. The amounts stay."""
+    """Erase the user's listings and cards from their bookings. The amounts stay.
+
+    An open booking keeps its payment method, with which its deposit hold is renewed.
+    """
     await context.session.execute(
         update(Booking)
         .where(Booking.owner_id == user_id)
@@ -82,5 +85,8 @@ async def erase_booking_snapshots(context: Context, user_id: UUID) -> None:
     await context.session.execute(
         update(Booking)
         .where(Booking.renter_id == user_id)
-        .values(payment_method_id=None, card_last_digits=None)
+        .values(
+            payment_method_id=case((Booking.ended_at.is_(None), Booking.payment_method_id)),
+            card_last_digits=None,
+        )
     )

@@ -113,6 +113,7 @@ class PickupPoint(ApiModel):
 class PartyContact(ApiModel):
     full_name: str | None
     phone: str | None
+    display_phone: str | None = Field(description="`phone` with its digits grouped.")
 
 
 class BookingDeadlines(ApiModel):

@@ -3,6 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
+import phonenumbers
 from sqlalchemy import ColumnElement, exists, select
 
 from roadstead.bookings import deadlines
@@ -107,6 +108,16 @@ def build_pickup_point(booking: Booking) -> PickupPoint | None:
     return PickupPoint(lat=booking.lat, lng=booking.lng)
 
 
+def format_phone(phone: str) -> str:
+    number = phonenumbers.parse(phone)
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+
+
+def build_contact(user: User) -> PartyContact:
+    display_phone = format_phone(user.phone) if user.phone else None
+    return PartyContact(full_name=user.full_name, phone=user.phone, display_phone=display_phone)
+
+
 async def has_user_reviewed(context: Context, booking: Booking, user_id: UUID) -> bool:
     if booking.completed_at is None:
         return False
@@ -125,7 +136,7 @@ async def build_booking_detail(
         **dict(summary),
         rules=booking.rules,
         pickup_point=build_pickup_point(booking) if is_disclosed else None,
-        other_party_contact=PartyContact.model_validate(other_party) if is_disclosed else None,
+        other_party_contact=build_contact(other_party) if is_disclosed else None,
         deadlines=build_deadlines(booking, summary, context.now),
         is_instant=booking.request_outcome == RequestOutcome.INSTANT,
         cancelled_by=booking.cancelled_by,

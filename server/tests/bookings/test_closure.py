@@ -7,6 +7,7 @@ from tests.factories.bookings import (
     create_confirmed_booking,
     create_requested_booking,
     get_gateway_amounts,
+    load_booking,
 )
 from tests.support.lifecycle import finish_trip
 
@@ -78,3 +79,16 @@ async def test_erasing_snapshots_keeps_amounts(server):
     trip = await booking.fetch()
     assert (trip["addressText"], trip["pickupPoint"], trip["rules"]) == ("", None, "")
     assert trip["total"] == 16500
+
+
+async def test_erasing_snapshots_keeps_payment_method_of_open_booking_only(server):
+    ended = await finish_trip(server)
+    upcoming = await create_confirmed_booking(
+        server, renter=ended.renter, start_date="2027-04-01", end_date="2027-04-02"
+    )
+
+    async with server.runtime.begin() as context:
+        await erase_booking_snapshots(context, ended.renter.id)
+
+    assert (await load_booking(server, ended.id)).payment_method_id is None
+    assert (await load_booking(server, upcoming.id)).payment_method_id is not None

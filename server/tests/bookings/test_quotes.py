@@ -88,7 +88,7 @@ async def test_handover_time_is_local_in_trip_and_mail(server):
         ("2027-03-10", "2027-04-10", "trip_too_long"),
         ("2027-02-28", "2027-03-02", "start_passed"),
         ("2028-03-02", "2028-03-03", "start_too_far"),
-        ("9999-12-31", "9999-12-31", "start_too_far"),
+        ("9999-12-31", "9999-12-31", "start_out_of_range"),
     ],
 )
 async def test_impossible_dates_are_refused(server, start_date, end_date, code):

@@ -13,7 +13,7 @@ HIDDEN = (None, None, None)
 DISCLOSED = (
     "100 Biscayne Boulevard, Miami",
     {"lat": 25.7743, "lng": -80.1937},
-    {"fullName": "Daniel Kim", "phone": "+13055550100"},
+    {"fullName": "Daniel Kim", "phone": "+13055550100", "displayPhone": "+1 305-555-0100"},
 )
 
 
