@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
+import type { ColorRole } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 import { commonStrings } from '@/constants/strings/common';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -13,13 +14,15 @@ export interface TimelineItem {
   description?: string | null;
   value?: string | null;
   isDone?: boolean;
+  /** Replaces the check mark, for a step that is not a success. */
+  marker?: { icon: IconName; color: ColorRole };
 }
 
 export function Timeline({ items }: { items: readonly TimelineItem[] }) {
   const styles = useStyles();
   return (
     <View>
-      {items.map(({ title, description, value, isDone }, index) => {
+      {items.map(({ title, description, value, isDone, marker }, index) => {
         const isLast = index === items.length - 1;
         return (
           <Row
@@ -31,9 +34,9 @@ export function Timeline({ items }: { items: readonly TimelineItem[] }) {
           >
             <View style={styles.track}>
               <Icon
-                name={isDone ? 'check-circle' : 'circle-outline'}
+                name={marker?.icon ?? (isDone ? 'check-circle' : 'circle-outline')}
                 size={19}
-                color={isDone ? 'success' : 'accentIcon'}
+                color={marker?.color ?? (isDone ? 'success' : 'accentIcon')}
               />
               {!isLast && <View style={styles.connector} />}
             </View>
