@@ -25,15 +25,14 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: HEADER_NAVY },
     // Cached chats and pickup addresses must not leave the phone in a cloud backup.
     allowBackup: false,
-    // Installed modules declare these although the app never uses them.
+    // Installed modules declare these although the app never uses them. WRITE_EXTERNAL_STORAGE
+    // stays, because the photo picker's camera needs it before Android 10.
     blockedPermissions: [
-      'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.ACCESS_NOTIFICATION_POLICY',
       'android.permission.FOREGROUND_SERVICE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [
@@ -63,7 +62,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Roadstead uses your location to find cars and boats near you.',
+          'Roadstead uses your location to find cars and boats near you, or to place your listing.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

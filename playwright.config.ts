@@ -10,6 +10,21 @@ import {
   usesRunningServers,
 } from './e2e/support/environment';
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // The address bar's popups cost a second of CPU for each browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, of which these entries matter here.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'AimEnabled',
+];
+
 const webServer = [
   {
     command: 'npm run dev:server -- --reset',
@@ -19,7 +34,7 @@ const webServer = [
     gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 } as const,
   },
   {
-    command: `npm run export:dev && serve dev/dist --single --no-clipboard --no-compression --listen tcp://127.0.0.1:${APP_PORT}`,
+    command: `npm run export:dev && npm run serve:dev-export -- --listen tcp://127.0.0.1:${APP_PORT}`,
     url: APP_URL,
     env: { NO_UPDATE_CHECK: '1' },
     timeout: 600_000,
@@ -52,8 +67,7 @@ export default defineConfig({
         '--disable-background-networking',
         '--disable-component-update',
         '--disable-sync',
-        // Chromium otherwise spends a second of CPU on its address bar's popups for each context.
-        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
       ],
     },
   },

@@ -8,7 +8,7 @@ import { userDataCleared } from './rootReducer';
 import { selectToken, sessionEnded, sessionRestored, sessionStarted } from './sessionSlice';
 import type { AppThunk } from './store';
 
-export const TOKEN_STORAGE_KEY = 'sessionToken';
+const TOKEN_STORAGE_KEY = 'sessionToken';
 
 function clearUserData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device }) => {

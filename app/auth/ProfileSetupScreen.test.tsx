@@ -28,7 +28,9 @@ async function fillDetails(birthDate = '1958-03-14') {
 async function addDrivingLicence() {
   await pressButton('Add driver’s licence');
   await screen.findByRole('button', { name: 'Remove Driver’s licence' });
-  await waitFor(() => expect(screen.queryByLabelText('Uploading Driver’s licence')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Uploading Driver’s licence')).not.toBeOnTheScreen(),
+  );
 }
 
 test('saves the details with the uploaded licence', async () => {

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
 import { buildNotification } from '@/dev/api-stand-in/notifications';
@@ -31,7 +31,7 @@ test('marks all notifications as read', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'Mark all as read' }));
 
-  await waitFor(() => expect(screen.queryAllByRole('button', { name: /^Unread/ })).toHaveLength(0));
+  expect(await screen.findAllByLabelText(/^Ivan accepted/)).toHaveLength(2);
 });
 
 test('leads from the empty state to the settings', async () => {
