@@ -1,3 +1,5 @@
+import { CalendarSyncScreen } from '@/app/owner/CalendarSyncScreen';
+
 import { Stack } from './stack';
 import type { LinkPaths } from './types';
 
@@ -9,4 +11,8 @@ export const calendarLinks: LinkPaths<CalendarParamList> = {
   CalendarSync: 'listings/:listingId/calendar-sync',
 };
 
-export const calendarScreens = <Stack.Group>{null}</Stack.Group>;
+export const calendarScreens = (
+  <Stack.Group>
+    <Stack.Screen name="CalendarSync" component={CalendarSyncScreen} />
+  </Stack.Group>
+);

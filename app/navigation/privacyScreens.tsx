@@ -1,3 +1,8 @@
+import { BlockedUsersScreen } from '@/app/privacy/BlockedUsersScreen';
+import { DeleteDataScreen } from '@/app/privacy/DeleteDataScreen';
+import { DownloadDataScreen } from '@/app/privacy/DownloadDataScreen';
+import { ReportScreen } from '@/app/privacy/ReportScreen';
+
 import { Stack } from './stack';
 import type { LinkPaths } from './types';
 
@@ -15,4 +20,11 @@ export const privacyLinks: LinkPaths<PrivacyParamList> = {
   BlockedUsers: 'profile/blocked',
 };
 
-export const privacyScreens = <Stack.Group>{null}</Stack.Group>;
+export const privacyScreens = (
+  <Stack.Group>
+    <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+    <Stack.Screen name="DownloadData" component={DownloadDataScreen} />
+    <Stack.Screen name="Report" component={ReportScreen} />
+  </Stack.Group>
+);
