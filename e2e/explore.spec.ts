@@ -1,7 +1,7 @@
 import { formatDateRange } from '@/utils/calendarDates';
 
 import { confirmBooking } from './support/bookings';
-import { setDeviceSetting } from './support/device';
+import { setDeviceSetting, setOffline } from './support/device';
 import { chooseDates, getCalendarDay, getResultCard, searchPlace } from './support/explore';
 import { expect, test } from './support/fixtures';
 import { createLiveListing } from './support/listings';
@@ -40,6 +40,21 @@ test('a refused location leaves the typed search usable', async ({ createUser, o
   await page.getByRole('button', { name: 'Florida' }).first().click();
 
   await expect(page.getByText('available near Miami')).toBeVisible();
+});
+
+test('the last results are readable after an offline restart', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), '/explore');
+  await searchPlace(page, 'Split', 'Croatia');
+  await expect(page.getByText('available near Split')).toBeVisible();
+  await page.waitForFunction(() =>
+    localStorage.getItem('persist:root')?.match(/searchListingPages\([^)]*43\.5/),
+  );
+
+  await setOffline(page, true);
+  await page.reload();
+
+  await expect(page.getByText('You’re offline. These are your last results.')).toBeVisible();
+  await expect(getResultCard(page, HATCHBACK)).toBeVisible();
 });
 
 test('filters and the sort order narrow the results', async ({ createUser, openApp }) => {

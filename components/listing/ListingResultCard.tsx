@@ -32,9 +32,7 @@ export const ListingResultCard = memo(function ListingResultCard({
 
   return (
     <Card padding="none">
-      {/* The key resets the scroll position when the list recycles this card. */}
       <PhotoCarousel
-        key={id}
         urls={listing.photos}
         label={title}
         aspectRatio={PHOTO_ASPECT_RATIO}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import {
   FlatList,
   StyleSheet,
@@ -18,6 +18,11 @@ interface PagerProps {
 export function Pager({ urls, initialIndex = 0, onIndexChange, renderPage }: PagerProps) {
   const [pageSize, setPageSize] = useState<{ width: number; height: number }>();
   const initialUrl = urls[initialIndex];
+  const firstUrl = urls[0];
+
+  // The list starts again at `initialIndex` when it is recycled for other photos.
+  const reportInitialIndex = useEffectEvent(() => onIndexChange(initialIndex));
+  useEffect(() => reportInitialIndex(), [firstUrl]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const index = Math.round(nativeEvent.contentOffset.x / nativeEvent.layoutMeasurement.width);
@@ -34,6 +39,7 @@ export function Pager({ urls, initialIndex = 0, onIndexChange, renderPage }: Pag
     >
       {pageSize ? (
         <FlatList
+          key={firstUrl}
           horizontal
           pagingEnabled
           data={urls}

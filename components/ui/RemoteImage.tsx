@@ -26,6 +26,7 @@ export function RemoteImage({
     <Image
       source={source}
       recyclingKey={url}
+      cachePolicy="memory-disk"
       accessible={label !== ''}
       accessibilityLabel={label}
       contentFit={contentFit}

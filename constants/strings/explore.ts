@@ -63,7 +63,7 @@ export const placeStrings = {
   field: 'Town or address',
   placeholder: 'Start typing a name',
   currentLocation: 'Use my current location',
-  currentLocationLabel: 'Current location',
+  currentLocationLabel: 'Near you',
   locating: 'Finding you…',
   locationDeniedTitle: 'Location is off for Roadstead',
   locationDenied: 'Type a town or an address instead, or allow location in Settings.',
