@@ -58,11 +58,11 @@ export function WizardLayout({
           <Row gap="md">
             {wizard.previousStep && (
               <Button
-                fill
                 variant="outline"
                 label={commonStrings.back}
                 accessibilityLabel={strings.backTo(strings.steps[wizard.previousStep].name)}
                 onPress={() => navigation.goBack()}
+                style={styles.backButton}
               />
             )}
             <View style={styles.primaryButton}>{primaryButton}</View>
@@ -91,5 +91,6 @@ export function WizardLayout({
 }
 
 const styles = StyleSheet.create({
-  primaryButton: { flex: 2.6 },
+  backButton: { minWidth: '31%' },
+  primaryButton: { flex: 1 },
 });

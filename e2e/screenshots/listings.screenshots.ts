@@ -9,7 +9,7 @@ import { AS_OWNER, createDraft, createLiveListing, pressButton } from '../suppor
 import { captureRequestStates, captureScreen } from '../support/screenshots';
 
 const LONG_TITLE =
-  'Solara 46 flybridge motor yacht with captain, two cabins and a floating sun deck';
+  'Aldren Meridian hybrid executive sedan with ventilated seats and free toll pass';
 
 async function captureAfter(page: Page, text: string | RegExp, name: string): Promise<void> {
   await page.getByText(text).last().waitFor();
@@ -74,9 +74,9 @@ test('the wizard', async ({ createUser, openApp }) => {
   await captureAfter(page, 'Check and submit', 'wizard-summary-missing');
 });
 
-test('a complete boat with a long title', async ({ createUser, openApp }) => {
+test('a complete boat', async ({ createUser, openApp }) => {
   const owner = await createUser({ isOwner: true });
-  const draft = await createDraft(owner, { kind: 'boat', title: LONG_TITLE, dailyPrice: 125000 });
+  const draft = await createDraft(owner, { kind: 'boat', dailyPrice: 125000 });
   const page = await openApp(owner, `/my-listings/edit/${draft.id}`, AS_OWNER);
   await captureAfter(page, 'Check and submit', 'wizard-summary');
   await pressButton(page, /^Details/);
