@@ -2,3 +2,18 @@
 textarea {
   field-sizing: content;
 }
+
+/* In a wide window the app keeps a phone's width. The transform contains its sheets too. */
+@media (min-width: 600px) {
+  html {
+    background: #cfd4da;
+    overflow: hidden;
+  }
+
+  body {
+    width: 430px;
+    margin: 0 auto;
+    transform: translateZ(0);
+    box-shadow: 0 0 32px rgb(14 37 56 / 25%);
+  }
+}
