@@ -1,7 +1,7 @@
 from dataclasses import asdict
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from roadstead.bookings.deadlines import PAYMENT_WINDOW
@@ -9,7 +9,7 @@ from roadstead.bookings.eligibility import require_eligible_renter
 from roadstead.bookings.pricing import calculate_price
 from roadstead.bookings.schemas import BookingInput
 from roadstead.core.context import Context
-from roadstead.core.errors import ConflictError
+from roadstead.core.errors import ApiError, ConflictError
 from roadstead.core.money import format_money
 from roadstead.core.rate_limits import RateLimit, check_rate_limit
 from roadstead.listings.availability import require_available
@@ -25,6 +25,10 @@ INSERT_BOOKING = (
     insert(Booking)
     .on_conflict_do_nothing(index_elements=[Booking.renter_id, Booking.idempotency_key])
     .returning(Booking)
+)
+SELECT_REPLAYED = select(Booking).where(
+    Booking.renter_id == bindparam("renter_id"),
+    Booking.idempotency_key == bindparam("idempotency_key"),
 )
 
 
@@ -56,15 +60,10 @@ def build_snapshot(listing: Listing, request: BookingInput, now: datetime) -> di
     }
 
 
-async def create_request(
-    context: Context, renter: User, request: BookingInput, idempotency_key: str | None = None
-) -> Booking:
-    """Create an unpaid request, or return the one that `idempotency_key` created before."""
-    select_replayed = select(Booking).where(
-        Booking.renter_id == renter.id, Booking.idempotency_key == idempotency_key
-    )
-    if idempotency_key and (replayed := await context.session.scalar(select_replayed)):
-        return replayed
+async def insert_request(
+    context: Context, renter: User, request: BookingInput, idempotency_key: str | None
+) -> Booking | None:
+    """Return None if a booking of `renter` already has `idempotency_key`."""
     await check_rate_limit(context, CREATION_LIMIT, renter.id)
     listing = await get_visible_listing(context, request.listing_id, renter.id)
     await require_eligible_renter(context, renter, listing)
@@ -81,6 +80,19 @@ async def create_request(
         "renter_id": renter.id,
         "idempotency_key": idempotency_key,
     }
-    booking = await context.session.scalar(INSERT_BOOKING, [values])
-    # No row means that a concurrent request with the same key has just committed.
-    return booking or (await context.session.scalars(select_replayed)).one()
+    return await context.session.scalar(INSERT_BOOKING, [values])
+
+
+async def create_request(
+    context: Context, renter: User, request: BookingInput, idempotency_key: str | None = None
+) -> Booking:
+    """Create an unpaid request, or return the one that `idempotency_key` created before."""
+    key = {"renter_id": renter.id, "idempotency_key": idempotency_key}
+    try:
+        booking = await insert_request(context, renter, request, idempotency_key)
+    except ApiError:
+        # A replay can fail the checks, as when its own first booking has taken the dates.
+        booking = await context.session.scalar(SELECT_REPLAYED, key)
+        if booking is None:
+            raise
+    return booking or (await context.session.scalars(SELECT_REPLAYED, key)).one()

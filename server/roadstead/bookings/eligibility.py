@@ -29,7 +29,7 @@ async def find_missing_licence(
 def require_no_pending_deletion(user: User) -> None:
     if user.deletion_requested_at:
         raise ConflictError(
-            "deletion_pending",
+            "deletion_requested",
             "You asked us to delete your data. Withdraw that request in Profile to book trips.",
         )
 

@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -12,6 +13,9 @@ from roadstead.models.listing import ListingKind
 from roadstead.models.user import LicenceKind, Role
 from roadstead.payments.cards import CardInput
 from roadstead.users.schemas import PublicUser
+
+# A total covers up to 30 days, so it can exceed the limit of an `Amount`.
+ExpectedAmount = Annotated[int, Field(ge=0, le=2**53)]
 
 
 class TripDates(ApiModel):
@@ -64,7 +68,7 @@ class Quote(TripTerms):
 
 class BookingInput(TripDates):
     listing_id: UUID
-    expected_total: int = Field(ge=0)
+    expected_total: ExpectedAmount
 
 
 class PaymentInput(ApiModel):
@@ -72,7 +76,7 @@ class PaymentInput(ApiModel):
 
 
 class CancellationInput(ApiModel):
-    expected_refund: int | None = Field(
+    expected_refund: ExpectedAmount | None = Field(
         default=None, description="The preview's refund. A different one is refused with a 409."
     )
 

@@ -8,6 +8,7 @@ from roadstead.models.booking import Booking
 from roadstead.models.listing import Listing
 from roadstead.models.user import User
 from tests.factories.bookings import (
+    CARD,
     create_confirmed_booking,
     create_renter,
     create_requested_booking,
@@ -61,6 +62,18 @@ async def test_concurrent_replays_create_one_booking(server, listing):
     assert {response.json()["id"] for response in responses} == {str(stored_id)}
 
 
+async def test_replay_returns_booking_that_has_taken_the_dates(server, owner):
+    listing = await create_listing(server, owner, instant_book=True)
+    renter = await create_user(server)
+    headers = {"Idempotency-Key": "first"}
+    booking_id = (await post_booking(renter, listing, headers=headers)).json()["id"]
+    await renter.client.post(f"/bookings/{booking_id}/pay", json={"card": CARD})
+
+    replayed = (await post_booking(renter, listing, headers=headers)).json()
+
+    assert (replayed["id"], replayed["state"]) == (booking_id, "confirmed")
+
+
 async def test_one_day_booking_blocks_trip_around_it_only(server):
     day = date(2027, 5, 15)
     booking = await create_confirmed_booking(server, start_date=day, end_date=day)
@@ -107,7 +120,7 @@ async def test_boat_with_skipper_needs_no_boating_licence(server, owner):
         ({"licence_status": "rejected"}, (422, "driving_licence_required")),
         ({"birth_date": None}, (403, "profile_incomplete")),
         ({"suspended_at": START_TIME}, (403, "account_suspended")),
-        ({"deletion_requested_at": START_TIME}, (409, "deletion_pending")),
+        ({"deletion_requested_at": START_TIME}, (409, "deletion_requested")),
     ],
 )
 async def test_ineligible_renter_is_refused(server, listing, columns, refusal):
@@ -122,7 +135,7 @@ async def test_suspended_owner_takes_no_bookings(server, owner, listing):
 
     response = await post_booking(await create_user(server), listing)
 
-    assert response.status_code in (404, 409)
+    assert get_refusal(response) == (409, "listing_unavailable")
 
 
 async def test_blocked_renter_is_refused(server, owner, listing):
