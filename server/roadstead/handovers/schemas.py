@@ -1,11 +1,11 @@
-from datetime import date, datetime, time
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from roadstead.core.pagination import Page, PageParameters
-from roadstead.core.schemas import ApiModel, limit_text
+from roadstead.core.schemas import ApiModel, LocalTime, limit_text
 from roadstead.models.inspection import InspectionStage, MeterUnit, PhotoAngle
 from roadstead.models.user import Role
 from roadstead.users.schemas import PublicUser
@@ -118,7 +118,7 @@ class BookingLookupParameters(ApiModel):
     """A wall-clock time in the listing's time zone."""
 
     local_date: date = Field(ge=date(2000, 1, 1), le=date(2999, 12, 31))
-    local_time: time
+    local_time: LocalTime
 
 
 class BookingLookupMatch(ApiModel):
