@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { RefreshControl, ScrollView, useWindowDimensions } from 'react-native';
+import { RefreshControl, ScrollView } from 'react-native';
 
 import type { RootScreenProps } from '@/app/navigation/types';
 import { AlternativeDatesCard } from '@/components/listing-detail/AlternativeDatesCard';
@@ -13,12 +13,12 @@ import { useListingDetail } from '@/hooks/useListingDetail';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { toApiError } from '@/services/api/errors';
 
-const GALLERY_ASPECT_RATIO = 1.26;
+const SOLID_BAR_SCROLL_OFFSET = 160;
 
 export function ListingDetailScreen({ route }: RootScreenProps<'ListingDetail'>) {
   const { query, refetchAll, dates, total, alternatives } = useListingDetail(route.params);
   const { isRefreshing, refresh } = usePullToRefresh(refetchAll);
-  const galleryHeight = useWindowDimensions().width / GALLERY_ASPECT_RATIO;
+
   const [isPastGallery, setIsPastGallery] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const isUnavailable = alternatives !== undefined;
@@ -42,11 +42,11 @@ export function ListingDetailScreen({ route }: RootScreenProps<'ListingDetail'>)
         ref={scrollRef}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
-          setIsPastGallery(nativeEvent.contentOffset.y > galleryHeight / 2)
+          setIsPastGallery(nativeEvent.contentOffset.y > SOLID_BAR_SCROLL_OFFSET)
         }
         refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
       >
-        <ListingGallery photos={listing.photos} title={listing.title} height={galleryHeight} />
+        <ListingGallery photos={listing.photos} title={listing.title} />
         <ListingSections listing={listing}>
           {dates && alternatives && (
             <AlternativeDatesCard

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { PriceLabel } from '@/components/listing/PriceLabel';
 import { Card, Rating, Row, ThumbnailRow } from '@/components/ui';
@@ -17,7 +18,8 @@ export function MapListingCards({
   listings: readonly (ListingCard | ListingDetail)[];
 }) {
   const navigation = useNavigation();
-  const fullWidth = useWindowDimensions().width - 2 * spacing.gutter;
+  const [rowWidth, setRowWidth] = useState(0);
+  const fullWidth = rowWidth - 2 * spacing.gutter;
   // A narrower card lets the next one show, as a hint that the row scrolls.
   const width = listings.length > 1 ? fullWidth - spacing.lg : fullWidth;
 
@@ -27,6 +29,7 @@ export function MapListingCards({
       showsHorizontalScrollIndicator={false}
       snapToInterval={width + spacing.sm}
       decelerationRate="fast"
+      onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
       style={styles.row}
       contentContainerStyle={styles.content}
     >
@@ -35,7 +38,7 @@ export function MapListingCards({
           key={listing.id}
           padding="compact"
           onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
-          style={{ width }}
+          style={rowWidth > 0 && { width }}
         >
           <ThumbnailRow
             imageUrl={listing.photos[0]}

@@ -2,20 +2,21 @@ import { useState } from 'react';
 
 import { ImageViewer, PhotoCarousel } from '@/components/ui';
 
+const GALLERY_ASPECT_RATIO = 1.26;
+
 interface ListingGalleryProps {
   photos: string[];
   title: string;
-  height: number;
 }
 
-export function ListingGallery({ photos, title, height }: ListingGalleryProps) {
+export function ListingGallery({ photos, title }: ListingGalleryProps) {
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   return (
     <>
       <PhotoCarousel
         urls={photos}
         label={title}
-        height={height}
+        aspectRatio={GALLERY_ASPECT_RATIO}
         indicator="counter"
         onPressPhoto={setViewedIndex}
       />

@@ -16,8 +16,7 @@ const MAX_DOT_COUNT = 5;
 interface PhotoCarouselProps {
   urls: readonly string[];
   label: string;
-  height?: number;
-  aspectRatio?: number;
+  aspectRatio: number;
   /** Dots go with card-size images, and the counter with full-size ones. */
   indicator?: 'dots' | 'counter';
   onPressPhoto?: (index: number) => void;
@@ -26,7 +25,6 @@ interface PhotoCarouselProps {
 export function PhotoCarousel({
   urls,
   label,
-  height,
   aspectRatio,
   indicator = 'dots',
   onPressPhoto,
@@ -37,7 +35,7 @@ export function PhotoCarousel({
   const currentDot = Math.floor((currentIndex * dotCount) / urls.length);
 
   return (
-    <View style={[styles.carousel, { height, aspectRatio }]}>
+    <View style={[styles.carousel, { aspectRatio }]}>
       <Pager
         urls={urls}
         onIndexChange={setCurrentIndex}

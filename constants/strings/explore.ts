@@ -91,7 +91,7 @@ export const savedStrings = {
   save: (title: string) => `Save ${title}`,
   unsave: (title: string) => `Remove ${title} from saved`,
   emptyTitle: 'Nothing saved yet',
-  emptyMessage: 'Tap the heart on a car or a boat to keep it here.',
+  emptyMessage: 'Tap the heart on any car or boat you like, and it will wait for you here.',
   noAlertsTitle: 'No date alerts',
   noAlertsMessage: 'When your dates are taken, a listing can tell you if they free up.',
   removeAlert: (title: string) => `Remove the alert for ${title}`,
