@@ -4,14 +4,14 @@ import shutil
 from dev.app import API_HOST, API_PORT, build_dev_settings, create_dev_app, get_state_directory
 from dev.database import DatabaseSetupError, create_database, drop_database, migrate_database
 from dev.logs import configure_dev_logging
-from dev.seed.runner import seed_once
+from dev.seed.runner import get_progress_marker, seed_once
 from roadstead.core.server import run_server
 from roadstead.core.settings import Settings
 
 
 async def prepare_database(settings: Settings, reset: bool) -> None:
     url = settings.database_url
-    if reset:
+    if reset or get_progress_marker(settings).exists():
         await drop_database(url)
     if await create_database(url):
         shutil.rmtree(get_state_directory(url), ignore_errors=True)

@@ -23,21 +23,16 @@ from roadstead.core.context import Runtime
 from roadstead.core.error_responses import ErrorResponse, register_error_handlers
 from roadstead.core.settings import Settings
 from roadstead.disputes import jobs as disputes_jobs
-from roadstead.disputes import tasks as disputes_tasks
 from roadstead.disputes.router import router as disputes_router
 from roadstead.earnings import jobs as earnings_jobs
 from roadstead.earnings import tasks as earnings_tasks
 from roadstead.earnings.router import router as earnings_router
-from roadstead.handovers import jobs as handovers_jobs
-from roadstead.handovers import tasks as handovers_tasks
 from roadstead.handovers.router import router as handovers_router
 from roadstead.images import jobs as images_jobs
 from roadstead.images import tasks as images_tasks
 from roadstead.images.router import router as images_router
 from roadstead.jobs.runner import run_job
 from roadstead.jobs.scheduler import schedule_jobs
-from roadstead.listings import jobs as listings_jobs
-from roadstead.listings import tasks as listings_tasks
 from roadstead.listings.router import router as listings_router
 from roadstead.monitoring.middleware import MonitoringMiddleware
 from roadstead.monitoring.router import router as monitoring_router
@@ -51,7 +46,6 @@ from roadstead.privacy.router import router as privacy_router
 from roadstead.realtime.hub import SocketHub
 from roadstead.realtime.listener import listen_for_events
 from roadstead.reviews import jobs as reviews_jobs
-from roadstead.reviews import tasks as reviews_tasks
 from roadstead.reviews.router import router as reviews_router
 from roadstead.search import jobs as search_jobs
 from roadstead.search.router import router as search_router
@@ -83,19 +77,13 @@ OUTBOX_HANDLERS = [
     *images_tasks.OUTBOX_HANDLERS,
     *notifications_tasks.OUTBOX_HANDLERS,
     *payments_tasks.OUTBOX_HANDLERS,
-    *listings_tasks.OUTBOX_HANDLERS,
     *earnings_tasks.OUTBOX_HANDLERS,
     *bookings_tasks.OUTBOX_HANDLERS,
-    *handovers_tasks.OUTBOX_HANDLERS,
-    *reviews_tasks.OUTBOX_HANDLERS,
-    *disputes_tasks.OUTBOX_HANDLERS,
     *super_owner_tasks.OUTBOX_HANDLERS,
 ]
 JOBS = [
     *auth_jobs.JOBS,
-    *listings_jobs.JOBS,
     *bookings_jobs.JOBS,
-    *handovers_jobs.JOBS,
     *disputes_jobs.JOBS,
     *reviews_jobs.JOBS,
     *earnings_jobs.JOBS,

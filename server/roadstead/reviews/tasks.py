@@ -1,3 +1,0 @@
-from roadstead.outbox.service import OutboxHandler
-
-OUTBOX_HANDLERS: list[OutboxHandler] = []
