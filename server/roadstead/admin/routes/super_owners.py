@@ -31,7 +31,7 @@ class OwnerListParameters(SearchParameters):
 async def show_super_owners(
     request: Request, context: RequestContext, search: Annotated[OwnerListParameters, Query()]
 ) -> Response:
-    statement = select(User).where(IS_OWNER, match_users(search.query))
+    statement = select(User).where(IS_OWNER, await match_users(context, search.query))
     if search.status:
         statement = statement.where(User.super_owner)
     rows, next_cursor = await fetch_page_by_time(

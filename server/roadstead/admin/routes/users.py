@@ -35,7 +35,7 @@ async def change_suspension(
 
 @router.get("")
 async def show_users(request: Request, context: RequestContext, search: SearchQuery) -> Response:
-    statement = select(User).where(match_users(search.query))
+    statement = select(User).where(await match_users(context, search.query))
     rows, next_cursor = await fetch_page_by_time(
         context.session, statement, User.created_at, User.id, search
     )
