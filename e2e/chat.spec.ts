@@ -110,7 +110,7 @@ test('results, an unopened chat and a trip’s address are readable after an off
 
   await expect(page.getByText('You’re offline.')).toBeVisible();
   await expect(page.getByRole('link', { name: /day/ }).first()).toBeVisible();
-  await page.getByRole('link', { name: /^Inbox/ }).click();
+  await page.getByRole('tab', { name: /^Inbox/ }).click();
   await getInboxRow(page, 'Marta').click();
   await expect(page.getByText('The gate code is on the key tag.')).toBeVisible();
   await page.getByRole('button', { name: 'View trip' }).click();

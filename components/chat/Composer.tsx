@@ -77,6 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: 11,
     paddingBottom: 11,
     color: colors.text,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 }));

@@ -1,12 +1,13 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton, ImageViewer, Notice } from '@/components/ui';
 import { shadows } from '@/constants/shadows';
 import { spacing } from '@/constants/spacing';
 import { chatStrings } from '@/constants/strings/chat';
 import { commonStrings } from '@/constants/strings/common';
+import { useChatScroll } from '@/hooks/useChatScroll';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useTheme } from '@/providers/ThemeProvider';
 import { getDateInZone } from '@/utils/calendarDates';
@@ -41,10 +42,6 @@ function OlderMessagesStatus({ isLoading, hasFailed, load }: OlderMessages) {
   );
 }
 
-function isFarFromEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-  return contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
-}
-
 interface MessageListProps {
   entries: TimelineEntry[];
   otherName: string;
@@ -52,17 +49,10 @@ interface MessageListProps {
 }
 
 export function MessageList({ entries, otherName, olderMessages }: MessageListProps) {
-  const listRef = useRef<FlashListRef<TimelineEntry>>(null);
+  const { listRef, isFarFromEnd, trackScroll, keepEndVisible, scrollToEnd } =
+    useChatScroll(entries);
   const [openPhotoUrl, setOpenPhotoUrl] = useState<string | null>(null);
-  const [isScrolledBack, setIsScrolledBack] = useState(false);
   const now = useCurrentTime();
-
-  // Sending from further up the history returns to the end, where the new message is.
-  const lastEntry = entries.at(-1);
-  const sendingEntryId = lastEntry?.status === 'sending' ? lastEntry.id : null;
-  useEffect(() => {
-    if (sendingEntryId) listRef.current?.scrollToEnd();
-  }, [sendingEntryId]);
 
   function getDayLabel({ sentAt }: TimelineEntry, previousEntry?: TimelineEntry): string | null {
     const isSameDay = previousEntry && getDateInZone(previousEntry.sentAt) >= getDateInZone(sentAt);
@@ -70,7 +60,7 @@ export function MessageList({ entries, otherName, olderMessages }: MessageListPr
   }
 
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={keepEndVisible}>
       <FlashList
         ref={listRef}
         data={entries}
@@ -85,20 +75,19 @@ export function MessageList({ entries, otherName, olderMessages }: MessageListPr
           />
         )}
         ListHeaderComponent={<OlderMessagesStatus {...olderMessages} />}
-        contentContainerStyle={styles.content}
         maintainVisibleContentPosition={STAY_AT_LATEST}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        onScroll={({ nativeEvent }) => setIsScrolledBack(isFarFromEnd(nativeEvent))}
+        onScroll={trackScroll}
         onStartReached={olderMessages.load}
         onStartReachedThreshold={1}
       />
-      {isScrolledBack && (
+      {isFarFromEnd && (
         <IconButton
           icon="chevron-down"
           variant="accent"
           label={chatStrings.scrollToLatest}
-          onPress={() => listRef.current?.scrollToEnd({ animated: false })}
+          onPress={scrollToEnd}
           style={styles.latestButton}
         />
       )}
@@ -111,7 +100,6 @@ export function MessageList({ entries, otherName, olderMessages }: MessageListPr
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingBottom: spacing.lg },
   olderStatus: { paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
   latestButton: {
     ...shadows.floating,

@@ -70,7 +70,7 @@ export const MessageRow = memo(function MessageRow({
 });
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-  day: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  row: { paddingHorizontal: spacing.gutter, paddingBottom: 10 },
+  day: { paddingTop: spacing.md, paddingBottom: spacing.md },
   failure: { alignItems: 'flex-end', paddingTop: spacing.xs },
 });

@@ -1,9 +1,9 @@
 import { impactAsync } from 'expo-haptics';
 import { useRef, type PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { Icon, Text, type IconName } from '@/components/ui';
 import { spacing } from '@/constants/spacing';
 import { chatStrings } from '@/constants/strings/chat';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
@@ -62,21 +62,24 @@ export function SwipeToArchive({
         </View>
       )}
     >
-      <Touchable
+      <Pressable
+        role="button"
         aria-label={label}
         accessibilityActions={[{ name: 'toggleArchived', label: action.label }]}
         onAccessibilityAction={onToggleArchived}
         onPressIn={() => (hasDraggedRef.current = false)}
         onPress={() => hasDraggedRef.current || onPress()}
+        style={({ pressed }) => pressed && styles.pressedRow}
       >
         {children}
-      </Touchable>
+      </Pressable>
     </Swipeable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   row: { borderBottomWidth: 1, borderBottomColor: colors.divider, backgroundColor: colors.surface },
+  pressedRow: { backgroundColor: colors.page },
   action: {
     width: ACTION_WIDTH,
     alignItems: 'center',
