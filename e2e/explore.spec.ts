@@ -2,7 +2,14 @@ import { formatDateRange } from '@/utils/calendarDates';
 
 import { confirmBooking } from './support/bookings';
 import { setDeviceSetting, setOffline } from './support/device';
-import { chooseDates, getCalendarDay, getResultCard, searchPlace } from './support/explore';
+import {
+  chooseDates,
+  findListingId,
+  getCalendarDay,
+  getResultCard,
+  searchPlace,
+  SPLIT,
+} from './support/explore';
 import { expect, test } from './support/fixtures';
 import { createLiveListing } from './support/listings';
 
@@ -207,3 +214,16 @@ test(
     await expect(page.getByRole('button', { name: '$165 total' })).toBeVisible();
   },
 );
+
+test('the full-screen viewer opens on the photo that was swiped to', async ({
+  createUser,
+  openApp,
+}) => {
+  const renter = await createUser();
+  const page = await openApp(renter, `/listings/${await findListingId(renter, SPLIT, YACHT)}`);
+
+  await page.getByRole('button', { name: 'photo 2 of 4' }).click();
+
+  await expect(page.getByRole('dialog').getByText('2 / 4')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Photo 2' })).toBeInViewport({ ratio: 0.9 });
+});

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import {
   FlatList,
   StyleSheet,
+  useWindowDimensions,
   View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -16,51 +17,51 @@ interface PagerProps {
 
 /** A horizontal list of photos that fills its parent and stops on each one. */
 export function Pager({ urls, initialIndex = 0, onIndexChange, renderPage }: PagerProps) {
-  const [pageSize, setPageSize] = useState<{ width: number; height: number }>();
-  const initialUrl = urls[initialIndex];
-  const firstUrl = urls[0];
+  const windowSize = useWindowDimensions();
+  // The window's size is the estimate until the first layout.
+  const [pageSize, setPageSize] = useState({ width: windowSize.width, height: windowSize.height });
 
-  // The list starts again at `initialIndex` when it is recycled for other photos.
+  // The list starts again when it is recycled for other photos, or its initial offset is corrected.
+  const listKey = `${urls[0]} ${initialIndex * pageSize.width}`;
   const reportInitialIndex = useEffectEvent(() => onIndexChange(initialIndex));
-  useEffect(() => reportInitialIndex(), [firstUrl]);
+  useEffect(() => reportInitialIndex(), [listKey]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const index = Math.round(nativeEvent.contentOffset.x / nativeEvent.layoutMeasurement.width);
+    const index = Math.round(nativeEvent.contentOffset.x / pageSize.width);
     onIndexChange(Math.min(Math.max(index, 0), urls.length - 1));
   }
 
   return (
     <View
-      style={StyleSheet.absoluteFill}
+      style={styles.frame}
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen that is hidden behind another one can report an empty layout.
         if (layout.width > 0) setPageSize({ width: layout.width, height: layout.height });
       }}
     >
-      {pageSize ? (
-        <FlatList
-          key={firstUrl}
-          horizontal
-          pagingEnabled
-          data={urls}
-          extraData={pageSize}
-          keyExtractor={(url) => url}
-          renderItem={({ item, index }) => <View style={pageSize}>{renderPage(item, index)}</View>}
-          getItemLayout={(_urls, index) => ({
-            length: pageSize.width,
-            offset: pageSize.width * index,
-            index,
-          })}
-          initialScrollIndex={initialIndex}
-          initialNumToRender={1}
-          windowSize={3}
-          showsHorizontalScrollIndicator={false}
-          scrollEventThrottle={32}
-          onScroll={handleScroll}
-        />
-      ) : (
-        initialUrl !== undefined && renderPage(initialUrl, initialIndex)
-      )}
+      <FlatList
+        key={listKey}
+        horizontal
+        pagingEnabled
+        data={urls}
+        keyExtractor={(url) => url}
+        renderItem={({ item, index }) => <View style={pageSize}>{renderPage(item, index)}</View>}
+        getItemLayout={(_urls, index) => ({
+          length: pageSize.width,
+          offset: pageSize.width * index,
+          index,
+        })}
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        initialNumToRender={1}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={handleScroll}
+      />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', inset: 0, overflow: 'hidden' },
+});

@@ -144,7 +144,7 @@ test('The owner’s preview', async ({ createUser, openApp }) => {
   const owner = await createUser({ isOwner: true });
   const { id } = await createDraft(owner);
   const page = await openApp(owner, `/listings/${id}`, { role: 'owner' });
-  await page.getByRole('button', { name: 'Edit listing' }).waitFor();
+  await page.getByRole('button', { name: 'photo 1 of' }).locator('img').waitFor();
   await captureScreen(page, 'explore/listing-preview');
 });
 
