@@ -1,11 +1,9 @@
-from collections.abc import Sequence
 from typing import TypeVar
 
 from sqlalchemy import ColumnElement, bindparam, literal_column, select
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.types import TypeEngine
 
-ItemT = TypeVar("ItemT")
+ValueT = TypeVar("ValueT")
 
 
 def inline_constant(value: int) -> ColumnElement[int]:
@@ -16,9 +14,10 @@ def inline_constant(value: int) -> ColumnElement[int]:
     return literal_column(str(value))
 
 
-def bind_array(name: str, item_type: TypeEngine[ItemT]) -> ColumnElement[Sequence[ItemT]]:
-    """Bind an array for `unnest`, in a subquery that hides its length from the planner.
+def bind_opaque(name: str, value_type: TypeEngine[ValueT]) -> ColumnElement[ValueT]:
+    """Bind a parameter in a subquery, which hides its value from the planner.
 
-    Seeing a short array, PostgreSQL would keep planning the statement at every execution.
+    If a value promises a cheaper plan, PostgreSQL plans a prepared statement anew at every
+    execution. For a search, that takes longer than running it.
     """
-    return select(bindparam(name, type_=ARRAY(item_type))).scalar_subquery()
+    return select(bindparam(name, type_=value_type)).scalar_subquery()

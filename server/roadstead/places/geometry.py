@@ -2,15 +2,15 @@
 
 import math
 
-from sqlalchemy import Double, bindparam, func
+from sqlalchemy import Double, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from roadstead.models.listing import Cube
 
 EARTH_RADIUS_KM = 6371.0
 
-# Execute with the values of `build_center_parameters`.
-CENTER = func.cube(bindparam("center", type_=ARRAY(Double)), type_=Cube)
+# Execute with the values of `build_center_parameters`. The subquery builds the cube only once.
+CENTER = select(func.cube(bindparam("center", type_=ARRAY(Double)), type_=Cube)).scalar_subquery()
 
 
 def convert_to_unit_vector(lat: float, lng: float) -> list[float]:

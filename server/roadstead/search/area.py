@@ -3,8 +3,9 @@
 import math
 
 from sqlalchemy import Boolean, Double, Integer, func, literal_column
+from sqlalchemy.dialects.postgresql import ARRAY
 
-from roadstead.core.sql import bind_array
+from roadstead.core.sql import bind_opaque
 from roadstead.models.listing import Listing
 from roadstead.places.geometry import (
     CENTER,
@@ -25,28 +26,31 @@ IS_IN_RADIUS = DISTANCE <= RADIUS
 IS_IN_BOX = Listing.public_point.op("<@", return_type=Boolean)(
     func.cube_enlarge(CENTER, RADIUS, literal_column("3"))
 )
-CELLS = func.unnest(bind_array("cells", Integer())).table_valued("cell").render_derived()
+CELLS = func.unnest(bind_opaque("cells", ARRAY(Integer))).table_valued("cell").render_derived()
+IS_IN_CELL = Listing.cell == CELLS.c.cell
 
 
-def list_cell_indexes(low_degrees: float, high_degrees: float) -> range:
-    return range(
-        math.floor(low_degrees * CELLS_PER_DEGREE), math.floor(high_degrees * CELLS_PER_DEGREE) + 1
-    )
+def list_cell_indexes(center_degrees: float, radius_degrees: float) -> list[int]:
+    """Return the row or column indexes within the radius, from the centre outwards."""
+    center, radius = center_degrees * CELLS_PER_DEGREE, radius_degrees * CELLS_PER_DEGREE
+    indexes = range(math.floor(center - radius), math.floor(center + radius) + 1)
+    return sorted(indexes, key=lambda index: abs(index + 0.5 - center))
 
 
 def list_cells(lat: float, lng: float) -> list[int]:
-    """Return the cells that the circle around the point touches, across the antimeridian too."""
+    """Return the cells that the circle around the point touches, its own cell first."""
     angle = SEARCH_RADIUS_KM / EARTH_RADIUS_KM
     lat_radius = math.degrees(angle)
     if abs(lat) + lat_radius >= 90:
         lng_radius = 180.0
     else:
         lng_radius = math.degrees(math.asin(math.sin(angle) / math.cos(math.radians(lat))))
-    rows = list_cell_indexes(lat + 90 - lat_radius, lat + 90 + lat_radius)
-    columns = list_cell_indexes(lng + 180 - lng_radius, lng + 180 + lng_radius)
-    return sorted(
-        {row * CELL_COLUMN_COUNT + column % CELL_COLUMN_COUNT for row in rows for column in columns}
+    rows = list_cell_indexes(lat + 90, lat_radius)
+    # The modulo wraps around the antimeridian.
+    columns = dict.fromkeys(
+        index % CELL_COLUMN_COUNT for index in list_cell_indexes(lng + 180, lng_radius)
     )
+    return [row * CELL_COLUMN_COUNT + column for row in rows for column in columns]
 
 
 def build_area_parameters(lat: float, lng: float) -> dict[str, object]:

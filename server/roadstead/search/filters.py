@@ -2,15 +2,12 @@
 
 from datetime import date
 
-from sqlalchemy import Boolean, ColumnElement, and_, bindparam, func, or_, true
+from sqlalchemy import Boolean, ColumnElement, Date, DateTime, and_, func, or_, true
 
 from roadstead.core.context import Context
 from roadstead.core.errors import InvalidFieldError
-from roadstead.listings.availability import (
-    CURRENT_INSTANT,
-    IS_AVAILABLE,
-    build_availability_parameters,
-)
+from roadstead.core.sql import bind_opaque
+from roadstead.listings.availability import build_availability_predicate
 from roadstead.listings.schedule import validate_trip_dates
 from roadstead.listings.service import build_instant_book_predicate
 from roadstead.models.listing import Listing
@@ -20,33 +17,34 @@ from roadstead.places.service import find_nearest_place
 from roadstead.search.schemas import SearchFilters
 from roadstead.search.visibility import IS_PUBLIC
 
-KIND = bindparam("kind", type_=Listing.kind.type)
-TRANSMISSION = bindparam("transmission", type_=Listing.transmission.type)
-CURRENCY = bindparam("currency", type_=Listing.currency.type)
+NOW = bind_opaque("now", DateTime(timezone=True))
+CURRENCY = bind_opaque("currency", Listing.currency.type)
+IS_AVAILABLE = build_availability_predicate(
+    bind_opaque("start_date", Date()), bind_opaque("end_date", Date()), NOW
+)
 
 
 def build_filter_predicate(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
     """Require that no condition is false. One with a null parameter or column passes.
 
     So one prepared statement serves every combination of filters, and a boat, which has no
-    transmission, passes that filter. COALESCE also hides the conditions from the planner, whose
-    choice of index then does not vary with the parameters.
+    transmission, passes that filter.
     """
     return func.coalesce(and_(*conditions), true(), type_=Boolean)
 
 
 MATCHES_ATTRIBUTES = build_filter_predicate(
-    Listing.kind == KIND,
-    Listing.seats >= bindparam("min_seats"),
-    Listing.transmission == TRANSMISSION,
-    Listing.length_ft >= bindparam("min_length_ft"),
-    Listing.length_ft <= bindparam("max_length_ft"),
-    or_(~bindparam("instant_book", type_=Boolean), build_instant_book_predicate(CURRENT_INSTANT)),
+    Listing.kind == bind_opaque("kind", Listing.kind.type),
+    Listing.seats >= bind_opaque("min_seats", Listing.seats.type),
+    Listing.transmission == bind_opaque("transmission", Listing.transmission.type),
+    Listing.length_ft >= bind_opaque("min_length_ft", Listing.length_ft.type),
+    Listing.length_ft <= bind_opaque("max_length_ft", Listing.length_ft.type),
+    or_(~bind_opaque("instant_book", Boolean()), build_instant_book_predicate(NOW)),
 )
 MATCHES_PRICE = build_filter_predicate(
     Listing.currency == CURRENCY,
-    Listing.daily_price >= bindparam("min_price"),
-    Listing.daily_price <= bindparam("max_price"),
+    Listing.daily_price >= bind_opaque("min_price", Listing.daily_price.type),
+    Listing.daily_price <= bind_opaque("max_price", Listing.daily_price.type),
 )
 
 
@@ -94,11 +92,4 @@ def build_filter_parameters(
 ) -> dict[str, object]:
     validate_range(filters.min_price, filters.max_price, "maxPrice")
     validate_range(filters.min_length_ft, filters.max_length_ft, "maxLengthFt")
-    dates = get_trip_dates(filters)
-    return {
-        **dict(filters),
-        **(build_availability_parameters(*dates, context.now) if dates else {}),
-        CURRENT_INSTANT.key: context.now,
-        "viewer_id": viewer.id,
-        "currency": currency,
-    }
+    return {**dict(filters), "now": context.now, "viewer_id": viewer.id, "currency": currency}

@@ -3,9 +3,10 @@
 from functools import cache
 
 from sqlalchemy import Boolean, Double, Row, Select, Text, func, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from roadstead.core.context import Context
-from roadstead.core.sql import bind_array, inline_constant
+from roadstead.core.sql import bind_opaque, inline_constant
 from roadstead.listings.public_grid import COORDINATE_DECIMALS
 from roadstead.models.listing import Listing
 from roadstead.models.search_indexes import MAP_POINT
@@ -16,6 +17,7 @@ from roadstead.search.filters import (
     build_match_predicate,
     find_currency,
     get_center,
+    get_trip_dates,
 )
 from roadstead.search.map_tiles import Tile, get_bounds_center, list_tiles, parse_bounds
 from roadstead.search.schemas import MapBounds, MapCluster, MapMarkers, MapParameters, MapPin
@@ -37,7 +39,7 @@ SELECT_PINS = select(
 def select_tile_matches(has_dates: bool) -> Select[*tuple[object, ...]]:
     """Select each tile's number, the count, centre and extent of its matches, and one of them."""
     tiles = (
-        func.unnest(*(bind_array(edge, Double()) for edge in EDGES))
+        func.unnest(*(bind_opaque(edge, ARRAY(Double)) for edge in EDGES))
         .table_valued(*EDGES, with_ordinality="number")
         .render_derived()
     )
@@ -100,7 +102,7 @@ async def find_map_markers(context: Context, viewer: User, search: MapParameters
     parameters = build_filter_parameters(context, viewer, search, currency)
     parameters |= {edge: [getattr(tile, edge) for tile in tiles] for edge in EDGES}
 
-    statement = select_tile_matches(has_dates=search.start_date is not None)
+    statement = select_tile_matches(has_dates=get_trip_dates(search) is not None)
     rows = (await context.session.execute(statement, parameters)).all()
     return MapMarkers(
         pins=[MapPin.model_validate(row) for row in rows if row.match_count == 1],

@@ -30,7 +30,7 @@ class Tile:
 
 
 def parse_bounds(text: str) -> MapBounds:
-    """Parse "west,south,east,north". In the result, `east` may exceed 180 and is never the lesser."""
+    """Parse "west,south,east,north". The result has `west` <= `east`, which may exceed 180."""
     error = InvalidFieldError("invalid_bounds", "We couldn’t read this map area.", "bounds")
     try:
         west, south, east, north = map(float, text.split(","))
@@ -54,7 +54,7 @@ def get_bounds_center(bounds: MapBounds) -> tuple[float, float]:
 
 
 def choose_tile_size(span: float, max_count: int) -> float:
-    """Return the least size in degrees, 360 halved repeatedly, at which `max_count` cover `span`."""
+    """Halve 360 degrees for as long as `max_count` tiles still cover `span`."""
     minimum = max(span / max_count, MIN_TILE_DEGREES)
     return math.ldexp(360, -math.floor(math.log2(360 / minimum)))
 

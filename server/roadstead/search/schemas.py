@@ -51,7 +51,7 @@ class SearchParameters(SearchFilters):
 class MapParameters(SearchFilters):
     bounds: str = Field(
         max_length=120,
-        description='"west,south,east,north" in degrees. West exceeds east across the antimeridian.',
+        description='"west,south,east,north" in degrees. May cross the antimeridian.',
     )
 
 

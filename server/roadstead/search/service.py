@@ -51,7 +51,7 @@ async def search_listings(context: Context, viewer: User, search: SearchParamete
 
     is_first_page = not search.cursor
     statement = select_page(
-        sort, has_place=bool(center), has_dates=bool(dates), is_first_page=is_first_page
+        sort, has_place=bool(center), has_dates=bool(dates), has_cursor=not is_first_page
     )
     rows = (await context.session.execute(statement, parameters)).all()
 

@@ -1,39 +1,39 @@
-"""The search statements. Each is built once, and reads one index in the order of its results."""
+"""The search statements. Each is built once, and prepared once on each connection."""
 
 from dataclasses import dataclass
 from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
+    CTE,
     ColumnElement,
-    Integer,
     Select,
     SQLColumnExpression,
     Subquery,
     Uuid,
-    and_,
-    bindparam,
     exists,
     func,
-    null,
     or_,
     select,
     true,
     tuple_,
+    union_all,
 )
 
-from roadstead.core.sql import inline_constant
+from roadstead.core.sql import bind_opaque, inline_constant
 from roadstead.models.listing import Listing
-from roadstead.search.area import CELLS, DISTANCE, IS_IN_BOX, IS_IN_RADIUS
+from roadstead.search.area import CELLS, DISTANCE, IS_IN_BOX, IS_IN_CELL, IS_IN_RADIUS
 from roadstead.search.cards import select_cards
 from roadstead.search.filters import CURRENCY, MATCHES_PRICE, build_match_predicate
 from roadstead.search.schemas import SearchSort
 
 PAGE_SIZE = 20
 MAX_MATCH_COUNT = 100
+MATCH_LIMIT = inline_constant(MAX_MATCH_COUNT)
 # The extra row shows whether a next page exists.
 ROW_LIMIT = inline_constant(PAGE_SIZE + 1)
 
+Matches = Select[UUID, float]
 SortKey = ColumnElement[float] | ColumnElement[int]
 
 
@@ -49,9 +49,7 @@ class SortOrder:
 
     def build_cursor_predicate(self) -> ColumnElement[bool]:
         row_key = tuple_(self.key, Listing.id)
-        last_key = tuple_(
-            bindparam("last_key", type_=self.key.type), bindparam("last_id", type_=Uuid)
-        )
+        last_key = tuple_(bind_opaque("last_key", self.key.type), bind_opaque("last_id", Uuid()))
         return row_key < last_key if self.is_descending else row_key > last_key
 
 
@@ -64,12 +62,9 @@ SORT_ORDERS = {
 PRICE_SORTS = (SearchSort.PRICE_LOW, SearchSort.PRICE_HIGH)
 
 
-def select_candidates(
-    sort: SearchSort, has_place: bool, predicate: ColumnElement[bool]
-) -> Subquery:
-    """Select the id and sort key of a few matches, among which are those of the page."""
+def select_first_matches(sort: SearchSort, has_place: bool, matches: Matches) -> Subquery:
+    """Read an index in the order of the results, and stop soon after a page is full."""
     order = SORT_ORDERS[sort]
-    matches = select(Listing.id, order.key.label("sort_key")).where(predicate)
     if sort == SearchSort.NEAREST:
         # Ordering by id too would lose the index order, so ties are kept and broken outside.
         nearby_matches = matches.where(IS_IN_BOX, IS_IN_RADIUS)
@@ -80,35 +75,37 @@ def select_candidates(
         return first_matches.subquery()
     if sort in PRICE_SORTS:
         first_matches = first_matches.where(Listing.currency == CURRENCY)
-    cell_matches = first_matches.where(Listing.cell == CELLS.c.cell, IS_IN_RADIUS).lateral()
+    cell_matches = first_matches.where(IS_IN_CELL, IS_IN_RADIUS).lateral()
     return select(cell_matches).select_from(CELLS).join(cell_matches, true()).subquery()
 
 
-def select_match_count(has_place: bool, predicate: ColumnElement[bool]) -> Select[int]:
-    matches = select(Listing.id).where(predicate)
+def select_sample(has_place: bool, matches: Matches) -> CTE:
+    """Read any `MAX_MATCH_COUNT` matches, through the index that is quickest to scan."""
     if has_place:
-        matches = matches.where(IS_IN_BOX, IS_IN_RADIUS)
+        matches = matches.where(IS_IN_CELL, IS_IN_RADIUS)
     else:
         matches = matches.order_by(Listing.rating_key.desc())
-    return select(func.count()).select_from(
-        matches.limit(inline_constant(MAX_MATCH_COUNT)).subquery()
-    )
+    return matches.limit(MATCH_LIMIT).cte("sample")
 
 
 @cache
 def select_page(
-    sort: SearchSort, *, has_place: bool, has_dates: bool, is_first_page: bool
-) -> Select[Listing, bool, float, int | None]:
-    """Select each listing, its owner's badge, its sort key and, on a first page, the count."""
+    sort: SearchSort, *, has_place: bool, has_dates: bool, has_cursor: bool
+) -> Select[Listing, bool, float, int]:
+    """Select each listing, its owner's badge, its sort key and the capped count of matches."""
     order = SORT_ORDERS[sort]
-    predicate = and_(MATCHES_PRICE, build_match_predicate(has_dates))
-    match_count: ColumnElement[int] = null().cast(Integer)
-    if is_first_page:
-        match_count = select_match_count(has_place, predicate).scalar_subquery()
-    else:
-        predicate = and_(order.build_cursor_predicate(), predicate)
+    matches: Matches = select(Listing.id, order.key.label("sort_key"))
+    if has_cursor:
+        matches = matches.where(order.build_cursor_predicate())
+    matches = matches.where(MATCHES_PRICE, build_match_predicate(has_dates))
 
-    candidates = select_candidates(sort, has_place, predicate)
+    sample = select_sample(has_place, matches)
+    match_count = select(func.count()).select_from(sample).correlate(None).scalar_subquery()
+    # A sample that is not full holds every match. Reading in order would scan the area again.
+    candidates = union_all(
+        select(sample).where(match_count < MATCH_LIMIT),
+        select(select_first_matches(sort, has_place, matches)).where(match_count == MATCH_LIMIT),
+    ).subquery()
     page = (
         select(candidates)
         .order_by(*order.build_clauses(candidates.c.sort_key, candidates.c.id))
@@ -126,9 +123,7 @@ def select_page(
 @cache
 def select_has_other_currencies(has_dates: bool) -> Select[bool]:
     """Select whether a listing would match, were it not priced in another currency."""
-    nearby_match = exists().where(
-        Listing.cell == CELLS.c.cell, IS_IN_RADIUS, build_match_predicate(has_dates)
-    )
+    nearby_match = exists().where(IS_IN_CELL, IS_IN_RADIUS, build_match_predicate(has_dates))
     # Each inequality is a range of the price index; "<>" would read every listing of the cells.
     return select(
         or_(

@@ -1,8 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, exists, select, text
+from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, and_, exists, select, text
 from sqlalchemy.orm import aliased
 
+from roadstead.core.sql import bind_opaque
 from roadstead.models.listing import Listing
 from roadstead.models.user import User, UserBlock
 
@@ -25,4 +26,4 @@ def build_public_predicate(viewer_id: SQLColumnExpression[UUID]) -> ColumnElemen
 
 
 # Execute with a `viewer_id`.
-IS_PUBLIC = build_public_predicate(bindparam("viewer_id"))
+IS_PUBLIC = build_public_predicate(bind_opaque("viewer_id", Uuid()))

@@ -83,13 +83,40 @@ async def test_search_without_a_place_shows_the_best_rated_anywhere(server, owne
 )
 async def test_pages_hold_each_listing_once_when_sort_keys_tie(server, owner, renter, place, sort):
     overrides = [
-        {"lat": 25.7 + index % 2 * 0.4, "daily_price": 5000 + index % 3} for index in range(65)
+        {"lat": 25.7 + index % 2 * 0.4, "daily_price": 5000 + index % 3} for index in range(150)
     ]
     listing_ids = await create_listings(server, owner, overrides)
 
     cards = await search_all_pages(renter, place, sort=sort)
 
     assert sorted(card["id"] for card in cards) == sorted(listing_ids)
+
+
+@pytest.mark.parametrize(
+    ("sort", "field", "is_descending"),
+    [
+        ("nearest", "distanceKm", False),
+        ("price_low", "dailyPrice", False),
+        ("price_high", "dailyPrice", True),
+        ("rating", "ratingAvg", True),
+    ],
+)
+async def test_order_holds_across_pages(server, owner, renter, sort, field, is_descending):
+    overrides = [
+        {
+            "lat": 25.45 + index * 37 % 150 / 200,
+            "daily_price": 1000 + index * 53 % 150,
+            "rating_sum": 100 + index * 71 % 150,
+            "rating_count": 50,
+        }
+        for index in range(150)
+    ]
+    await create_listings(server, owner, overrides)
+
+    values = [card[field] for card in await search_all_pages(renter, sort=sort)]
+
+    assert len(values) == 150
+    assert values == sorted(values, reverse=is_descending)
 
 
 @pytest.mark.parametrize(("listing_count", "expected_count"), [(1, 1), (45, 45), (130, 100)])
