@@ -1028,7 +1028,7 @@ export type GetMapMarkersApiArg = {
   /** Filters boats only. */
   maxLengthFt?: number | null;
   instantBook?: boolean;
-  /** "west,south,east,north" in degrees. West exceeds east across the antimeridian. */
+  /** "west,south,east,north" in degrees. May cross the antimeridian. */
   bounds: string;
 };
 export type GetListingApiResponse = /** status 200 Successful Response */ ListingDetail;
