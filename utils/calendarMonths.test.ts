@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
-import { countWeeksInMonth, listMonths, listWeekdayInitials } from './calendarMonths';
+import { countWeeksInMonth, listMonths, listWeekdayInitials, listWeeks } from './calendarMonths';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 
@@ -33,5 +33,19 @@ test('months are listed through the month of the end date', () => {
     '2027-11-01',
     '2027-12-01',
     '2028-01-01',
+  ]);
+});
+
+test('the first week of a month is padded up to its first day', () => {
+  setFirstWeekday(MONDAY);
+
+  expect(listWeeks('2027-01-15')[0]).toEqual([
+    null,
+    null,
+    null,
+    null,
+    '2027-01-01',
+    '2027-01-02',
+    '2027-01-03',
   ]);
 });

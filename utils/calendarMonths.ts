@@ -1,6 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { getWeeksInMonth } from 'date-fns/getWeeksInMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
 import { getCalendars } from 'expo-localization';
 
 import { addCalendarDays, formatCalendarDate, toCalendarDate, toLocalDate } from './calendarDates';
@@ -9,7 +10,7 @@ const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 const REFERENCE_SUNDAY = '2000-01-02';
 
 /** Returns the device's first day of the week, where 0 is Sunday. */
-export function getFirstWeekday(): (typeof WEEKDAYS)[number] {
+function getFirstWeekday(): (typeof WEEKDAYS)[number] {
   // expo-localization counts from 1 for Sunday.
   return WEEKDAYS[(getCalendars()[0].firstWeekday ?? 1) - 1] ?? 0;
 }
@@ -38,4 +39,18 @@ export function listMonths(startDate: string, endDate: string): string[] {
 
 export function countWeeksInMonth(date: string): number {
   return getWeeksInMonth(toLocalDate(date), { weekStartsOn: getFirstWeekday() });
+}
+
+/** Lists the weeks of the month that contains `date`, with null for the days of other months. */
+export function listWeeks(date: string): (string | null)[][] {
+  const monthStart = getMonthStart(date);
+  const firstDate = toCalendarDate(
+    startOfWeek(toLocalDate(monthStart), { weekStartsOn: getFirstWeekday() }),
+  );
+  return Array.from({ length: countWeeksInMonth(date) }, (_, weekIndex) =>
+    WEEKDAYS.map((offset) => {
+      const day = addCalendarDays(firstDate, weekIndex * WEEKDAYS.length + offset);
+      return getMonthStart(day) === monthStart ? day : null;
+    }),
+  );
 }

@@ -1,5 +1,4 @@
 import { createContext, useContext } from 'react';
-import type { DateData } from 'react-native-calendars';
 
 import { toneColorRoles, type ColorRole, type StatusTone } from '@/constants/colors';
 import { radius } from '@/constants/radius';
@@ -26,16 +25,15 @@ export interface CalendarState {
   getDayMark?: (date: string) => DayMark | undefined;
 }
 
-/** react-native-calendars passes only its own props to a day, so the state arrives by context. */
+/** Lets the days of a virtualised list of months update without the list rendering again. */
 export const CalendarStateContext = createContext<CalendarState | null>(null);
 
-export function CalendarDay({ date: dateData }: { date?: DateData }) {
+export function CalendarDay({ date }: { date: string }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const calendar = useContext(CalendarStateContext);
-  if (!calendar || !dateData) return null;
+  if (!calendar) return null;
 
-  const date = dateData.dateString;
   const { startDate, endDate } = calendar.range;
   const isOutOfBounds = date < calendar.minDate || date > calendar.maxDate;
   const isUnavailable = !isOutOfBounds && Boolean(calendar.isDayDisabled?.(date));
@@ -73,7 +71,7 @@ export function CalendarDay({ date: dateData }: { date?: DateData }) {
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={isUnavailable && !mark && !isSelected && styles.unavailable}
       >
-        {dateData.day}
+        {Number(date.slice(-2))}
       </Text>
       {mark && (
         <Text color={text} numberOfLines={1} allowFontScaling={false} style={styles.markLabel}>

@@ -1,10 +1,9 @@
-import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET } from '@/constants/spacing';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import type { ColorRole } from '@/constants/colors';
-import { getFirstWeekday, listWeekdayInitials } from '@/utils/calendarMonths';
+import { listWeekdayInitials, listWeeks } from '@/utils/calendarMonths';
 
 import { CalendarDay } from './CalendarDay';
 import { Row } from './Layout';
@@ -13,23 +12,20 @@ import { Text } from './Text';
 const WEEK_MARGIN = 2;
 export const WEEK_HEIGHT = MIN_TOUCH_TARGET + 2 * WEEK_MARGIN;
 
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: WEEK_MARGIN };
-
-const EmptyHeader = () => null;
-
 /** The grid of the month that contains `month`. It needs a `CalendarStateContext` above it. */
 export function CalendarMonth({ month }: { month: string }) {
   return (
-    <Calendar
-      key={month}
-      current={month}
-      hideExtraDays
-      firstDay={getFirstWeekday()}
-      customHeader={EmptyHeader}
-      dayComponent={CalendarDay}
-      theme={CALENDAR_THEME}
-      style={styles.calendar}
-    />
+    <View>
+      {listWeeks(month).map((week, weekIndex) => (
+        <Row key={weekIndex} gap="none" style={styles.week}>
+          {week.map((date, dayIndex) => (
+            <View key={date ?? dayIndex} style={styles.day}>
+              {date !== null && <CalendarDay date={date} />}
+            </View>
+          ))}
+        </Row>
+      ))}
+    </View>
   );
 }
 
@@ -53,6 +49,7 @@ export function WeekdayRow({ color = 'onHeaderMuted' }: { color?: ColorRole }) {
 }
 
 const styles = StyleSheet.create({
-  calendar: { paddingLeft: 0, paddingRight: 0 },
+  week: { marginVertical: WEEK_MARGIN },
+  day: { flex: 1, alignItems: 'center' },
   weekday: { flex: 1 },
 });
