@@ -83,7 +83,7 @@ export const reportStrings = {
 };
 
 export const blockStrings = {
-  title: 'Blocked members',
+  title: 'Blocked people',
   emptyTitle: 'You haven’t blocked anyone',
   emptyMessage: 'You can block a member from a chat or from their profile.',
   blocked: (name: string) => `You blocked ${name}`,
