@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import { useListEarningMonthsQuery } from '@/services/api/earnings';
 import { getDecimalSeparator } from '@/utils/numbers';
+
 import {
   buildStatementParams,
   listPeriodOptions,
   listStatementYears,
   type StatementPeriod,
-} from '@/utils/statementPeriods';
-
+} from './statementPeriods';
 import { useShareDownload } from './useShareDownload';
 
 export function useStatement() {

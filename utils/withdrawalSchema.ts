@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
 import { withdrawStrings as strings } from '@/constants/strings/earnings';
-import type { EarningsBalance } from '@/services/api/generated';
 
 import { formatAmountInput, formatMoney, parseAmount } from './money';
 
-type WithdrawalLimits = Pick<EarningsBalance, 'currency' | 'available' | 'minimumWithdrawal'>;
+interface WithdrawalLimits {
+  currency: string;
+  available: number;
+  minimumWithdrawal: number;
+}
 
 /** Converts the typed amount to minor units. The server checks the same limits again. */
 export function createWithdrawalSchema(

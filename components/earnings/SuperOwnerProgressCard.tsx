@@ -3,7 +3,12 @@ import { radius } from '@/constants/radius';
 import { commonStrings } from '@/constants/strings/common';
 import { superOwnerStrings as strings } from '@/constants/strings/earnings';
 import { useGetSuperOwnerProgressQuery } from '@/services/api/earnings';
-import { describeCriteria, describeStatus, type CriterionDescription } from '@/utils/superOwner';
+
+import {
+  describeCriteria,
+  describeStatus,
+  type CriterionDescription,
+} from './superOwnerDescriptions';
 
 const CARD_HEIGHT = 208;
 

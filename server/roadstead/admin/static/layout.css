@@ -197,9 +197,11 @@
   }
 
   .sidebar nav a {
-    gap: 6px;
-    padding: 0 10px;
     font-size: 14px;
+  }
+
+  .sidebar nav .icon {
+    display: none;
   }
 
   .account {

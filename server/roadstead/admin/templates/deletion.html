@@ -1,9 +1,9 @@
 {% extends "parts/page.html" %}
 {% import "parts/records.html" as records with context %}
 {% set section = "queues/deletions" %}
-{% block title %}Deletion request{% endblock %}
+{% block title %}Deletion: {{ records.user_name(user) }}{% endblock %}
 {% block back %}{{ ui.back_link("queues/deletions", "Deletion requests") }}{% endblock %}
-{% block subtitle %}{{ records.user_badges(user) }} Requested {{ deletion.requested_at | instant }}{% endblock %}
+{% block subtitle %}{{ records.user_badges(user) }} Sent {{ deletion.requested_at | instant }}{% endblock %}
 {% block content %}
 <div class="columns">
   {% call ui.card("What holds it up") %}

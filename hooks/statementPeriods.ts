@@ -1,9 +1,8 @@
 import { statementStrings as strings } from '@/constants/strings/earnings';
 import type { MonthlyEarning } from '@/services/api/generated';
-
-import { formatMonth } from './calendarDates';
-import { formatMoney } from './money';
-import { joinFacts } from './text';
+import { formatMonth } from '@/utils/calendarDates';
+import { formatMoney } from '@/utils/money';
+import { joinFacts } from '@/utils/text';
 
 /** `YYYY` for a year, and `YYYY-MM` for a month. */
 export type StatementPeriod = string;

@@ -1,7 +1,6 @@
 import { superOwnerStrings as strings } from '@/constants/strings/earnings';
 import type { SuperOwnerCriterion, SuperOwnerProgress } from '@/services/api/generated';
-
-import { formatNumber, formatRating } from './numbers';
+import { formatNumber, formatRating } from '@/utils/numbers';
 
 export interface CriterionDescription {
   label: string;
