@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useLazyGetBookingAtTimeQuery } from '@/services/api/handovers';
+import { toCalendarDate } from '@/utils/calendarDates';
 import { lookupSchema } from '@/utils/handoverSchemas';
 
 import { setFormErrors } from './formErrors';
@@ -9,7 +10,7 @@ import { setFormErrors } from './formErrors';
 export function useBookingLookup(listingId: string) {
   const [getBookingAtTime, { currentData, originalArgs }] = useLazyGetBookingAtTimeQuery();
   const form = useForm({
-    defaultValues: { localDate: '', localTime: '' },
+    defaultValues: { localDate: toCalendarDate(new Date()), localTime: '' },
     resolver: zodResolver(lookupSchema),
   });
   const { localDate, localTime } = useWatch({ control: form.control });

@@ -24,12 +24,13 @@ import { useHandoverPhotos } from './useHandoverPhotos';
 import { usePhotoUploads } from './usePhotoUploads';
 
 const MAX_DAMAGE_COUNT = 10;
+const MILE_REGION_CODES = ['US', 'GB'];
 const handoverSchema = createHandoverSchema<PhotoAngle, MeterUnit>();
 
 type HandoverValues = z.output<typeof handoverSchema>;
 
 function getDefaultMeterUnit(units: MeterUnit[]): MeterUnit | null {
-  const usesMiles = ['us', 'uk'].includes(getLocales()[0].measurementSystem ?? '');
+  const usesMiles = MILE_REGION_CODES.includes(getLocales()[0].regionCode ?? '');
   return usesMiles && units.includes('mi') ? 'mi' : (units[0] ?? null);
 }
 

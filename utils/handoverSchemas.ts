@@ -62,6 +62,6 @@ export const reviewSchema = z.object({
 });
 
 export const lookupSchema = z.object({
-  localDate: z.string().min(1, lookupStrings.dateRequired),
+  localDate: z.string(),
   localTime: z.string().min(1, lookupStrings.timeRequired),
 });

@@ -13,7 +13,6 @@ const FIELDS = [
     name: 'localDate',
     mode: 'date',
     label: lookupStrings.date,
-    placeholder: lookupStrings.datePlaceholder,
   },
   {
     name: 'localTime',

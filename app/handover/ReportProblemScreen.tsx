@@ -13,17 +13,20 @@ import { reasonStrings, reportStrings } from '@/constants/strings/disputes';
 import { useReportForm } from '@/hooks/useDisputeForms';
 import { useSubmitSuccess } from '@/hooks/useSubmitSuccess';
 import { useGetBookingQuery } from '@/services/api/bookings';
-import type { BookingDetail, DisputeReason } from '@/services/api/generated';
+import type { BookingDetail, DisputeReason, Role } from '@/services/api/generated';
 import { formatMoney } from '@/utils/money';
 
-/** Leaves out the reasons that make no sense for this party at this point of the trip. */
-function listReasonOptions({ role, checkedInAt }: BookingDetail) {
-  const reasons: DisputeReason[] = [
-    'damage',
-    role === 'owner' ? 'not_returned' : 'not_as_described',
-  ];
-  if (checkedInAt === null) reasons.unshift('no_show');
-  return reasons.map((value) => ({ value, icon: REASON_ICONS[value], ...reasonStrings[value] }));
+const REASONS_BY_ROLE: Record<Role, DisputeReason[]> = {
+  owner: ['damage', 'not_returned', 'no_show'],
+  renter: ['damage', 'not_as_described', 'no_show'],
+};
+
+function listReasonOptions(role: Role) {
+  return REASONS_BY_ROLE[role].map((value) => ({
+    value,
+    icon: REASON_ICONS[value],
+    ...reasonStrings[value],
+  }));
 }
 
 export function ReportProblemScreen({ route }: RootScreenProps<'ReportProblem'>) {
@@ -83,7 +86,7 @@ function ReportForm({ booking }: { booking: BookingDetail }) {
           render={({ field, fieldState }) => (
             <OptionList
               label={reportStrings.reason}
-              options={listReasonOptions(booking)}
+              options={listReasonOptions(role)}
               value={field.value}
               onChange={field.onChange}
               error={fieldState.error?.message}

@@ -22,7 +22,7 @@ export const angleStrings = {
 export const handoverStrings = {
   heading: { checkin: 'Photograph every side', checkout: 'Take the same photos again' },
   introduction: (minCount: number, name: string) =>
-    `Take at least ${minCount}. They protect both you and ${name}, and can’t be changed afterwards.`,
+    `Take at least ${minCount} photos. They protect both you and ${name}, and can’t be changed afterwards.`,
   additionHeading: 'Add your own photos',
   additionIntroduction: (name: string) =>
     `They join the ones on record, and ${name} is told. They can’t be changed afterwards.`,
@@ -74,7 +74,7 @@ export const readingStrings = {
 export const damageStrings = {
   knownTitle: 'Known damage',
   knownMessage: 'Already on record, so it isn’t down to this trip.',
-  newTitle: { checkin: 'Any other damage?', checkout: 'Any new damage?' },
+  newTitle: { checkin: 'Spot any damage?', checkout: 'Any new damage?' },
   newMessage: {
     checkin: 'Note a scratch or a dent now, so that nobody has to argue about it later.',
     checkout: 'Noting damage charges nobody. To ask for money, report a problem from the trip.',
@@ -130,9 +130,9 @@ export const lookupStrings = {
     'Enter the local date and time on the notice. We go by the actual check-ins and check-outs.',
   date: 'Date',
   time: 'Time',
-  datePlaceholder: 'Choose the date',
+
   timePlaceholder: 'Choose the time',
-  dateRequired: 'Choose the date on the notice.',
+
   timeRequired: 'Choose the time on the notice.',
   submit: 'Look it up',
   matchTitle: (name: string) => `${name} had it`,

@@ -25,7 +25,7 @@ export const reviewFormStrings = {
     renter: 'What should the next renter know?',
     owner: 'What should the next owner know?',
   },
-  publicationTitle: 'Neither of you sees the other’s first',
+  publicationTitle: 'Reviews are published together',
   publishesLater: (name: string, deadline: string) =>
     `Yours is published once ${name} has written one too, or on ${deadline}. You can’t change it afterwards.`,
   publishesNow: (name: string) =>
