@@ -35,9 +35,12 @@ export function DateTimeField({
   const [isOpen, setIsOpen] = useState(false);
   const { label, mode, value } = pickerProps;
   const { icon, format, getDefault } = MODES[mode];
+  const shownValue = value || (initialValue ?? getDefault());
 
   function togglePicker() {
     Keyboard.dismiss();
+    // An inline picker reports changes only, so closing it accepts the value that it shows.
+    if (isOpen && !value) pickerProps.onChange(shownValue);
     setIsOpen(!isOpen);
   }
 
@@ -53,11 +56,7 @@ export function DateTimeField({
         onPress={togglePicker}
       />
       {isOpen && (
-        <DateTimePicker
-          {...pickerProps}
-          value={value || (initialValue ?? getDefault())}
-          onClose={() => setIsOpen(false)}
-        />
+        <DateTimePicker {...pickerProps} value={shownValue} onClose={() => setIsOpen(false)} />
       )}
     </Column>
   );
