@@ -1,6 +1,14 @@
-import { useCreateBookingMutation, useGetQuoteQuery } from '@/services/api/bookings';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import {
+  useCreateBookingMutation,
+  useGetBookingQuery,
+  useGetQuoteQuery,
+} from '@/services/api/bookings';
 import { toApiError } from '@/services/api/errors';
 import type { BookingDetail, BookingInput, GetQuoteApiArg } from '@/services/api/generated';
+import type { CardDetails } from '@/utils/cardForm';
 
 import { useBookingPayment } from './useBookingPayment';
 import { useCardForm } from './useCardForm';
@@ -20,6 +28,17 @@ function isLapsed(booking: BookingDetail): boolean {
   return booking.endedAt !== null || !(booking.paidAt || booking.allowedActions.includes('pay'));
 }
 
+/** Returns a function that watches a booking whose payment failed here, but may have gone through. */
+function usePaymentRecovery(onPaid: (booking: BookingDetail) => void) {
+  const [bookingId, setBookingId] = useState<string | null>(null);
+  const { currentData: booking } = useGetBookingQuery(bookingId ? { bookingId } : skipToken);
+  const reportPayment = useEffectEvent(onPaid);
+  useEffect(() => {
+    if (booking?.paidAt && !booking.endedAt) reportPayment(booking);
+  }, [booking]);
+  return setBookingId;
+}
+
 export function useCheckout(trip: GetQuoteApiArg, onBooked: (booking: BookingDetail) => void) {
   const quoteQuery = useGetQuoteQuery(trip);
   const quote = quoteQuery.currentData;
@@ -27,6 +46,7 @@ export function useCheckout(trip: GetQuoteApiArg, onBooked: (booking: BookingDet
   const submitPayment = useBookingPayment();
   const { getKey, resetKey } = useIdempotencyKey();
   const isOffline = useIsOffline();
+  const watchBooking = usePaymentRecovery(onBooked);
 
   function sendRequest(bookingInput: BookingInput) {
     return createBooking({ bookingInput, 'Idempotency-Key': getKey(bookingInput) }).unwrap();
@@ -40,12 +60,23 @@ export function useCheckout(trip: GetQuoteApiArg, onBooked: (booking: BookingDet
     return sendRequest(bookingInput);
   }
 
+  async function payRequest(bookingId: string, card: CardDetails): Promise<BookingDetail> {
+    try {
+      return await submitPayment(bookingId, card);
+    } catch (error) {
+      const { status } = toApiError(error);
+      if (status === null || status >= 500) watchBooking(bookingId);
+      throw error;
+    }
+  }
+
   const cardForm = useCardForm(async (card) => {
     if (!quote) return;
+    watchBooking(null);
     try {
       const booking = await openRequest({ ...trip, expectedTotal: quote.total });
       // It is paid already when only the response to the previous attempt was lost.
-      onBooked(booking.paidAt ? booking : await submitPayment(booking.id, card));
+      onBooked(booking.paidAt ? booking : await payRequest(booking.id, card));
     } catch (error) {
       if (getQuoteRefusal(error)) void quoteQuery.refetch();
       throw error;

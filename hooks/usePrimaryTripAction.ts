@@ -1,12 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { tripDetailStrings as strings } from '@/constants/strings/tripDetail';
-import type { BookingDetail } from '@/services/api/generated';
+import type { BookingDetail, BookingState } from '@/services/api/generated';
 
-/** The most urgent of the booking's allowed actions that opens another screen. */
+import { useCurrentUser } from './useCurrentUser';
+
+const CALLED_OFF_STATES: BookingState[] = ['declined', 'expired', 'cancelled'];
+
+/** The booking's most urgent next step that opens another screen. */
 export function usePrimaryTripAction(booking: BookingDetail | undefined) {
   const navigation = useNavigation();
+  const { suspended } = useCurrentUser();
   if (!booking) return undefined;
+  if (booking.role === 'renter' && CALLED_OFF_STATES.includes(booking.state) && !suspended) {
+    return {
+      label: strings.findAnother(booking.listing.kind),
+      icon: 'magnify',
+      onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Explore' })),
+    } as const;
+  }
   const bookingId = booking.id;
   const openCardForm = () => navigation.navigate('ReplaceCard', { bookingId });
 

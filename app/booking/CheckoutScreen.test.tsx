@@ -76,6 +76,19 @@ test('does not pay again when the first payment’s response was lost', async ()
   expect(apiStandIn.getRequests('POST /bookings/:id/pay')).toEqual([]);
 });
 
+test('opens the trip by itself when a payment with an unknown result went through', async () => {
+  apiStandIn.fail('POST /bookings/:id/pay', 500);
+  apiStandIn.override('GET /bookings/:id', () => buildRequest());
+  const { navigate } = await renderScreen(CheckoutScreen, { params });
+  await enterCard();
+
+  await pressPay();
+
+  await waitFor(() =>
+    expect(navigate).toHaveBeenCalledWith('TripDetail', { bookingId: 'booking-1' }),
+  );
+});
+
 test('shows the new total after the price has changed', async () => {
   await renderScreen(CheckoutScreen, { params });
   await enterCard();

@@ -12,7 +12,7 @@ import {
   Text,
   ThumbnailRow,
 } from '@/components/ui';
-import { priceStrings, replaceCardStrings as strings } from '@/constants/strings/checkout';
+import { replaceCardStrings as strings } from '@/constants/strings/checkout';
 import { useCardReplacement } from '@/hooks/useCardReplacement';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { BookingDetail } from '@/services/api/generated';
@@ -34,7 +34,7 @@ function ReasonCard({ booking, isPayment }: { booking: BookingDetail; isPayment:
       {booking.depositAmount > 0 && (
         <Notice
           icon="shield-check-outline"
-          message={priceStrings.deposit}
+          message={strings.deposit}
           value={formatMoney(booking.depositAmount, booking.currency)}
         />
       )}

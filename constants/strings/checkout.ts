@@ -55,7 +55,7 @@ export const cardStrings = {
   cvc: 'Security code',
   cvcPlaceholder: 'CVC',
   invalidNumber: 'Check the card number.',
-  invalidExpiry: 'Check the expiry date.',
+  invalidExpiry: 'Check the date.',
   invalidCvc: 'Check the code.',
   privacy: 'We keep only the last 4 digits.',
 };
@@ -63,7 +63,8 @@ export const cardStrings = {
 export const replaceCardStrings = {
   title: 'Add a card',
   offline: 'You’re offline. Reconnect to add a card.',
-  depositReason: 'Your card declined the deposit. It is held on the new card, not charged.',
+  depositReason: 'Your card declined the deposit hold. We’ll place it on the new card instead.',
+  deposit: 'Deposit to hold, not a charge',
   paymentReason: 'Your request needs a card before the owner can see it.',
   holdDeposit: 'Hold the deposit',
   book: 'Book with this card',

@@ -27,6 +27,7 @@ export const tripDetailStrings = {
   checkIn: 'Start check-in',
   checkOut: 'Start check-out',
   review: 'Write a review',
+  findAnother: (kind: 'vehicle' | 'boat') => `Find another ${kind}`,
   depositDeclined: {
     renterTitle: 'Your card declined the deposit',
     renterBeforeStart: (deadline: string) =>
