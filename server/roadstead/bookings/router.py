@@ -37,6 +37,7 @@ from roadstead.core.errors import PaymentRequiredError
 from roadstead.core.schemas import IdempotencyKey
 from roadstead.models.booking import EndReason
 from roadstead.models.user import Role
+from roadstead.payments.dependencies import GATEWAY_REQUEST_LIMIT
 
 router = APIRouter()
 booking_router = APIRouter(tags=["Bookings"])
@@ -92,7 +93,9 @@ async def get_booking(
     return await build_booking_detail(context, booking, user.id)
 
 
-@booking_router.post("/bookings/{booking_id}/pay", response_model=BookingDetail)
+@booking_router.post(
+    "/bookings/{booking_id}/pay", response_model=BookingDetail, dependencies=[GATEWAY_REQUEST_LIMIT]
+)
 async def pay_booking(
     context: RequestContext,
     user: ProfiledUser,
@@ -107,7 +110,11 @@ async def pay_booking(
     return await build_booking_detail(context, booking, user.id)
 
 
-@booking_router.post("/bookings/{booking_id}/accept", response_model=BookingDetail)
+@booking_router.post(
+    "/bookings/{booking_id}/accept",
+    response_model=BookingDetail,
+    dependencies=[GATEWAY_REQUEST_LIMIT],
+)
 async def accept_booking(
     context: RequestContext, user: CurrentUser, booking_id: UUID
 ) -> BookingDetail | JSONResponse:
@@ -172,7 +179,7 @@ async def dismiss_weather_cancellation(
     return await build_booking_detail(context, booking, user.id)
 
 
-@booking_router.put("/bookings/{booking_id}/deposit-card")
+@booking_router.put("/bookings/{booking_id}/deposit-card", dependencies=[GATEWAY_REQUEST_LIMIT])
 async def replace_deposit_card(
     context: RequestContext, user: SessionUser, booking_id: UUID, body: PaymentInput
 ) -> BookingDetail:

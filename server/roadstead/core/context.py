@@ -1,4 +1,5 @@
 import asyncio
+from collections import defaultdict
 from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
@@ -30,7 +31,14 @@ class Runtime:
         self.settings = settings
         self.adapters = adapters
         self.task_runners = task_runners
-        self.task_semaphore = asyncio.Semaphore(max(1, settings.database_pool_size // 4))
+        # A call to an outside service holds a database connection. These limits leave connections
+        # for other requests, and for other kinds of task, while one service is slow.
+        pool_size = settings.database_pool_size
+        self.gateway_request_semaphore = asyncio.Semaphore(max(1, pool_size // 3))
+        self.task_semaphore = asyncio.Semaphore(max(1, pool_size // 4))
+        self.semaphores_by_task_name: defaultdict[str, asyncio.Semaphore] = defaultdict(
+            lambda: asyncio.Semaphore(max(1, pool_size // 8))
+        )
         self.engine = create_engine(settings)
         self.autocommit_engine = create_autocommit_engine(settings)
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)

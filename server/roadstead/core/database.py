@@ -1,5 +1,8 @@
 import asyncpg
+from sqlalchemy import event
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from roadstead.core.settings import DatabaseSettings
 
@@ -18,12 +21,24 @@ async def connect_to_database(settings: DatabaseSettings) -> "asyncpg.Connection
             "timezone": "UTC",
             # Compiling costs more than any of our queries takes to run.
             "jit": "off",
+            # The locks of a host that has vanished end after a minute, not the kernel's two hours.
+            "tcp_keepalives_idle": "30",
+            "tcp_keepalives_interval": "10",
+            "tcp_keepalives_count": "3",
         },
     )
 
 
+def reject_closed_connection(
+    _connection: object, entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Make the pool reconnect after a database restart, without the round trip of a pre-ping."""
+    if entry.driver_connection and entry.driver_connection.is_closed():
+        raise DisconnectionError
+
+
 def create_engine(settings: DatabaseSettings, pool_size: int | None = None) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         connect_args={
             "async_creator_fn": lambda: connect_to_database(settings),
@@ -38,6 +53,8 @@ def create_engine(settings: DatabaseSettings, pool_size: int | None = None) -> A
         # Parameters hold personal data, and exceptions are logged.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
 
 
 def create_autocommit_engine(settings: DatabaseSettings) -> AsyncEngine:

@@ -22,6 +22,7 @@ from roadstead.earnings.schemas import (
     TripEarningPage,
 )
 from roadstead.earnings.trips import build_trip_earning_page
+from roadstead.payments.dependencies import GATEWAY_REQUEST_LIMIT
 
 router = APIRouter(tags=["Earnings"])
 
@@ -74,7 +75,7 @@ async def create_payout(
     return PayoutSummary.model_validate(await withdraw_amount(context, user, body, idempotency_key))
 
 
-@router.post("/payout-account/link")
+@router.post("/payout-account/link", dependencies=[GATEWAY_REQUEST_LIMIT])
 async def create_payout_account_link(
     context: RequestContext, user: SessionUser
 ) -> PayoutAccountLink:
@@ -82,7 +83,7 @@ async def create_payout_account_link(
     return PayoutAccountLink(url=await payout_accounts.create_account_link(context, user))
 
 
-@router.post("/payout-account/sync")
+@router.post("/payout-account/sync", dependencies=[GATEWAY_REQUEST_LIMIT])
 async def sync_payout_account(context: RequestContext, user: SessionUser) -> PayoutAccountStatus:
     """Fetch the linked account from the gateway. Call it when the owner returns from the link."""
     await payout_accounts.sync_account(context, user)

@@ -1,11 +1,12 @@
 import asyncio
+from contextlib import suppress
 from datetime import timedelta
-from uuid import UUID
 
 import structlog
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.orm import aliased
 
+from roadstead.core.concurrency import SemaphoreTimeoutError, hold_semaphore
 from roadstead.core.context import Context, Runtime
 from roadstead.core.jobs import MAX_ROWS_PER_RUN, Job
 from roadstead.models.outbox import OutboxTask
@@ -25,8 +26,12 @@ LOCK_RUNNABLE_TASK = (
     .where(OutboxTask.id == bindparam("task_id"), IS_RUNNABLE)
     .with_for_update(skip_locked=True)
 )
-SELECT_RUNNABLE_IDS = (
-    select(OutboxTask.id).where(IS_RUNNABLE).order_by(OutboxTask.run_at).limit(MAX_ROWS_PER_RUN)
+# The names take turns, so that one service's backlog does not fill the limit.
+SELECT_RUNNABLE_TASKS = (
+    select(OutboxTask)
+    .where(IS_RUNNABLE)
+    .order_by(func.row_number().over(partition_by=OutboxTask.name, order_by=OutboxTask.run_at))
+    .limit(MAX_ROWS_PER_RUN)
 )
 
 
@@ -53,29 +58,35 @@ async def attempt_task(context: Context, task: OutboxTask) -> bool:
     return True
 
 
-async def run_task(runtime: Runtime, task_id: UUID) -> None:
+async def run_task(runtime: Runtime, first_task: OutboxTask) -> None:
     """Run the task unless it is not due, is running elsewhere or has an unfinished predecessor.
 
-    The tasks that were waiting for it run next.
+    The tasks that were waiting for it run next. A task that cannot start within one job interval
+    is left to the job, so that the backlog of a stalled service blocks no caller.
     """
-    next_task_id: UUID | None = task_id
-    while next_task_id:
-        # The limit leaves connections for requests while an outside service is slow.
-        async with runtime.task_semaphore, runtime.create_session() as session:
-            context = runtime.create_context(session)
-            parameters = {"task_id": next_task_id, "now": context.now}
-            task = await session.scalar(LOCK_RUNNABLE_TASK, parameters)
-            succeeded = task is not None and await attempt_task(context, task)
-            next_task_id = await find_next_task_id(context, task) if task and succeeded else None
-            await session.commit()
-        await context.run_callbacks()
+    timeout_seconds = runtime.settings.job_interval_seconds
+    next_task: OutboxTask | None = first_task
+    with suppress(SemaphoreTimeoutError):
+        while next_task:
+            async with (
+                hold_semaphore(runtime.semaphores_by_task_name[next_task.name], timeout_seconds),
+                runtime.task_semaphore,
+                runtime.create_session() as session,
+            ):
+                context = runtime.create_context(session)
+                parameters = {"task_id": next_task.id, "now": context.now}
+                task = await session.scalar(LOCK_RUNNABLE_TASK, parameters)
+                succeeded = task is not None and await attempt_task(context, task)
+                next_task = await find_next_task(context, task) if task and succeeded else None
+                await session.commit()
+            await context.run_callbacks()
 
 
-async def find_next_task_id(context: Context, task: OutboxTask) -> UUID | None:
+async def find_next_task(context: Context, task: OutboxTask) -> OutboxTask | None:
     if task.ordering_key is None:
         return None
     return await context.session.scalar(
-        select(OutboxTask.id)
+        select(OutboxTask)
         .where(OutboxTask.ordering_key == task.ordering_key)
         .order_by(OutboxTask.sequence_number)
         .limit(1)
@@ -84,8 +95,8 @@ async def find_next_task_id(context: Context, task: OutboxTask) -> UUID | None:
 
 async def run_due_tasks(runtime: Runtime) -> None:
     async with runtime.begin() as context:
-        task_ids = list(await context.session.scalars(SELECT_RUNNABLE_IDS, {"now": context.now}))
-    await asyncio.gather(*(run_task(runtime, task_id) for task_id in task_ids))
+        tasks = list(await context.session.scalars(SELECT_RUNNABLE_TASKS, {"now": context.now}))
+    await asyncio.gather(*(run_task(runtime, task) for task in tasks))
 
 
 JOBS = [Job("run_outbox_tasks", run_due_tasks)]

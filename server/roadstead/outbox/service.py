@@ -54,7 +54,7 @@ async def enqueue_task(
     )
     context.session.add(task)
     if run_at is None:
-        context.call_after_commit(partial(run_task, context.runtime, task.id))
+        context.call_after_commit(partial(run_task, context.runtime, task))
 
 
 async def retry_task(context: Context, task_id: UUID) -> None:
@@ -62,4 +62,4 @@ async def retry_task(context: Context, task_id: UUID) -> None:
     task = await context.session.get(OutboxTask, task_id, with_for_update=True)
     if task:
         task.run_at = context.now
-        context.call_after_commit(partial(run_task, context.runtime, task_id))
+        context.call_after_commit(partial(run_task, context.runtime, task))

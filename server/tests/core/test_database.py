@@ -1,0 +1,18 @@
+from sqlalchemy import func, select, text
+
+
+async def test_request_skips_a_pooled_connection_that_the_database_has_closed(server):
+    backend_pid = await server.fetch_one(select(func.pg_backend_pid()))
+    async with server.runtime.autocommit_engine.connect() as connection:
+        await connection.execute(select(func.pg_terminate_backend(backend_pid, 10_000)))
+
+    response = await server.client.get("/ready")
+
+    assert response.status_code == 200
+
+
+async def test_database_probes_a_silent_connection_after_30_seconds(server):
+    # `setting` is always 0 on a Unix socket.
+    statement = text("SELECT reset_val FROM pg_settings WHERE name = 'tcp_keepalives_idle'")
+
+    assert await server.fetch_one(statement) == "30"
