@@ -3,13 +3,14 @@ import asyncio
 from alembic import context
 from sqlalchemy import Connection
 
+from migrations.column_types import render_item
 from roadstead.core.database import create_engine
 from roadstead.core.settings import DatabaseSettings, load_settings
 from roadstead.models.base import Base
 
 
 def run_migrations(connection: Connection) -> None:
-    context.configure(connection=connection, target_metadata=Base.metadata)
+    context.configure(connection=connection, target_metadata=Base.metadata, render_item=render_item)
     with context.begin_transaction():
         context.run_migrations()
 

@@ -7,5 +7,5 @@ down_revision = None
 
 
 def upgrade() -> None:
-    for extension in ("btree_gist", "cube", "pg_trgm", "unaccent"):
+    for extension in ("btree_gist", "cube", "pg_trgm"):
         op.execute(f"CREATE EXTENSION IF NOT EXISTS {extension}")

@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-import roadstead.models.listing
+from migrations.column_types import ExtensionType
 
 revision = "0002"
 down_revision = "0001"
@@ -73,7 +73,7 @@ def upgrade() -> None:
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column(
             "point",
-            roadstead.models.listing.Cube(),
+            ExtensionType("cube"),
             sa.Computed(
                 "cube(ARRAY[cos(radians(lat)) * cos(radians(lng)), cos(radians(lat)) * sin(radians(lng)), sin(radians(lat))])",
                 persisted=True,
@@ -214,6 +214,7 @@ def upgrade() -> None:
                 "user_suspended",
                 "user_reinstated",
                 "dispute_decided",
+                "report_closed",
                 "payment_retried",
                 "super_owner_job_run",
                 name="auditaction",
@@ -341,7 +342,7 @@ def upgrade() -> None:
         sa.Column("public_lng", sa.Double(), nullable=True),
         sa.Column(
             "public_point",
-            roadstead.models.listing.Cube(),
+            ExtensionType("cube"),
             sa.Computed(
                 "CASE WHEN public_lat IS NOT NULL THEN cube(ARRAY[cos(radians(public_lat)) * cos(radians(public_lng)), cos(radians(public_lat)) * sin(radians(public_lng)), sin(radians(public_lat))]) END",
                 persisted=True,
