@@ -79,7 +79,7 @@ const privacy: LegalDocument = {
     {
       heading: 'What other members see',
       paragraphs: [
-        'Your first name, photo, rating, number of trips and whether your licence is verified. Once a trip is confirmed, the two of you also see each other’s full name and phone number, and the renter sees the exact pickup address. Until then a listing’s location is rounded to about 1 km.',
+        'Your first name, photo, rating, number of trips and whether your licence is verified. Once a trip is confirmed, the two of you also see each other’s full name and phone number, and the renter sees the exact pick-up address. Until then a listing’s location is rounded to about 1 km.',
         'Only you and our team see your licence. Our team can read a conversation when its trip is disputed.',
       ],
     },

@@ -22,7 +22,7 @@ export const listingDetailStrings = {
     length: 'Length',
     seats: 'Seats',
     skipper: 'Skipper',
-    transmission: 'Gearbox',
+    transmission: 'Transmission',
     make: 'Make',
     year: 'Year',
   },

@@ -41,7 +41,7 @@ export const requestsStrings = {
     rejected: 'No valid licence',
     missing: 'No licence',
   },
-  viewListings: 'View my listings',
+  viewListings: 'Go to my listings',
   empty: {
     pending: {
       title: 'No requests waiting',
