@@ -4,6 +4,7 @@ import { Fragment } from 'react';
 import { QuerySection } from '@/components/handover/QuerySection';
 import { Button, Card, Divider, Text } from '@/components/ui';
 import { reviewStrings } from '@/constants/strings/reviews';
+import type { ListingReviewSummary } from '@/services/api/generated';
 import { useGetListingReviewSummaryQuery } from '@/services/api/reviews';
 
 import { RatingBreakdown } from './RatingBreakdown';
@@ -12,7 +13,6 @@ import { ReviewRow } from './ReviewRow';
 const PREVIEW_LINE_COUNT = 5;
 
 export function ListingReviewsSection({ listingId }: { listingId: string }) {
-  const navigation = useNavigation();
   const query = useGetListingReviewSummaryQuery({ listingId });
 
   return (
@@ -25,23 +25,43 @@ export function ListingReviewsSection({ listingId }: { listingId: string }) {
             </Text>
           </Card>
         ) : (
-          <Card title={reviewStrings.title}>
-            <RatingBreakdown summary={summary} />
-            {summary.latestReviews.map((review) => (
-              <Fragment key={review.id}>
-                <Divider />
-                <ReviewRow review={review} maxLineCount={PREVIEW_LINE_COUNT} />
-              </Fragment>
-            ))}
-            <Button
-              variant="outline"
-              size="small"
-              label={reviewStrings.seeAll(summary.ratingCount)}
-              onPress={() => navigation.navigate('ListingReviews', { listingId })}
-            />
-          </Card>
+          <LatestReviewsCard listingId={listingId} summary={summary} />
         )
       }
     </QuerySection>
+  );
+}
+
+function LatestReviewsCard({
+  listingId,
+  summary,
+}: {
+  listingId: string;
+  summary: ListingReviewSummary;
+}) {
+  const navigation = useNavigation();
+  const hasMoreReviews = summary.ratingCount > summary.latestReviews.length;
+
+  return (
+    <Card title={reviewStrings.title}>
+      <RatingBreakdown summary={summary} />
+      {summary.latestReviews.map((review) => (
+        <Fragment key={review.id}>
+          <Divider />
+          <ReviewRow
+            review={review}
+            maxLineCount={hasMoreReviews ? PREVIEW_LINE_COUNT : undefined}
+          />
+        </Fragment>
+      ))}
+      {hasMoreReviews && (
+        <Button
+          variant="outline"
+          size="small"
+          label={reviewStrings.seeAll(summary.ratingCount)}
+          onPress={() => navigation.navigate('ListingReviews', { listingId })}
+        />
+      )}
+    </Card>
   );
 }

@@ -1,6 +1,6 @@
 export const reviewStrings = {
   title: 'Reviews',
-  seeAll: (count: number) => (count === 1 ? 'Read the review' : `See all ${count} reviews`),
+  seeAll: (count: number) => `See all ${count} reviews`,
   starsLabel: (stars: number) => `${stars} out of 5 stars`,
   starShare: (stars: string, reviews: string) => `${stars}: ${reviews}`,
   viewProfile: (name: string) => `View ${name}’s profile`,
