@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { PhotoActionsSheet } from '@/components/listing-wizard/PhotoActionsSheet';
+import { TipList } from '@/components/listing-wizard/TipList';
 import { WizardForm } from '@/components/listing-wizard/WizardForm';
 import {
   Button,
@@ -19,6 +21,12 @@ import { photosSchema } from '@/utils/listingForms';
 
 const MAX_PHOTO_COUNT = 20;
 
+const PHOTO_TIPS = [
+  { icon: 'white-balance-sunny', text: strings.photoTips.light },
+  { icon: 'phone-rotate-landscape', text: strings.photoTips.framing },
+  { icon: 'rotate-360', text: strings.photoTips.coverage },
+] as const;
+
 export function PhotosStep({ wizard, listing }: WizardStepProps) {
   const { form, controls } = useWizardStep(wizard, photosSchema, { photoIds: listing.photoIds });
   const uploads = usePhotoUploads({
@@ -29,6 +37,7 @@ export function PhotosStep({ wizard, listing }: WizardStepProps) {
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const { photos, imageIds } = uploads;
   const canAddPhotos = photos.length < MAX_PHOTO_COUNT;
+  const uploadAction = { label: strings.addPhotos, onPress: () => uploads.pickPhotos('library') };
 
   useEffect(() => {
     if (imageIds.join() === form.getValues('photoIds').join()) return;
@@ -44,24 +53,26 @@ export function PhotosStep({ wizard, listing }: WizardStepProps) {
 
   return (
     <WizardForm controls={controls} hasPendingWork={uploads.isUploading || uploads.hasFailed}>
-      <PhotoGrid>
-        {photos.map((photo, index) => (
-          <PhotoTile
-            key={photo.key}
-            url={photo.uri}
-            label={strings.photoLabel(index + 1)}
-            status={photo.status}
-            progress={photo.progress}
-            badge={index === 0 ? strings.cover : undefined}
-            onPress={() => setSelectedKey(photo.key)}
-            onRetry={() => uploads.retryPhoto(photo.key)}
-            onRemove={() => uploads.removePhoto(photo.key)}
-          />
-        ))}
-        {canAddPhotos && (
-          <UploadArea label={strings.addPhotos} onPress={() => uploads.pickPhotos('library')} />
-        )}
-      </PhotoGrid>
+      {photos.length === 0 ? (
+        <UploadArea {...uploadAction} hint={strings.addPhotosHint} style={styles.firstUpload} />
+      ) : (
+        <PhotoGrid>
+          {photos.map((photo, index) => (
+            <PhotoTile
+              key={photo.key}
+              url={photo.uri}
+              label={strings.photoLabel(index + 1)}
+              status={photo.status}
+              progress={photo.progress}
+              badge={index === 0 ? strings.cover : undefined}
+              onPress={() => setSelectedKey(photo.key)}
+              onRetry={() => uploads.retryPhoto(photo.key)}
+              onRemove={() => uploads.removePhoto(photo.key)}
+            />
+          ))}
+          {canAddPhotos && <UploadArea {...uploadAction} />}
+        </PhotoGrid>
+      )}
       {uploadError ? (
         <Notice tone="error" title={strings.photosFailed} message={uploadError} />
       ) : (
@@ -77,6 +88,7 @@ export function PhotosStep({ wizard, listing }: WizardStepProps) {
           onPress={() => uploads.pickPhotos('camera')}
         />
       )}
+      {photos.length === 0 && <TipList title={strings.photoTipsTitle} tips={PHOTO_TIPS} />}
       <PhotoActionsSheet
         uploads={uploads}
         photoKey={selectedKey}
@@ -85,3 +97,5 @@ export function PhotosStep({ wizard, listing }: WizardStepProps) {
     </WizardForm>
   );
 }
+
+const styles = StyleSheet.create({ firstUpload: { flexGrow: 0, minHeight: 180 } });

@@ -1,9 +1,8 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
+import { TipList } from '@/components/listing-wizard/TipList';
 import { WizardForm } from '@/components/listing-wizard/WizardForm';
-import { Column, IconRow, OptionList, Text, type Option } from '@/components/ui';
-import { spacing } from '@/constants/spacing';
+import { OptionList } from '@/components/ui';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
 import type { ListingWizard } from '@/hooks/useListingWizard';
 import { useWizardStep } from '@/hooks/useWizardStep';
@@ -14,6 +13,12 @@ const KIND_OPTIONS: Option<ListingKind>[] = [
   { value: 'vehicle', icon: 'car-outline', ...strings.kinds.vehicle },
   { value: 'boat', icon: 'sail-boat', ...strings.kinds.boat },
 ];
+
+const PREPARATION_TIPS = [
+  { icon: 'image-multiple-outline', text: strings.preparation.photos },
+  { icon: 'map-marker-outline', text: strings.preparation.address },
+  { icon: 'tag-outline', text: strings.preparation.price },
+] as const;
 
 export function TypeStep({ wizard }: { wizard: ListingWizard }) {
   const { form, controls } = useWizardStep(wizard, typeSchema, {
@@ -29,18 +34,7 @@ export function TypeStep({ wizard }: { wizard: ListingWizard }) {
         error={fieldState.error?.message}
         onChange={field.onChange}
       />
-      <Column style={styles.preparation}>
-        <Text role="heading" variant="cardTitle">
-          {strings.preparationTitle}
-        </Text>
-        <IconRow icon="image-multiple-outline" text={strings.preparation.photos} />
-        <IconRow icon="map-marker-outline" text={strings.preparation.address} />
-        <IconRow icon="tag-outline" text={strings.preparation.price} />
-      </Column>
+      <TipList title={strings.preparationTitle} tips={PREPARATION_TIPS} />
     </WizardForm>
   );
 }
-
-const styles = StyleSheet.create({
-  preparation: { marginTop: spacing.md },
-});

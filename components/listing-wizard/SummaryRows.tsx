@@ -12,6 +12,8 @@ import { formatNumber } from '@/utils/numbers';
 import { joinFacts, pluralize } from '@/utils/text';
 import { getStepOfField, type WizardStep } from '@/utils/wizardSteps';
 
+const MAX_LISTED_MESSAGES = 2;
+
 function describeDetails(listing: OwnedListing): string {
   return joinFacts(
     [listing.year, listing.make, listing.model].filter(Boolean).join(' '),
@@ -42,6 +44,12 @@ function describeAvailability(listing: OwnedListing): string {
     strings.minimumDaysSummary(pluralize(listing.minimumDays, availabilityStrings.day)),
     listing.sameDayTurnaround && availabilityStrings.turnaround,
   );
+}
+
+function describeMissing(messages: string[]): string {
+  return messages.length > MAX_LISTED_MESSAGES
+    ? strings.missingDetails(messages.length)
+    : messages.join(' ');
 }
 
 const ROWS: { step: WizardStep; icon: IconName; describe: (listing: OwnedListing) => string }[] = [
@@ -84,7 +92,7 @@ export function SummaryRows({ listing, canChangeType, onOpenStep }: SummaryRowsP
               isDestructive={isIncomplete}
               icon={isIncomplete ? 'alert-circle-outline' : icon}
               label={strings.steps[step].name}
-              description={isIncomplete ? missingMessages.join(' ') : describe(listing)}
+              description={isIncomplete ? describeMissing(missingMessages) : describe(listing)}
               value={isIncomplete ? strings.finish : undefined}
               onPress={() => onOpenStep(step)}
             />

@@ -78,7 +78,14 @@ export const listingWizardStrings = {
   maskingHint: 'Phone numbers and e-mail addresses are hidden.',
 
   addPhotos: 'Add photos',
+  addPhotosHint: 'Choose several at once from your library',
   takePhoto: 'Take a photo',
+  photoTipsTitle: 'Photos that get bookings',
+  photoTips: {
+    light: 'Shoot in daylight, with the sun behind you',
+    framing: 'Hold the phone sideways and fit it all in',
+    coverage: 'Show the front, both sides and the inside',
+  },
   photoLabel: (position: number) => `Photo ${position}`,
   cover: 'Cover',
   reorderHint: 'Tap a photo to move it or make it the cover.',
@@ -118,6 +125,7 @@ export const listingWizardStrings = {
   inReview: 'We’re reviewing this listing, and will tell you as soon as it’s done.',
   rejectedTitle: 'Please change this first',
   finish: 'Finish',
+  missingDetails: (count: number) => `${count} details are missing.`,
   seat: 'seat',
   photo: 'photo',
   lengthInFeet: (length: string) => `${length} ft`,
