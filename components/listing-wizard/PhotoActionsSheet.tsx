@@ -27,14 +27,30 @@ export function PhotoActionsSheet({ uploads, photoKey, onClose }: PhotoActionsSh
       <Column gap="none">
         {index > 0 && (
           <>
-            <MenuRow icon="star-outline" label={strings.makeCover} onPress={moveTo(0)} />
-            <MenuRow icon="arrow-left" label={strings.moveEarlier} onPress={moveTo(index - 1)} />
+            <MenuRow
+              hasChevron={false}
+              icon="star-outline"
+              label={strings.makeCover}
+              onPress={moveTo(0)}
+            />
+            <MenuRow
+              hasChevron={false}
+              icon="arrow-left"
+              label={strings.moveEarlier}
+              onPress={moveTo(index - 1)}
+            />
           </>
         )}
         {index < uploads.photos.length - 1 && (
-          <MenuRow icon="arrow-right" label={strings.moveLater} onPress={moveTo(index + 1)} />
+          <MenuRow
+            hasChevron={false}
+            icon="arrow-right"
+            label={strings.moveLater}
+            onPress={moveTo(index + 1)}
+          />
         )}
         <MenuRow
+          hasChevron={false}
           isDestructive
           icon="trash-can-outline"
           label={strings.removePhoto}

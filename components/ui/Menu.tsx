@@ -15,9 +15,19 @@ interface MenuRowProps extends RowLabelProps {
   value?: string;
   onPress: () => void;
   isDestructive?: boolean;
+  /** False in a sheet of actions, where a chevron would promise another screen. */
+  hasChevron?: boolean;
 }
 
-export function MenuRow({ icon, label, description, value, onPress, isDestructive }: MenuRowProps) {
+export function MenuRow({
+  icon,
+  label,
+  description,
+  value,
+  onPress,
+  isDestructive,
+  hasChevron = true,
+}: MenuRowProps) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Icon name={icon} color={isDestructive ? 'error' : 'accentIcon'} />
@@ -32,7 +42,7 @@ export function MenuRow({ icon, label, description, value, onPress, isDestructiv
           {value}
         </Text>
       )}
-      <Icon name="chevron-right" size={20} color="textSecondary" />
+      {hasChevron && <Icon name="chevron-right" size={20} color="textSecondary" />}
     </Touchable>
   );
 }
