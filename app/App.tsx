@@ -2,12 +2,12 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { persistStore } from 'redux-persist';
 
 import { AppToaster } from '@/components/app/AppToaster';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { fontAssets } from '@/constants/typography';
 import type { DeviceServices } from '@/services/device/types';
+import { startPersistence } from '@/stores/persistence';
 import { restoreSession } from '@/stores/sessionActions';
 import { createAppStore } from '@/stores/store';
 
@@ -27,13 +27,14 @@ export function App({ apiUrl, device, children }: AppProps) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isReady = isRestored && (areFontsLoaded || fontError !== null);
 
-  useEffect(() => {
-    const persistor = persistStore(store, null, async () => {
-      await store.dispatch(restoreSession());
-      setIsRestored(true);
-    });
-    return () => persistor.pause();
-  }, [store]);
+  useEffect(
+    () =>
+      startPersistence(store, async () => {
+        await store.dispatch(restoreSession());
+        setIsRestored(true);
+      }),
+    [store],
+  );
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

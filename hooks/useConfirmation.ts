@@ -4,7 +4,7 @@ import { toast } from 'sonner-native';
 import { getErrorMessage } from '@/services/api/errors';
 
 /** The state of a `ConfirmSheet` that runs `action`: it closes on success and shows a failure. */
-export function useConfirmation(action: () => Promise<unknown>, successMessage: string) {
+export function useConfirmation(action: () => Promise<unknown>, successMessage?: string) {
   const [isOpen, setIsOpen] = useState(false);
   const [isLoading, setIsLoading] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -19,7 +19,7 @@ export function useConfirmation(action: () => Promise<unknown>, successMessage: 
     try {
       await action();
       setIsOpen(false);
-      toast.success(successMessage);
+      if (successMessage) toast.success(successMessage);
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
     }

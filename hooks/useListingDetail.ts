@@ -2,7 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { z } from 'zod';
 
-import { generatedApi, useGetQuoteQuery } from '@/services/api/generated';
+import { useGetQuoteQuery } from '@/services/api/bookings';
+import { generatedApi } from '@/services/api/generated';
 import { useGetAlternativeDatesQuery, useGetListingQuery } from '@/services/api/search';
 import { useAppDispatch } from '@/stores/hooks';
 import { datesChanged } from '@/stores/searchSlice';

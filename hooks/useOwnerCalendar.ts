@@ -15,6 +15,7 @@ import { useAppDispatch } from '@/stores/hooks';
 import { formatDateRange, listDatesInRange } from '@/utils/calendarDates';
 import {
   EMPTY_SELECTION,
+  getSelectedRange,
   isDateSelected,
   selectDay,
   type DateSelection,
@@ -41,8 +42,7 @@ export function useOwnerCalendar(listingId: string) {
   const [errorMessage, setErrorMessage] = useState<string>();
 
   const getEntry = (date: string) => findEntry(query.currentData?.items ?? [], date);
-  const { startDate, endDate } = selection;
-  const range = startDate === null ? null : { startDate, endDate: endDate ?? startDate };
+  const range = getSelectedRange(selection);
   const selectedDates = range ? listDatesInRange(range.startDate, range.endDate) : [];
   const selectedKinds = new Set(selectedDates.map((date) => getEntry(date)?.kind ?? 'free'));
 

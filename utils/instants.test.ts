@@ -41,3 +41,7 @@ test.each([
 test('a list timestamp of today is its time', () => {
   expect(formatListTimestamp(new Date(2027, 2, 10, 9, 41), NOW)).toMatch(/^9:41\sAM$/);
 });
+
+test('an instant in a zone that the phone does not know is shown in the zone of the device', () => {
+  expect(formatDateTime('2027-07-12T13:00:00Z', 'Europe/Unknown')).toMatch(/^Jul 12, 2:00\sPM$/);
+});

@@ -5,6 +5,8 @@ import { joinFacts, pluralize } from './text';
 
 export const LISTING_KIND_ICONS = { vehicle: 'car-outline', boat: 'sail-boat' } as const;
 
+const HOURS_PER_DAY = 24;
+
 interface ListingSpecs {
   seats: number | null;
   transmission: keyof typeof listingFactStrings.transmissions | null;
@@ -22,4 +24,16 @@ export function formatListingSpecs({ seats, transmission, lengthFt }: ListingSpe
     transmission && listingFactStrings.transmissions[transmission],
     seats !== null && pluralize(seats, 'seat'),
   );
+}
+
+/** "12 hours" or "2 days" */
+export function formatAdvanceNotice(hours: number): string {
+  return hours % HOURS_PER_DAY === 0
+    ? pluralize(hours / HOURS_PER_DAY, 'day')
+    : pluralize(hours, 'hour');
+}
+
+/** "Miami" of "Miami, Florida". */
+export function getTown({ placeLabel }: { placeLabel: string }): string {
+  return placeLabel.replace(/,.*/, '');
 }

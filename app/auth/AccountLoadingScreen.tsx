@@ -1,3 +1,4 @@
+import { SignOutButton } from '@/components/auth/SignOutButton';
 import { ErrorState, ListSkeleton, Screen, TabHeader } from '@/components/ui';
 import { appStrings } from '@/constants/strings/app';
 
@@ -9,7 +10,15 @@ interface AccountLoadingScreenProps {
 /** Shown when the app starts with a session but without a cached profile. */
 export function AccountLoadingScreen({ error, onRetry }: AccountLoadingScreenProps) {
   return (
-    <Screen header={<TabHeader title={appStrings.name} subtitle={appStrings.tagline} />}>
+    <Screen
+      header={
+        <TabHeader
+          title={appStrings.name}
+          subtitle={appStrings.tagline}
+          right={<SignOutButton />}
+        />
+      }
+    >
       {error ? <ErrorState error={error} onRetry={onRetry} /> : <ListSkeleton />}
     </Screen>
   );

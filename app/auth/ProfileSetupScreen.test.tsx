@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiStandIn } from '@/test/apiStandIn';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { ProfileSetupScreen } from './ProfileSetupScreen';
@@ -12,10 +13,6 @@ const NEW_USER = {
   licenceUrl: null,
   profileComplete: false,
 };
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 async function fillDetails(birthDate = '1958-03-14') {
   await renderScreen(ProfileSetupScreen, { user: NEW_USER });

@@ -1,22 +1,12 @@
+import { SignOutButton } from '@/components/auth/SignOutButton';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { LicencePhotoField } from '@/components/profile/LicencePhotoField';
 import { ProfileFields } from '@/components/profile/ProfileFields';
-import {
-  Button,
-  Field,
-  FieldError,
-  FormBody,
-  IconButton,
-  Notice,
-  Screen,
-  TabHeader,
-} from '@/components/ui';
-import { licenceStrings, profileFormStrings, profileStrings } from '@/constants/strings/account';
+import { Field, FormBody, Notice, Screen, TabHeader } from '@/components/ui';
+import { licenceStrings, profileFormStrings } from '@/constants/strings/account';
 import { useProfileSetup } from '@/hooks/useProfileSetup';
-import { useAppDispatch } from '@/stores/hooks';
-import { signOut } from '@/stores/sessionActions';
 
 export function ProfileSetupScreen() {
-  const dispatch = useAppDispatch();
   const { form, drivingLicence, boatingLicence, licenceError, submit } = useProfileSetup();
   const { errors, isSubmitting } = form.formState;
 
@@ -24,14 +14,7 @@ export function ProfileSetupScreen() {
     <TabHeader
       title={profileFormStrings.setupTitle}
       subtitle={profileFormStrings.setupSubtitle}
-      right={
-        <IconButton
-          icon="logout"
-          variant="header"
-          label={profileStrings.signOut}
-          onPress={() => dispatch(signOut())}
-        />
-      }
+      right={<SignOutButton />}
     />
   );
   // The field with the error may have scrolled out of view by the time the button is pressed.
@@ -39,19 +22,12 @@ export function ProfileSetupScreen() {
     errors.fullName ?? errors.phone ?? errors.birthDate ?? licenceError,
   );
   const footer = (
-    <>
-      <FieldError
-        message={
-          errors.root?.message ?? (hasFieldError ? profileFormStrings.checkFields : undefined)
-        }
-      />
-      <Button
-        haptic
-        label={profileFormStrings.finishSetup}
-        loading={isSubmitting}
-        onPress={() => submit()}
-      />
-    </>
+    <SubmitFooter
+      label={profileFormStrings.finishSetup}
+      error={errors.root?.message ?? (hasFieldError ? profileFormStrings.checkFields : undefined)}
+      isSubmitting={isSubmitting}
+      onSubmit={submit}
+    />
   );
 
   return (

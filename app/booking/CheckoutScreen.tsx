@@ -7,7 +7,16 @@ import { MoneyTimelineCard } from '@/components/booking/MoneyTimelineCard';
 import { PayButton } from '@/components/booking/PayButton';
 import { QuoteCard } from '@/components/booking/QuoteCard';
 import { LicenceUpload } from '@/components/profile/LicenceUpload';
-import { BackHeader, Card, EmptyState, FormBody, QueryView, Screen, Text } from '@/components/ui';
+import {
+  BackHeader,
+  Card,
+  EmptyState,
+  FormBody,
+  QueryView,
+  Screen,
+  ScrollBody,
+  Text,
+} from '@/components/ui';
 import { spacing } from '@/constants/spacing';
 import { checkoutStrings as strings } from '@/constants/strings/checkout';
 import { useCardErrorScroll } from '@/hooks/useCardErrorScroll';
@@ -63,12 +72,14 @@ export function CheckoutScreen({ route, navigation }: RootScreenProps<'Checkout'
   if (quoteRefusal !== null) {
     return (
       <Screen header={header}>
-        <EmptyState
-          icon="calendar-remove-outline"
-          title={strings.unavailableTitle}
-          message={quoteRefusal}
-          action={{ label: strings.goBack, onPress: () => navigation.goBack() }}
-        />
+        <ScrollBody>
+          <EmptyState
+            icon="calendar-remove-outline"
+            title={strings.unavailableTitle}
+            message={quoteRefusal}
+            action={{ label: strings.goBack, onPress: () => navigation.goBack() }}
+          />
+        </ScrollBody>
       </Screen>
     );
   }

@@ -1,6 +1,5 @@
 import type { RootScreenProps } from '@/app/navigation/types';
 import { buildChargeLines, PriceRows } from '@/components/booking/PriceRows';
-import { getTown } from '@/components/booking/tripFacts';
 import {
   AmountRow,
   BackHeader,
@@ -19,6 +18,7 @@ import { useShareDownload } from '@/hooks/useShareDownload';
 import { useGetReceiptQuery } from '@/services/api/bookings';
 import type { Receipt } from '@/services/api/generated';
 import { formatDateRange, formatLongDate, getDateInZone } from '@/utils/calendarDates';
+import { getTown } from '@/utils/listingFacts';
 import { joinFacts } from '@/utils/text';
 
 function ChargesCard({ receipt }: { receipt: Receipt }) {

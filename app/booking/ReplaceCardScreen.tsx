@@ -9,6 +9,7 @@ import {
   Notice,
   QueryView,
   Screen,
+  ScrollBody,
   Text,
   ThumbnailRow,
 } from '@/components/ui';
@@ -71,12 +72,14 @@ export function ReplaceCardScreen({ route, navigation }: RootScreenProps<'Replac
               <CardFields form={cardForm} />
             </FormBody>
           ) : (
-            <EmptyState
-              icon="credit-card-check-outline"
-              title={strings.notNeededTitle}
-              message={cardForm.refusal ?? strings.notNeededMessage}
-              action={{ label: strings.backToTrip, onPress: openTrip }}
-            />
+            <ScrollBody>
+              <EmptyState
+                icon="credit-card-check-outline"
+                title={strings.notNeededTitle}
+                message={cardForm.refusal ?? strings.notNeededMessage}
+                action={{ label: strings.backToTrip, onPress: openTrip }}
+              />
+            </ScrollBody>
           )
         }
       </QueryView>

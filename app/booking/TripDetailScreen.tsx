@@ -77,14 +77,21 @@ export function TripDetailScreen({ route, navigation }: RootScreenProps<'TripDet
   );
 
   return (
-    <Screen header={<BackHeader title={getTitle(booking)} />} footer={footer}>
+    // A notification can change `bookingId`, and an open sheet must not then act on the other trip.
+    <Screen
+      key={route.params.bookingId}
+      header={<BackHeader title={getTitle(booking)} />}
+      footer={footer}
+    >
       {isMissing ? (
-        <EmptyState
-          icon="bag-suitcase-off-outline"
-          title={strings.notFoundTitle}
-          message={strings.notFoundMessage}
-          action={{ label: strings.goBack, onPress: () => navigation.goBack() }}
-        />
+        <ScrollBody>
+          <EmptyState
+            icon="bag-suitcase-off-outline"
+            title={strings.notFoundTitle}
+            message={strings.notFoundMessage}
+            action={{ label: strings.goBack, onPress: () => navigation.goBack() }}
+          />
+        </ScrollBody>
       ) : (
         <QueryView query={query}>
           {(loadedBooking) => (

@@ -28,7 +28,14 @@ function EmptyChat({ conversation }: { conversation: ConversationSummary }) {
 }
 
 export function ChatScreen({ route }: RootScreenProps<'Chat'>) {
-  const { conversation, query, olderMessages } = useChat(route.params.conversationId);
+  const { conversationId } = route.params;
+  // A notification for another chat changes the parameter of this screen. The route has no `getId`,
+  // because that reorders the stack, which the native stack does not support.
+  return <Chat key={conversationId} conversationId={conversationId} />;
+}
+
+function Chat({ conversationId }: { conversationId: string }) {
+  const { conversation, query, olderMessages } = useChat(conversationId);
   const { bottom: bottomInset } = useSafeAreaInsets();
 
   const header = (

@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { buildOwnedListing } from '@/dev/api-stand-in/listings';
 import type { OwnedListing } from '@/services/api/generated';
 import { apiStandIn } from '@/test/apiStandIn';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import type { WizardStep } from '@/utils/wizardSteps';
 
@@ -19,8 +20,6 @@ async function renderWizard(overrides: Partial<OwnedListing>, step?: WizardStep)
   return context;
 }
 
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 const listUpdates = () => apiStandIn.getRequests('PATCH /listings/:id').map(({ body }) => body);
 
 test('choosing a boat creates a draft and asks for the details of a boat', async () => {

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ComponentType } from 'react';
 
 import type { RootScreenProps } from '@/app/navigation/types';
-import { BackHeader, QueryView, Screen } from '@/components/ui';
+import { QueryScreen } from '@/components/ui';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
 import {
   useListingWizard,
@@ -36,9 +36,9 @@ export function ListingWizardScreen({ navigation, route }: RootScreenProps<'List
 
   if (listingId && !query.currentData) {
     return (
-      <Screen header={<BackHeader title={strings.editTitle} />}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
+      <QueryScreen title={strings.editTitle} query={query}>
+        {() => null}
+      </QueryScreen>
     );
   }
   return (

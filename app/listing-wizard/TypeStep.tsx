@@ -7,12 +7,14 @@ import { listingWizardStrings as strings } from '@/constants/strings/listingWiza
 import type { ListingWizard } from '@/hooks/useListingWizard';
 import { useWizardStep } from '@/hooks/useWizardStep';
 import type { ListingKind } from '@/services/api/generated';
+import { LISTING_KIND_ICONS } from '@/utils/listingFacts';
 import { typeSchema } from '@/utils/listingForms';
 
-const KIND_OPTIONS: Option<ListingKind>[] = [
-  { value: 'vehicle', icon: 'car-outline', ...strings.kinds.vehicle },
-  { value: 'boat', icon: 'sail-boat', ...strings.kinds.boat },
-];
+const KIND_OPTIONS: Option<ListingKind>[] = (['vehicle', 'boat'] as const).map((value) => ({
+  value,
+  icon: LISTING_KIND_ICONS[value],
+  ...strings.kinds[value],
+}));
 
 const PREPARATION_TIPS = [
   { icon: 'image-multiple-outline', text: strings.preparation.photos },

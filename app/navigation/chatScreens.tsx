@@ -13,11 +13,6 @@ export const chatLinks: LinkPaths<ChatParamList> = {
 
 export const chatScreens = (
   <Stack.Group>
-    <Stack.Screen
-      name="Chat"
-      component={ChatScreen}
-      // A notification for another chat opens a new screen, and leaves this one's draft in place.
-      getId={({ params }) => params.conversationId}
-    />
+    <Stack.Screen name="Chat" component={ChatScreen} />
   </Stack.Group>
 );

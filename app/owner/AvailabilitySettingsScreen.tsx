@@ -1,12 +1,14 @@
 import { useForm } from 'react-hook-form';
-import { toast } from 'sonner-native';
 
 import type { RootScreenProps } from '@/app/navigation/types';
 import { AvailabilityFields } from '@/components/availability/AvailabilityFields';
+import { DiscardChangesGuard } from '@/components/form/DiscardChangesGuard';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { OwnedListingRow } from '@/components/my-listings/OwnedListingRow';
-import { BackHeader, Button, Card, Notice, QueryView, Screen, ScrollBody } from '@/components/ui';
+import { BackHeader, Card, QueryView, Screen, ScrollBody } from '@/components/ui';
 import { availabilityStrings as strings } from '@/constants/strings/availability';
 import { commonStrings } from '@/constants/strings/common';
+import { useSubmitSuccess } from '@/hooks/useSubmitSuccess';
 import { getErrorMessage } from '@/services/api/errors';
 import { useGetMyListingQuery, useUpdateListingMutation } from '@/services/api/listings';
 import { availabilitySchema, type AvailabilitySettings } from '@/utils/listingForms';
@@ -17,15 +19,19 @@ export function AvailabilitySettingsScreen({
 }: RootScreenProps<'AvailabilitySettings'>) {
   const { listingId } = route.params;
   const query = useGetMyListingQuery({ listingId });
-  const [updateListing, update] = useUpdateListingMutation();
+  const [updateListing] = useUpdateListingMutation();
   const savedSettings = availabilitySchema.safeParse(query.currentData).data;
-  const form = useForm<AvailabilitySettings>({ values: savedSettings });
+  const form = useForm<AvailabilitySettings>({
+    values: savedSettings,
+    resetOptions: { keepIsSubmitSuccessful: true },
+  });
+
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  useSubmitSuccess(isSubmitSuccessful, strings.settingsSaved, navigation.goBack);
 
   const saveSettings = form.handleSubmit(async (listingChanges) => {
-    const result = await updateListing({ listingId, listingChanges });
-    if (result.error) return;
-    toast.success(strings.settingsSaved);
-    navigation.goBack();
+    const { error } = await updateListing({ listingId, listingChanges });
+    if (error) form.setError('root', { message: getErrorMessage(error) });
   });
 
   return (
@@ -33,10 +39,12 @@ export function AvailabilitySettingsScreen({
       header={<BackHeader title={strings.settingsTitle} />}
       footer={
         savedSettings && (
-          <>
-            {update.isError && <Notice tone="error" message={getErrorMessage(update.error)} />}
-            <Button label={commonStrings.save} loading={update.isLoading} onPress={saveSettings} />
-          </>
+          <SubmitFooter
+            label={commonStrings.save}
+            error={errors.root?.message}
+            isSubmitting={isSubmitting}
+            onSubmit={saveSettings}
+          />
         )
       }
     >
@@ -52,6 +60,7 @@ export function AvailabilitySettingsScreen({
           </ScrollBody>
         )}
       </QueryView>
+      <DiscardChangesGuard hasChanges={isDirty && !isSubmitSuccessful} />
     </Screen>
   );
 }

@@ -3,15 +3,12 @@ import { Linking } from 'react-native';
 
 import { buildBalance, buildPayout, buildTripEarning } from '@/dev/api-stand-in/earnings';
 import { apiStandIn } from '@/test/apiStandIn';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { EarningsScreen } from './EarningsScreen';
 import { PayoutsScreen } from './PayoutsScreen';
 import { TripEarningsScreen } from './TripEarningsScreen';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('shows the pending balance with the day on which it becomes available', async () => {
   await renderScreen(EarningsScreen);

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DeleteListingSheet } from '@/components/my-listings/DeleteListingSheet';
 import { ListingMenuSheet } from '@/components/my-listings/ListingMenuSheet';
 import { OwnedListingCard } from '@/components/my-listings/OwnedListingCard';
 import { NotificationBell } from '@/components/notification/NotificationBell';
@@ -51,7 +50,7 @@ export function MyListingsScreen() {
   const navigation = useNavigation();
   const [filter, setFilter] = useState<StateFilter>(null);
   const [menuListing, setMenuListing] = useState<OwnedListing | null>(null);
-  const [listingToDelete, setListingToDelete] = useState<OwnedListing | null>(null);
+
   const query = useListMyListingPagesInfiniteQuery({ state: filter });
   // `data` outlives a change of filter, so the chips stay while the next list loads.
   const page = query.data?.pages[0];
@@ -106,17 +105,7 @@ export function MyListingsScreen() {
         <FloatingButton icon="plus" label={strings.newListing} onPress={openWizard} />
       )}
       {menuListing && (
-        <ListingMenuSheet
-          listing={menuListing}
-          onClose={() => setMenuListing(null)}
-          onDelete={() => {
-            setMenuListing(null);
-            setListingToDelete(menuListing);
-          }}
-        />
-      )}
-      {listingToDelete && (
-        <DeleteListingSheet listing={listingToDelete} onClose={() => setListingToDelete(null)} />
+        <ListingMenuSheet listing={menuListing} onClose={() => setMenuListing(null)} />
       )}
     </Screen>
   );

@@ -59,7 +59,9 @@ export function StatementScreen() {
               </Card>
             </ScrollBody>
           ) : (
-            <NoEarningsState title={strings.emptyTitle} message={strings.emptyMessage} />
+            <ScrollBody>
+              <NoEarningsState title={strings.emptyTitle} message={strings.emptyMessage} />
+            </ScrollBody>
           )
         }
       </QueryView>

@@ -2,7 +2,7 @@ import type { RootScreenProps } from '@/app/navigation/types';
 import { EarningsSkeleton } from '@/components/earnings/EarningsSkeleton';
 import { NoEarningsState } from '@/components/earnings/NoEarningsState';
 import { WithdrawalForm } from '@/components/earnings/WithdrawalForm';
-import { BackHeader, QueryView, Screen } from '@/components/ui';
+import { BackHeader, QueryView, Screen, ScrollBody } from '@/components/ui';
 import { earningsStrings, withdrawStrings as strings } from '@/constants/strings/earnings';
 import { useGetEarningsQuery } from '@/services/api/earnings';
 
@@ -18,7 +18,11 @@ export function WithdrawScreen({ route }: RootScreenProps<'Withdraw'>) {
   return (
     <Screen header={header} offlineMessage={earningsStrings.offline}>
       <QueryView query={query} skeleton={<EarningsSkeleton />}>
-        {() => <NoEarningsState />}
+        {() => (
+          <ScrollBody>
+            <NoEarningsState />
+          </ScrollBody>
+        )}
       </QueryView>
     </Screen>
   );

@@ -1,13 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { apiStandIn } from '@/test/apiStandIn';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { DeleteDataScreen } from './DeleteDataScreen';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('previews the refund of a trip that would be cancelled', async () => {
   apiStandIn.state.privacy.deletion.cancelledTrips = [

@@ -1,6 +1,5 @@
-import { FactRow } from '@/components/privacy/FactRow';
 import { PrivacyIntroduction } from '@/components/privacy/PrivacyIntroduction';
-import { BackHeader, Button, Card, Notice, Screen, ScrollBody } from '@/components/ui';
+import { BackHeader, Button, Card, FactRow, Notice, Screen, ScrollBody } from '@/components/ui';
 import { downloadStrings as strings } from '@/constants/strings/privacy';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useShareDownload } from '@/hooks/useShareDownload';

@@ -2,7 +2,7 @@ import { Controller } from 'react-hook-form';
 
 import type { RootScreenProps } from '@/app/navigation/types';
 import { DiscardChangesGuard } from '@/components/form/DiscardChangesGuard';
-import { SubmitFooter } from '@/components/handover/SubmitFooter';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { BlockUserButton } from '@/components/privacy/BlockUserButton';
 import {
   BackHeader,

@@ -1,14 +1,13 @@
-import { useEffect } from 'react';
-import { toast } from 'sonner-native';
-
 import type { RootScreenProps } from '@/app/navigation/types';
 import { DiscardChangesGuard } from '@/components/form/DiscardChangesGuard';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { AvatarEditor } from '@/components/profile/AvatarEditor';
 import { ProfileFields } from '@/components/profile/ProfileFields';
-import { BackHeader, Button, FieldError, FormBody, Notice, Screen, Text } from '@/components/ui';
+import { BackHeader, FormBody, Notice, Screen, Text } from '@/components/ui';
 import { profileFormStrings } from '@/constants/strings/account';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useProfileForm } from '@/hooks/useProfileForm';
+import { useSubmitSuccess } from '@/hooks/useSubmitSuccess';
 
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>) {
   const user = useCurrentUser();
@@ -16,19 +15,15 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
   const { dirtyFields, errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const needsNewReview = user.verified && Boolean(dirtyFields.fullName || dirtyFields.birthDate);
 
-  // Leaves in an effect, because the guard lets go only after it has rendered without changes.
-  useEffect(() => {
-    if (!isSubmitSuccessful) return;
-    toast.success(profileFormStrings.saved);
-    navigation.goBack();
-  }, [isSubmitSuccessful, navigation]);
+  useSubmitSuccess(isSubmitSuccessful, profileFormStrings.saved, navigation.goBack);
 
-  const submit = form.handleSubmit(saveProfile);
   const footer = (
-    <>
-      <FieldError message={errors.root?.message} />
-      <Button label={profileFormStrings.save} loading={isSubmitting} onPress={() => submit()} />
-    </>
+    <SubmitFooter
+      label={profileFormStrings.save}
+      error={errors.root?.message}
+      isSubmitting={isSubmitting}
+      onSubmit={form.handleSubmit(saveProfile)}
+    />
   );
 
   return (

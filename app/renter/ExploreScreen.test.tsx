@@ -6,6 +6,7 @@ import { buildPublicListing, MIAMI } from '@/dev/api-stand-in/explore';
 import type { MapViewProps } from '@/services/device/map';
 import { datesChanged, placeChanged } from '@/stores/searchSlice';
 import { apiStandIn } from '@/test/apiStandIn';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import * as listingFacts from '@/utils/listingFacts';
 
@@ -31,10 +32,6 @@ async function renderExplore() {
   await act(() => context.store.dispatch(placeChanged(MIAMI)));
   await screen.findByText(/available near Miami/);
   return context;
-}
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function getLastSearch() {
@@ -102,13 +99,13 @@ describe('results', () => {
 describe('filters', () => {
   test('edits apply together', async () => {
     const { store } = await renderExplore();
-    pressButton('Filters');
+    await pressButton('Filters');
     fireEvent.press(screen.getByRole('radio', { name: '4+' }));
     fireEvent(await screen.findByLabelText('Price per day, maximum'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
 
-    pressButton(/^Show/);
+    await pressButton(/^Show/);
 
     expect(store.getState().search.filters).toEqual({ minSeats: 4, maxPrice: 4000 });
     await waitFor(() => expect(getLastSearch()).toMatchObject({ minSeats: '4', maxPrice: '4000' }));
@@ -116,7 +113,7 @@ describe('filters', () => {
 
   test('Android’s back button discards the edits', async () => {
     await renderExplore();
-    pressButton('Filters');
+    await pressButton('Filters');
     fireEvent.press(screen.getByRole('radio', { name: '4+' }));
 
     fireEvent(screen.getByRole('heading', { name: 'Filters' }), 'requestClose');
@@ -132,7 +129,7 @@ describe('saving', () => {
     await renderExplore();
     const formatSpecs = jest.spyOn(listingFacts, 'formatListingSpecs');
 
-    pressButton(`Save ${SEDAN}`);
+    await pressButton(`Save ${SEDAN}`);
 
     await screen.findByRole('button', { name: `Remove ${SEDAN} from saved` });
     expect(formatSpecs).not.toHaveBeenCalled();
@@ -142,7 +139,7 @@ describe('saving', () => {
     apiStandIn.fail('PUT /me/saved-listings/:id', 409, { message: 'Your list is full.' });
     await renderExplore();
 
-    pressButton(`Save ${SEDAN}`);
+    await pressButton(`Save ${SEDAN}`);
 
     await waitFor(() => expect(toast.error).toHaveBeenCalledWith('Your list is full.'));
     expect(await screen.findByRole('button', { name: `Save ${SEDAN}` })).toBeOnTheScreen();
@@ -157,7 +154,7 @@ describe('map', () => {
       { ...point, listingId: 'listing-1', kind: 'vehicle', dailyPrice: 5000, currency: 'USD' },
     ];
     await renderExplore();
-    pressButton('Map');
+    await pressButton('Map');
 
     fireEvent.press(await screen.findByRole('button', { name: 'Vehicle, $50 a day' }));
 
@@ -171,7 +168,7 @@ describe('map', () => {
       { ...point, id: 'cluster-1', count: 2, hasMore: false, isSinglePoint: true, bounds },
     ];
     await renderExplore();
-    pressButton('Map');
+    await pressButton('Map');
 
     fireEvent.press(await screen.findByRole('button', { name: '2 listings' }));
 

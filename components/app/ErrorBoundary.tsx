@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren } from 'react';
 
-import { EmptyState, Screen, TabHeader } from '@/components/ui';
+import { EmptyState, Screen, ScrollBody, TabHeader } from '@/components/ui';
 import { appStrings } from '@/constants/strings/app';
 import { errorStrings } from '@/constants/strings/errors';
 
@@ -16,15 +16,17 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasError: bool
     if (!this.state.hasError) return this.props.children;
     return (
       <Screen header={<TabHeader title={appStrings.name} />}>
-        <EmptyState
-          icon="lifebuoy"
-          title={errorStrings.crashTitle}
-          message={errorStrings.crashMessage}
-          action={{
-            label: errorStrings.crashAction,
-            onPress: () => this.setState({ hasError: false }),
-          }}
-        />
+        <ScrollBody>
+          <EmptyState
+            icon="lifebuoy"
+            title={errorStrings.crashTitle}
+            message={errorStrings.crashMessage}
+            action={{
+              label: errorStrings.crashAction,
+              onPress: () => this.setState({ hasError: false }),
+            }}
+          />
+        </ScrollBody>
       </Screen>
     );
   }

@@ -4,19 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, Column, Divider, Stepper, SwitchRow, Text } from '@/components/ui';
 import { spacing } from '@/constants/spacing';
 import { availabilityStrings as strings } from '@/constants/strings/availability';
+import { formatAdvanceNotice } from '@/utils/listingFacts';
 import type { AvailabilitySettings } from '@/utils/listingForms';
 import { pluralize } from '@/utils/text';
 
-const HOURS_PER_DAY = 24;
 const NOTICE_HOURS = [0, 3, 12, 24, 48, 72, 168];
 const MAX_MINIMUM_DAYS = 30;
-
-export function formatNotice(hours: number): string {
-  if (hours === 0) return strings.noNotice;
-  return hours % HOURS_PER_DAY === 0
-    ? pluralize(hours / HOURS_PER_DAY, strings.day)
-    : pluralize(hours, strings.hour);
-}
 
 export function AvailabilityFields({ control }: { control: Control<AvailabilitySettings> }) {
   const { field: notice } = useController({ control, name: 'advanceNoticeHours' });
@@ -34,7 +27,7 @@ export function AvailabilityFields({ control }: { control: Control<AvailabilityS
           {NOTICE_HOURS.map((hours) => (
             <Chip
               key={hours}
-              label={formatNotice(hours)}
+              label={hours === 0 ? strings.noNotice : formatAdvanceNotice(hours)}
               selected={hours === notice.value}
               onPress={() => notice.onChange(hours)}
             />

@@ -2,8 +2,7 @@ import { Text } from '@/components/ui';
 import { priceStrings } from '@/constants/strings/checkout';
 import type { BookingSummary } from '@/services/api/generated';
 import { formatDateTime } from '@/utils/instants';
-
-import { getTown } from './tripFacts';
+import { getTown } from '@/utils/listingFacts';
 
 type Trip = Pick<BookingSummary, 'startsAt' | 'timeZone' | 'listing'>;
 

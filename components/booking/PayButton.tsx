@@ -1,4 +1,4 @@
-import { Button, Notice } from '@/components/ui';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import type { CardForm } from '@/hooks/useCardForm';
 
 interface PayButtonProps {
@@ -7,19 +7,15 @@ interface PayButtonProps {
   disabled: boolean;
 }
 
-/** A refusal appears above the button, where it is in view however far the form has scrolled. */
 export function PayButton({ form, label, disabled }: PayButtonProps) {
   return (
-    <>
-      {form.refusal !== undefined && <Notice tone="error" message={form.refusal} />}
-      <Button
-        haptic
-        icon="lock-outline"
-        label={label}
-        loading={form.isSubmitting}
-        disabled={disabled}
-        onPress={form.submit}
-      />
-    </>
+    <SubmitFooter
+      icon="lock-outline"
+      label={label}
+      error={form.refusal}
+      isSubmitting={form.isSubmitting}
+      disabled={disabled}
+      onSubmit={form.submit}
+    />
   );
 }

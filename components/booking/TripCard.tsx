@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { Card, ThumbnailRow } from '@/components/ui';
 import type { BookingSummary } from '@/services/api/generated';
 import { formatDateRange } from '@/utils/calendarDates';
+import { getTown } from '@/utils/listingFacts';
 import { formatMoney } from '@/utils/money';
 import { joinFacts } from '@/utils/text';
 
 import { BookingBadge } from './BookingBadge';
-import { getTown } from './tripFacts';
 
 function describeTrip(booking: BookingSummary): string {
   const dates = formatDateRange(booking.startDate, booking.endDate);

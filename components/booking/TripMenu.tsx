@@ -6,6 +6,7 @@ import { tripDetailStrings as strings } from '@/constants/strings/tripDetail';
 import { showErrorToast } from '@/hooks/toasts';
 import type { BookingDetail } from '@/services/api/generated';
 import { formatDateTime } from '@/utils/instants';
+import { LISTING_KIND_ICONS } from '@/utils/listingFacts';
 
 import { WeatherProposalRow } from './WeatherProposalRow';
 
@@ -28,7 +29,7 @@ export function TripMenu({ booking }: { booking: BookingDetail }) {
         />
       ) : null}
       <MenuRow
-        icon={booking.listing.kind === 'boat' ? 'sail-boat' : 'car-outline'}
+        icon={LISTING_KIND_ICONS[booking.listing.kind]}
         label={strings.viewListing}
         onPress={() => navigation.navigate('ListingDetail', { listingId })}
       />

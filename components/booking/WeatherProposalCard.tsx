@@ -1,6 +1,6 @@
 import { toast } from 'sonner-native';
 
-import { Button, Card, Column, ConfirmSheet, IconCircle, Row, Text } from '@/components/ui';
+import { Button, Card, ConfirmSheet, IconHeading, Row } from '@/components/ui';
 import { weatherStrings as strings } from '@/constants/strings/tripDetail';
 import { showErrorToast } from '@/hooks/toasts';
 import { useConfirmation } from '@/hooks/useConfirmation';
@@ -29,17 +29,11 @@ export function WeatherProposalCard({ booking }: { booking: BookingDetail }) {
 
   return (
     <Card>
-      <Row gap="md">
-        <IconCircle icon="weather-windy" />
-        <Column fill gap="xs">
-          <Text role="heading" variant="cardTitle">
-            {isOwnProposal ? strings.waitingTitle(name) : strings.receivedTitle(name)}
-          </Text>
-          <Text variant="small" color="textSecondary">
-            {isOwnProposal ? strings.waitingMessage : consequence}
-          </Text>
-        </Column>
-      </Row>
+      <IconHeading
+        icon="weather-windy"
+        title={isOwnProposal ? strings.waitingTitle(name) : strings.receivedTitle(name)}
+        message={isOwnProposal ? strings.waitingMessage : consequence}
+      />
       <Row gap="md">
         <Button
           fill

@@ -1,4 +1,4 @@
-import { Button, Card, Column, ConfirmSheet, IconCircle, Notice, Row, Text } from '@/components/ui';
+import { Button, Card, ConfirmSheet, IconHeading, Notice, Row } from '@/components/ui';
 import { calendarSyncStrings as strings } from '@/constants/strings/calendarSync';
 import { showErrorToast } from '@/hooks/toasts';
 import { useConfirmation } from '@/hooks/useConfirmation';
@@ -22,20 +22,14 @@ export function ImportedCalendarCard({ listingId, calendar }: ImportedCalendarCa
 
   return (
     <Card>
-      <Row gap="md">
-        <IconCircle icon={isSubscription ? 'calendar-sync-outline' : 'file-outline'} />
-        <Column fill gap="none">
-          <Text variant="cardTitle" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="small" color="textSecondary">
-            {joinFacts(
-              syncedAt && describeUpdate(formatDateTime(syncedAt)),
-              pluralize(blockCount, strings.blockUnit),
-            )}
-          </Text>
-        </Column>
-      </Row>
+      <IconHeading
+        icon={isSubscription ? 'calendar-sync-outline' : 'file-outline'}
+        title={name}
+        message={joinFacts(
+          syncedAt && describeUpdate(formatDateTime(syncedAt)),
+          pluralize(blockCount, strings.blockUnit),
+        )}
+      />
       {lastError !== null && (
         <Notice
           icon="alert-outline"

@@ -1,12 +1,8 @@
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import { Notice } from '@/components/ui';
-import { spacing } from '@/constants/spacing';
+import { BottomBar, Notice } from '@/components/ui';
 import { chatStrings } from '@/constants/strings/chat';
 import { showErrorToast } from '@/hooks/toasts';
-import { createThemedStyles } from '@/providers/ThemeProvider';
-import { useUnblockUserMutation, type ConversationSummary } from '@/services/api/generated';
+import type { ConversationSummary } from '@/services/api/generated';
+import { useUnblockUserMutation } from '@/services/api/privacy';
 
 import { Composer } from './Composer';
 
@@ -30,26 +26,13 @@ function RestrictionNotice({ conversation }: { conversation: ConversationSummary
 }
 
 export function ChatFooter({ conversation }: { conversation: ConversationSummary }) {
-  const styles = useStyles();
-  const { bottom: bottomInset } = useSafeAreaInsets();
   return (
-    <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+    <BottomBar>
       {conversation.restriction ? (
         <RestrictionNotice conversation={conversation} />
       ) : (
-        <Composer key={conversation.id} conversationId={conversation.id} />
+        <Composer conversationId={conversation.id} />
       )}
-    </View>
+    </BottomBar>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-}));

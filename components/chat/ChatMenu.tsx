@@ -2,45 +2,63 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ConfirmSheet, IconButton, MenuRow, Sheet } from '@/components/ui';
+import { Confirmation, IconButton, MenuRow, Sheet } from '@/components/ui';
 import { chatStrings } from '@/constants/strings/chat';
 import { useArchiveConversation } from '@/hooks/useArchiveConversation';
-import { getErrorMessage } from '@/services/api/errors';
-import { useBlockUserMutation, type ConversationSummary } from '@/services/api/generated';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import type { ConversationSummary } from '@/services/api/generated';
+import { useBlockUserMutation } from '@/services/api/privacy';
 
 import { getArchiveAction } from './SwipeToArchive';
 
 export function ChatMenu({ conversation }: { conversation: ConversationSummary }) {
-  const navigation = useNavigation();
-  const toggleArchived = useArchiveConversation();
-  const [blockUser, blockRequest] = useBlockUserMutation();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'block' | null>(null);
-  const { id: userId, firstName } = conversation.otherUser;
-
-  function closeSheet() {
-    setOpenSheet(null);
-    blockRequest.reset();
-  }
-
-  function closeAndRun(action: () => unknown) {
-    closeSheet();
-    action();
-  }
-
-  async function confirmBlock() {
-    const { error } = await blockUser({ userId });
-    if (!error) closeSheet();
-  }
-
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton
         icon="dots-horizontal"
         variant="headerPlain"
         label={chatStrings.menuLabel}
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={openSheet === 'menu'} onClose={closeSheet} title={firstName}>
+      {isOpen && <ChatMenuSheet conversation={conversation} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+interface ChatMenuSheetProps {
+  conversation: ConversationSummary;
+  onClose: () => void;
+}
+
+function ChatMenuSheet({ conversation, onClose }: ChatMenuSheetProps) {
+  const navigation = useNavigation();
+  const toggleArchived = useArchiveConversation();
+  const { id: userId, firstName } = conversation.otherUser;
+  const [blockUser] = useBlockUserMutation();
+  const block = useConfirmation(() => blockUser({ userId }).unwrap().then(onClose));
+  const { isOpen: isBlocking, ...confirmationProps } = block.sheetProps;
+
+  function closeAndRun(action: () => unknown) {
+    onClose();
+    action();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={isBlocking ? chatStrings.blockTitle(firstName) : firstName}
+      onClose={onClose}
+    >
+      {isBlocking ? (
+        <Confirmation
+          {...confirmationProps}
+          isDestructive
+          message={chatStrings.blockMessage}
+          confirmLabel={chatStrings.blockConfirm}
+          onClose={onClose}
+        />
+      ) : (
         <View>
           <MenuRow
             icon="account-outline"
@@ -56,7 +74,7 @@ export function ChatMenu({ conversation }: { conversation: ConversationSummary }
               isDestructive
               icon="account-cancel-outline"
               label={chatStrings.block(firstName)}
-              onPress={() => setOpenSheet('block')}
+              onPress={block.open}
             />
           )}
           <MenuRow
@@ -66,18 +84,7 @@ export function ChatMenu({ conversation }: { conversation: ConversationSummary }
             onPress={() => closeAndRun(() => navigation.navigate('Report', { userId }))}
           />
         </View>
-      </Sheet>
-      <ConfirmSheet
-        isDestructive
-        isOpen={openSheet === 'block'}
-        onClose={closeSheet}
-        title={chatStrings.blockTitle(firstName)}
-        message={chatStrings.blockMessage}
-        confirmLabel={chatStrings.blockConfirm}
-        onConfirm={confirmBlock}
-        loading={blockRequest.isLoading}
-        error={blockRequest.error && getErrorMessage(blockRequest.error)}
-      />
-    </>
+      )}
+    </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { Button, Card, Column, IconCircle, Notice, Row, Text } from '@/components/ui';
+import { Button, Card, IconHeading, Notice } from '@/components/ui';
 import { earningsStrings } from '@/constants/strings/earnings';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { usePayoutAccountLink } from '@/hooks/usePayoutAccountLink';
@@ -27,17 +27,7 @@ export function PayoutAccountPrompt() {
 
   return (
     <Card>
-      <Row gap="md">
-        <IconCircle icon="bank-plus" />
-        <Column fill gap="xs">
-          <Text role="heading" variant="cardTitle">
-            {strings.promptTitle}
-          </Text>
-          <Text variant="small" color="textSecondary">
-            {strings.promptMessage}
-          </Text>
-        </Column>
-      </Row>
+      <IconHeading icon="bank-plus" title={strings.promptTitle} message={strings.promptMessage} />
       {problem !== undefined && <Notice tone="error" message={problem} />}
       {hasOpenedLink && (
         <Button

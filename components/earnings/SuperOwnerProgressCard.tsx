@@ -1,8 +1,7 @@
-import { Card, Column, Icon, Notice, ProgressBar, Row, Skeleton, Text } from '@/components/ui';
-import { radius } from '@/constants/radius';
-import { commonStrings } from '@/constants/strings/common';
+import { Card, Column, Icon, ProgressBar, QuerySection, Row, Text } from '@/components/ui';
 import { superOwnerStrings as strings } from '@/constants/strings/earnings';
 import { useGetSuperOwnerProgressQuery } from '@/services/api/earnings';
+import type { SuperOwnerProgress } from '@/services/api/generated';
 
 import {
   describeCriteria,
@@ -31,13 +30,15 @@ function CriterionRow({ label, valueText, progress, isMet }: CriterionDescriptio
 }
 
 export function SuperOwnerProgressCard() {
-  const { data: progress, isFetching, refetch } = useGetSuperOwnerProgressQuery();
-  if (!progress && isFetching) return <Skeleton height={CARD_HEIGHT} radius={radius.card} />;
-  if (!progress) {
-    const action = { label: commonStrings.retry, onPress: refetch };
-    return <Notice tone="neutral" message={strings.loadFailed} action={action} />;
-  }
+  const query = useGetSuperOwnerProgressQuery();
+  return (
+    <QuerySection query={query} errorMessage={strings.loadFailed} skeletonHeight={CARD_HEIGHT}>
+      {(progress) => <ProgressCard progress={progress} />}
+    </QuerySection>
+  );
+}
 
+function ProgressCard({ progress }: { progress: SuperOwnerProgress }) {
   const { title, note } = describeStatus(progress);
   return (
     <Card>

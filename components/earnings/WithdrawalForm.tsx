@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import {
   AmountRow,
-  Button,
   Card,
   Chip,
   Column,
@@ -63,16 +63,13 @@ export function WithdrawalForm({ header, earnings, balance }: WithdrawalFormProp
   const halfAmount = Math.floor(available / 2);
 
   const footer = (
-    <>
-      {refusal !== undefined && !restriction && <Notice tone="error" message={refusal} />}
-      <Button
-        haptic
-        label={validAmount ? strings.submit(formatMoney(validAmount, currency)) : strings.title}
-        loading={isSubmitting}
-        disabled={isDisabled}
-        onPress={submit}
-      />
-    </>
+    <SubmitFooter
+      label={validAmount ? strings.submit(formatMoney(validAmount, currency)) : strings.title}
+      error={restriction ? undefined : refusal}
+      isSubmitting={isSubmitting}
+      disabled={isDisabled}
+      onSubmit={submit}
+    />
   );
 
   return (

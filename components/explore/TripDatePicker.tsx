@@ -11,6 +11,7 @@ import {
   type DateRange,
   type DateSelection,
 } from '@/utils/dateSelection';
+import { getTown } from '@/utils/listingFacts';
 import { pluralize } from '@/utils/text';
 import { isRangeBookable, selectTripDay } from '@/utils/tripOptions';
 
@@ -57,8 +58,8 @@ export function TripDatePicker({
         : dateStrings.chooseEnd;
     }
     if (!listing) return '';
-    const [town = ''] = listing.placeLabel.split(',');
-    return dateStrings.pickUp(formatTimeOfDay(listing.handoverTime), town);
+
+    return dateStrings.pickUp(formatTimeOfDay(listing.handoverTime), getTown(listing));
   }
 
   return (

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { Column, FieldButton } from '@/components/ui';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import type { DateTimePickerProps } from '@/services/device/types';
-import { formatLongDate, formatTimeOfDay, toCalendarDate } from '@/utils/calendarDates';
+import { formatLongDate, formatTimeOfDay, getToday } from '@/utils/calendarDates';
 
 interface DateTimeFieldProps
   extends
@@ -18,7 +18,7 @@ const MODES = {
   date: {
     icon: 'calendar-outline',
     format: formatLongDate,
-    getDefault: () => toCalendarDate(new Date()),
+    getDefault: getToday,
   },
   time: { icon: 'clock-outline', format: formatTimeOfDay, getDefault: () => '12:00' },
 } as const;

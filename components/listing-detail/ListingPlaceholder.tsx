@@ -5,6 +5,7 @@ import {
   EmptyState,
   ErrorState,
   Screen,
+  ScrollBody,
   Skeleton,
   SkeletonGroup,
 } from '@/components/ui';
@@ -23,12 +24,14 @@ export function ListingPlaceholder({ query, isGone }: ListingPlaceholderProps) {
   function renderBody() {
     if (isGone) {
       return (
-        <EmptyState
-          icon="eye-off-outline"
-          title={strings.goneTitle}
-          message={strings.goneMessage}
-          action={{ label: strings.goneAction, onPress: () => navigation.goBack() }}
-        />
+        <ScrollBody>
+          <EmptyState
+            icon="eye-off-outline"
+            title={strings.goneTitle}
+            message={strings.goneMessage}
+            action={{ label: strings.goneAction, onPress: () => navigation.goBack() }}
+          />
+        </ScrollBody>
       );
     }
     if (query.error && !query.isFetching)

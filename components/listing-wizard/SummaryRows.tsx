@@ -1,12 +1,12 @@
 import { Fragment } from 'react';
 
-import { formatNotice } from '@/components/availability/AvailabilityFields';
 import { Column, Divider, MenuRow, type IconName } from '@/components/ui';
 import { availabilityStrings } from '@/constants/strings/availability';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
 import { myListingsStrings } from '@/constants/strings/myListings';
 import type { OwnedListing } from '@/services/api/generated';
 import { formatTimeOfDay } from '@/utils/calendarDates';
+import { formatAdvanceNotice } from '@/utils/listingFacts';
 import { formatMoney, formatPrice } from '@/utils/money';
 import { formatNumber } from '@/utils/numbers';
 import { joinFacts, pluralize } from '@/utils/text';
@@ -40,7 +40,7 @@ function describePrice(listing: OwnedListing): string {
 function describeAvailability(listing: OwnedListing): string {
   const noticeHours = listing.advanceNoticeHours;
   return joinFacts(
-    noticeHours ? strings.noticeSummary(formatNotice(noticeHours)) : strings.noNoticeSummary,
+    noticeHours ? strings.noticeSummary(formatAdvanceNotice(noticeHours)) : strings.noNoticeSummary,
     strings.minimumDaysSummary(pluralize(listing.minimumDays, availabilityStrings.day)),
     listing.sameDayTurnaround && availabilityStrings.turnaround,
   );

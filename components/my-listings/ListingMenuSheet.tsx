@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { Column, MenuRow, Sheet } from '@/components/ui';
 import { myListingsStrings as strings } from '@/constants/strings/myListings';
 import type { OwnedListing } from '@/services/api/generated';
 
+import { ListingDeletion } from './ListingDeletion';
 import { getListingTitle } from './OwnedListingRow';
 
 const EDIT_LINK = { screen: 'ListingWizard', icon: 'pencil-outline', label: strings.edit } as const;
@@ -23,12 +25,13 @@ const MANAGEMENT_LINKS = [
 
 interface ListingMenuSheetProps {
   listing: OwnedListing;
-  onDelete: () => void;
+
   onClose: () => void;
 }
 
-export function ListingMenuSheet({ listing, onDelete, onClose }: ListingMenuSheetProps) {
+export function ListingMenuSheet({ listing, onClose }: ListingMenuSheetProps) {
   const navigation = useNavigation();
+  const [isDeleting, setIsDeleting] = useState(false);
   const links = [
     ...(listing.missingFields.length === 0 ? [PREVIEW_LINK] : []),
     EDIT_LINK,
@@ -36,21 +39,34 @@ export function ListingMenuSheet({ listing, onDelete, onClose }: ListingMenuShee
   ];
 
   return (
-    <Sheet isOpen title={getListingTitle(listing)} onClose={onClose}>
-      <Column gap="none">
-        {links.map(({ screen, icon, label }) => (
+    <Sheet
+      isOpen
+      title={isDeleting ? strings.deleteTitle : getListingTitle(listing)}
+      onClose={onClose}
+    >
+      {isDeleting ? (
+        <ListingDeletion listing={listing} onClose={onClose} />
+      ) : (
+        <Column gap="none">
+          {links.map(({ screen, icon, label }) => (
+            <MenuRow
+              key={screen}
+              icon={icon}
+              label={label}
+              onPress={() => {
+                onClose();
+                navigation.navigate(screen, { listingId: listing.id });
+              }}
+            />
+          ))}
           <MenuRow
-            key={screen}
-            icon={icon}
-            label={label}
-            onPress={() => {
-              onClose();
-              navigation.navigate(screen, { listingId: listing.id });
-            }}
+            isDestructive
+            icon="trash-can-outline"
+            label={strings.delete}
+            onPress={() => setIsDeleting(true)}
           />
-        ))}
-        <MenuRow isDestructive icon="trash-can-outline" label={strings.delete} onPress={onDelete} />
-      </Column>
+        </Column>
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Column, IconCircle, Text, Touchable, type IconName } from '@/components/ui';
+import { IconCircle, RowLabel, Touchable, type IconName } from '@/components/ui';
 import { spacing } from '@/constants/spacing';
 
 interface PlaceRowProps {
@@ -15,14 +15,7 @@ export function PlaceRow({ icon, title, description, disabled, onPress }: PlaceR
   return (
     <Touchable disabled={disabled} onPress={onPress} style={styles.row}>
       <IconCircle icon={icon} size={40} />
-      <Column fill gap="none">
-        <Text variant="bodyStrong">{title}</Text>
-        {description !== undefined && (
-          <Text variant="small" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </Column>
+      <RowLabel label={title} description={description} />
     </Touchable>
   );
 }

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, Card } from '@/components/ui';
+import { Button, Card, FactRow } from '@/components/ui';
 import { deletionStrings as strings } from '@/constants/strings/privacy';
 import type { DeletionStatus } from '@/services/api/generated';
 import { formatMoney } from '@/utils/money';
 import { pluralize } from '@/utils/text';
 
 import { AffectedTripsCard } from './AffectedTripsCard';
-import { FactRow } from './FactRow';
 import { PrivacyIntroduction } from './PrivacyIntroduction';
 
 export function DeletionPreview({ status }: { status: DeletionStatus }) {

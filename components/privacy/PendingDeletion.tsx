@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, Card, Timeline } from '@/components/ui';
+import { Button, Card, FactRow, Timeline } from '@/components/ui';
 import { deletionStrings as strings } from '@/constants/strings/privacy';
 import type { DeletionStatus } from '@/services/api/generated';
 import { formatInstantDate } from '@/utils/instants';
 
 import { AffectedTripsCard } from './AffectedTripsCard';
-import { FactRow } from './FactRow';
 import { PrivacyIntroduction } from './PrivacyIntroduction';
 
 interface PendingDeletionProps {

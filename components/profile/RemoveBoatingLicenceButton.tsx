@@ -1,31 +1,27 @@
-import { useState } from 'react';
-
 import { Button, ConfirmSheet } from '@/components/ui';
 import { licenceStrings } from '@/constants/strings/account';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useUpdateMeMutation } from '@/services/api/account';
-import { getErrorMessage } from '@/services/api/errors';
 
 export function RemoveBoatingLicenceButton() {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [updateMe, { isLoading, error }] = useUpdateMeMutation();
+  const [updateMe] = useUpdateMeMutation();
+  const removal = useConfirmation(() =>
+    updateMe({ profileUpdate: { boatLicenceImageId: null } }).unwrap(),
+  );
   return (
     <>
       <Button
         variant="destructive"
         size="small"
         label={licenceStrings.remove}
-        onPress={() => setIsConfirming(true)}
+        onPress={removal.open}
       />
       <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        {...removal.sheetProps}
         title={licenceStrings.removeTitle}
         message={licenceStrings.removeMessage}
         confirmLabel={licenceStrings.remove}
         isDestructive
-        loading={isLoading}
-        error={error && getErrorMessage(error)}
-        onConfirm={() => updateMe({ profileUpdate: { boatLicenceImageId: null } })}
       />
     </>
   );

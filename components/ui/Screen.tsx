@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,9 +8,13 @@ import { commonStrings } from '@/constants/strings/common';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { createThemedStyles, useTheme } from '@/providers/ThemeProvider';
 
+import { BottomBar } from './BottomBar';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
+
+/** How much of the body the footer covers while it sits on top of the keyboard. */
+export const FooterOverlapContext = createContext(0);
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -31,6 +35,8 @@ export function Screen({
   const { colors } = useTheme();
   const isOffline = useIsOffline();
   const { bottom: bottomInset } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
   const banner = isOffline && (
     <Row accessible role="alert" aria-live="polite" style={styles.offlineBanner}>
       <Icon name="cloud-off-outline" size={18} />
@@ -43,18 +49,15 @@ export function Screen({
       {header}
       {/* Without a header, the top of the screen is under the status bar. */}
       {header ? banner : null}
-      <View style={styles.fill}>{children}</View>
+      <FooterOverlapContext value={footer ? Math.max(footerHeight - bottomInset, 0) : 0}>
+        <View style={styles.fill}>{children}</View>
+      </FooterOverlapContext>
       {header ? null : banner}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
-            style={[
-              styles.footer,
-              { paddingBottom: Math.max(bottomInset, spacing.md) + spacing.xs },
-            ]}
-          >
+          <BottomBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
             {footer}
-          </View>
+          </BottomBar>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -67,13 +70,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.gutter,
     paddingVertical: 10,
     backgroundColor: colors.accentTint,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.surface,
   },
 }));

@@ -1,8 +1,9 @@
-import type { PropsWithChildren, Ref } from 'react';
+import { use, type PropsWithChildren, type Ref } from 'react';
 import {
   RefreshControl,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -13,11 +14,14 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/spacing';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTheme } from '@/providers/ThemeProvider';
 
-/** Leaves room above the keyboard for the pinned footer and the focused field's error. */
-const FOCUSED_FIELD_CLEARANCE = 128;
+import { FooterOverlapContext } from './Screen';
+
+/** Room below the focused field for its error or its button, at the default text size. */
+const FIELD_CLEARANCE = 72;
 
 interface BodyProps extends PropsWithChildren {
   contentStyle?: StyleProp<ViewStyle>;
@@ -61,10 +65,12 @@ export function FormBody({
   children,
 }: BodyProps & { ref?: Ref<KeyboardAwareScrollViewRef> }) {
   const paddingBottom = useBodyBottomPadding();
+  const footerOverlap = use(FooterOverlapContext);
+  const { fontScale } = useWindowDimensions();
   return (
     <KeyboardAwareScrollView
       ref={ref}
-      bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      bottomOffset={footerOverlap + FIELD_CLEARANCE * Math.min(fontScale, MAX_FONT_SCALE)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={[styles.content, styles.form, { paddingBottom }, contentStyle]}

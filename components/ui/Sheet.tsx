@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { Keyboard, Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,7 +27,11 @@ export interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-/** The native modal around the sheet handles Android's back button and confines screen readers. */
+/**
+ * The native modal around the sheet handles Android's back button and confines screen readers.
+ * iOS can refuse a modal while another one is closing, so a sheet that leads to a second step
+ * changes its own content and does not open another sheet.
+ */
 export function Sheet({ isOpen, onClose, title, footer, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -40,6 +44,7 @@ export function Sheet({ isOpen, onClose, title, footer, children }: SheetProps) 
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={Keyboard.dismiss}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.root}>

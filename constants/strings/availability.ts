@@ -15,7 +15,6 @@ export const availabilityStrings = {
   advanceNotice: 'Advance notice',
   advanceNoticeHint: 'How much warning you need before a trip starts.',
   noNotice: 'None',
-  hour: 'hour',
   minimumDays: 'Shortest trip',
   minimumDaysHint: 'The fewest days to book.',
   turnaround: 'Same-day turnaround',

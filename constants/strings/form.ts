@@ -3,4 +3,5 @@ export const formStrings = {
   discardMessage: 'What you changed here hasn’t been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  uploading: 'Uploading photos…',
 } as const;

@@ -59,6 +59,8 @@ export function buildConversation(
     },
     lastMessage: null,
     lastMessageAt: null,
+    archivedByRenter: false,
+    archivedByOwner: false,
     isArchived: false,
     unreadCount: 0,
     otherReadSequence: 0,

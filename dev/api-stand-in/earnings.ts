@@ -38,6 +38,8 @@ export function buildBalance(overrides: Partial<EarningsBalance> = {}): Earnings
 export function buildPayout(overrides: Partial<PayoutSummary> = {}): PayoutSummary {
   return {
     id: 'payout-1',
+    ownerId: 'user-1',
+    providerRef: 'po_1',
     amount: 120000,
     currency: 'USD',
     state: 'paid',

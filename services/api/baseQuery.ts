@@ -4,6 +4,7 @@ import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import type { DeviceServices } from '@/services/device/types';
 
 import { toApiError, type ApiError } from './errors';
+import { buildFormData, type Upload } from './multipart';
 
 /** The store's extra argument, which thunks and queries receive. */
 export interface ApiDependencies {
@@ -18,15 +19,18 @@ export interface ApiRequest extends Pick<
 > {
   url: string;
   body?: unknown;
+  /** Replaces `body` with a multipart one. */
+  upload?: Upload;
 }
 
 export const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
-  { body, ...request },
+  { body, upload, ...request },
   { extra, signal },
 ) => {
-  const { httpClient } = extra as ApiDependencies;
+  const { device, httpClient } = extra as ApiDependencies;
   try {
-    const response = await httpClient.request<unknown>({ ...request, data: body, signal });
+    const data = upload ? await buildFormData(device.files, upload) : body;
+    const response = await httpClient.request<unknown>({ ...request, data, signal });
     return { data: response.data };
   } catch (error) {
     return { error: toApiError(error) };

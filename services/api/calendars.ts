@@ -1,14 +1,14 @@
 import type { LocalFile } from '@/services/device/types';
 
-import type { ApiDependencies } from './baseQuery';
 import { generatedApi, type CalendarSync } from './generated';
-import { buildFormData } from './multipart';
 
 const BLOCK_CHANGE = { invalidatesTags: ['Calendars', 'Availability'] } as const;
 
 const calendarsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
+      // Its conflicts end when the trip is cancelled.
+      getCalendarSync: { providesTags: ['Calendars', 'Bookings'] },
       subscribeToCalendar: BLOCK_CHANGE,
       syncCalendar: BLOCK_CHANGE,
       removeCalendar: BLOCK_CHANGE,
@@ -18,14 +18,11 @@ const calendarsApi = generatedApi
     endpoints: (build) => ({
       uploadCalendar: build.mutation<CalendarSync, { listingId: string; file: LocalFile }>({
         ...BLOCK_CHANGE,
-        async queryFn({ listingId, file }, { extra }, _extraOptions, sendRequest) {
-          const result = await sendRequest({
-            url: `/listings/${listingId}/calendar-imports`,
-            method: 'POST',
-            body: await buildFormData((extra as ApiDependencies).device.files, file),
-          });
-          return result.error ? { error: result.error } : { data: result.data as CalendarSync };
-        },
+        query: ({ listingId, file }) => ({
+          url: `/listings/${listingId}/calendar-imports`,
+          method: 'POST',
+          upload: { file },
+        }),
       }),
     }),
   });

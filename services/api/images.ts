@@ -1,8 +1,6 @@
 import type { LocalFile } from '@/services/device/types';
 
-import type { ApiDependencies } from './baseQuery';
 import { generatedApi, type ImagePurpose, type UploadedImage } from './generated';
-import { buildFormData } from './multipart';
 
 // The timeout covers the whole transfer, which outlasts the default on a weak signal.
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -17,17 +15,13 @@ interface UploadPhotoArgs {
 export const imagesApi = generatedApi.injectEndpoints({
   endpoints: (build) => ({
     uploadPhoto: build.mutation<UploadedImage, UploadPhotoArgs>({
-      async queryFn({ file, purpose, onProgress }, { extra }, _extraOptions, sendRequest) {
-        const { device } = extra as ApiDependencies;
-        const result = await sendRequest({
-          url: '/images',
-          method: 'POST',
-          body: await buildFormData(device.files, file, { purpose }),
-          timeout: UPLOAD_TIMEOUT_MS,
-          onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
-        });
-        return result.error ? { error: result.error } : { data: result.data as UploadedImage };
-      },
+      query: ({ file, purpose, onProgress }) => ({
+        url: '/images',
+        method: 'POST',
+        upload: { file, fields: { purpose } },
+        timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+      }),
     }),
   }),
 });

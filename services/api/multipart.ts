@@ -1,10 +1,14 @@
 import type { FileService, LocalFile } from '@/services/device/types';
 
+export interface Upload {
+  file: LocalFile;
+  fields?: Record<string, string>;
+}
+
 /** Builds a multipart body with `file` under the field name `file`. */
 export async function buildFormData(
   files: FileService,
-  file: LocalFile,
-  fields: Record<string, string> = {},
+  { file, fields = {} }: Upload,
 ): Promise<FormData> {
   const formData = new FormData();
   Object.entries(fields).forEach(([name, value]) => formData.append(name, value));

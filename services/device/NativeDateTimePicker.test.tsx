@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -58,4 +58,22 @@ test('closes when the dialog is dismissed', () => {
   nativeProps.onDismiss();
 
   expect(onClose).toHaveBeenCalled();
+});
+
+test('keeps its handlers when the form renders again, so that Android does not reopen it', () => {
+  const { nativeProps } = renderPicker();
+
+  screen.rerender(
+    <NativeDateTimePicker
+      mode="date"
+      label="Date of birth"
+      value="1997-01-10"
+      onChange={jest.fn()}
+      onClose={jest.fn()}
+    />,
+  );
+
+  const { onValueChange, onDismiss } = jest.mocked(DateTimePicker).mock.lastCall![0];
+  expect(onValueChange).toBe(nativeProps.onValueChange);
+  expect(onDismiss).toBe(nativeProps.onDismiss);
 });

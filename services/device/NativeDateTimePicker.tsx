@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import type { DateTimePickerProps } from './types';
@@ -25,17 +25,26 @@ export function NativeDateTimePicker({
   onChange,
   onClose,
 }: DateTimePickerProps) {
-  const isDialog = Platform.OS === 'android';
   const selectedDate = useMemo(
     () => (mode === 'date' ? parseDate(value) : parseISO(`${TIME_REFERENCE_DATE}T${value}`)),
     [mode, value],
   );
 
-  function handleValueChange(_event: unknown, date: Date) {
-    if (isDialog) onClose();
-    // Local fields, because the UTC date is another day around midnight.
-    onChange(lightFormat(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'));
-  }
+  // Android's dialog opens again at `value` whenever a handler changes, which undoes the user's
+  // scrolling. These handlers therefore keep their identity when the form around them renders.
+  const latestHandlers = useRef({ onChange, onClose });
+  useEffect(() => {
+    latestHandlers.current = { onChange, onClose };
+  });
+  const handleDismiss = useCallback(() => latestHandlers.current.onClose(), []);
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date) => {
+      if (Platform.OS === 'android') handleDismiss();
+      // Local fields, because the UTC date is another day around midnight.
+      latestHandlers.current.onChange(lightFormat(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'));
+    },
+    [handleDismiss, mode],
+  );
 
   return (
     <DateTimePicker
@@ -46,7 +55,7 @@ export function NativeDateTimePicker({
       minimumDate={mode === 'date' ? parseDate(minimumDate) : undefined}
       maximumDate={maximumDate === undefined ? undefined : parseDate(maximumDate)}
       onValueChange={handleValueChange}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
     />
   );
 }

@@ -1,10 +1,12 @@
 """The wording and colour with which templates show states, times and figures."""
 
 import math
-from datetime import date, datetime
+from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from babel.dates import format_timedelta
+
+from roadstead.core.dates import format_date
 
 # By enum value. Any other value is shown capitalised, with spaces for underscores.
 LABELS = {
@@ -33,10 +35,6 @@ def get_label(value: str) -> str:
 
 def get_tone(value: str) -> str:
     return TONES.get(value, "neutral")
-
-
-def format_date(day: date) -> str:
-    return f"{day:%b} {day.day}, {day.year}"
 
 
 def format_instant(instant: datetime, time_zone: str = "UTC") -> str:

@@ -1,15 +1,6 @@
 """The home page, the navigation and each queue's list are built from QUEUES."""
 
-from sqlalchemy import (
-    ColumnElement,
-    SQLColumnExpression,
-    Text,
-    case,
-    cast,
-    func,
-    null,
-    select,
-)
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, case, cast, func, null, select
 
 from roadstead.admin.labels import get_label
 from roadstead.admin.payment_operations import IS_FAILED_PAYMENT_TASK, OPERATION_LABELS

@@ -4,13 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    SQLColumnExpression,
-    func,
-    select,
-)
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, select
 
 from roadstead.core.context import Context
 from roadstead.core.pagination import PageParameters, fetch_page_by_time

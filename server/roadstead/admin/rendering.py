@@ -7,6 +7,7 @@ from roadstead.admin.queue_definitions import QUEUES
 from roadstead.admin.records import MAX_REASON_LENGTH
 from roadstead.admin.security import BASE_PATH, build_csrf_token, get_cookie
 from roadstead.core.context import get_runtime
+from roadstead.core.dates import format_date
 from roadstead.core.money import format_money
 from roadstead.core.schemas import MAX_TEXT_LENGTH
 from roadstead.models.audit import AuditAction
@@ -22,7 +23,7 @@ environment = Environment(
 environment.filters.update(
     label=labels.get_label,
     tone=labels.get_tone,
-    date=labels.format_date,
+    date=format_date,
     instant=labels.format_instant,
     age=labels.format_age,
     round_down=labels.round_down,

@@ -12,6 +12,7 @@ from roadstead.auth.sessions import ADMIN_SESSION, AuthenticatedSession, authent
 from roadstead.core.context import RequestContext, get_runtime
 from roadstead.core.errors import ForbiddenError, UnauthorizedError
 from roadstead.core.settings import Settings
+from roadstead.core.signing import sign_text
 from roadstead.models.user import User
 
 BASE_PATH = "/admin"
@@ -60,8 +61,7 @@ def set_cookie(response: Response, settings: Settings, value: str) -> None:
 
 
 def build_csrf_token(request: Request, cookie: str) -> str:
-    secret_key = get_runtime(request).settings.secret_key.get_secret_value().encode()
-    return hmac.digest(secret_key, f"csrf:{cookie}".encode(), "sha256").hex()
+    return sign_text(get_runtime(request).settings, f"csrf:{cookie}").hex()
 
 
 async def verify_csrf_token(request: Request) -> None:

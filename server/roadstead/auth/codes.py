@@ -1,7 +1,6 @@
 """Six-digit sign-in codes, of which only a hash is stored."""
 
 import asyncio
-import hmac
 import secrets
 from datetime import timedelta
 
@@ -14,6 +13,7 @@ from roadstead.core.context import Context
 from roadstead.core.errors import InvalidFieldError, UnavailableError
 from roadstead.core.mail import build_mail
 from roadstead.core.rate_limits import RateLimit, check_rate_limit
+from roadstead.core.signing import sign_text
 from roadstead.models.auth import SignInCode
 
 logger = structlog.get_logger()
@@ -26,8 +26,7 @@ CODE_HASHER = pbkdf2_sha256.using(rounds=1000)
 
 
 def sign_code(context: Context, address: str, code: str) -> bytes:
-    secret_key = context.settings.secret_key.get_secret_value().encode()
-    return hmac.digest(secret_key, f"{address}:{code}".encode(), "sha256")
+    return sign_text(context.settings, f"{address}:{code}")
 
 
 async def check_code_limits(context: Context, address: str, client_ip: str) -> None:
@@ -79,7 +78,7 @@ async def send_code(context: Context, recipient: SignInAddress) -> None:
 
 
 async def consume_code(context: Context, address: str, code: str) -> None:
-    """Use up the code sent to `address`, or raise 422."""
+    """Use up the code sent to `address`, or raise 422. White space in `code` is ignored."""
     stored = await context.session.get(SignInCode, address, with_for_update=True)
     if (
         stored is None
@@ -87,7 +86,7 @@ async def consume_code(context: Context, address: str, code: str) -> None:
         or stored.failed_attempt_count >= MAX_FAILED_ATTEMPTS
     ):
         raise InvalidFieldError("code_expired", "That code has expired. Ask for a new one.", "code")
-    signed_code = sign_code(context, address, code)
+    signed_code = sign_code(context, address, "".join(code.split()))
     if not await asyncio.to_thread(CODE_HASHER.verify, signed_code, stored.code_hash):
         stored.failed_attempt_count += 1
         # The error below rolls the request back, and the attempt must count.

@@ -5,7 +5,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from roadstead.auth.sessions import AuthenticatedSession, authenticate_token
 from roadstead.core.context import RequestContext
-from roadstead.core.errors import ForbiddenError
+from roadstead.core.errors import ConflictError, ForbiddenError
 from roadstead.models.user import User
 
 BearerCredentials = Annotated[
@@ -24,6 +24,14 @@ def require_not_suspended(user: User) -> None:
 def require_complete_profile(user: User) -> None:
     if not user.is_profile_complete:
         raise ForbiddenError("profile_incomplete", "Complete your profile first.")
+
+
+def require_no_deletion_request(user: User) -> None:
+    if user.deletion_requested_at:
+        raise ConflictError(
+            "deletion_requested",
+            "You asked us to delete your data. Withdraw that request in Profile first.",
+        )
 
 
 async def get_current_session(

@@ -9,7 +9,7 @@ from roadstead.bookings.actions import build_not_found_error
 from roadstead.bookings.deadlines import REPORT_WINDOW, get_report_deadline
 from roadstead.core.context import Context
 from roadstead.listings.service import lock_listing
-from roadstead.models.booking import Booking, BookingState
+from roadstead.models.booking import Booking, BookingState, DepositState
 
 # The states in which a booking's dates are taken and its trip is not settled.
 COMMITTED_STATES = (BookingState.CONFIRMED, BookingState.ACTIVE, BookingState.DISPUTED)
@@ -41,6 +41,19 @@ async def lock_booking(context: Context, booking_id: UUID) -> Booking:
 async def lock_booking_for_party(context: Context, user_id: UUID, booking_id: UUID) -> Booking:
     booking = await get_booking_for_party(context, user_id, booking_id)
     return await lock_booking(context, booking.id)
+
+
+def build_party_predicate(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    return or_(Booking.renter_id == user_id, Booking.owner_id == user_id)
+
+
+def build_unsettled_predicate(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
+    """Return whether `Booking` is open, can still be reported, or has an uncollected award."""
+    return or_(
+        Booking.ended_at.is_(None),
+        Booking.completed_at > now - REPORT_WINDOW,
+        Booking.deposit_state == DepositState.AWARDED,
+    )
 
 
 def is_address_visible(booking: Booking, now: datetime) -> bool:

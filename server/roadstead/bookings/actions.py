@@ -67,6 +67,12 @@ def is_deposit_secured(booking: Booking, now: datetime) -> bool:
     return booking.deposit_amount == 0 or (lapses_at is not None and now < lapses_at)
 
 
+def has_missed_deposit(booking: Booking, now: datetime) -> bool:
+    """Return whether the start has passed without a hold. One that lapses later is replaceable."""
+    has_started = booking.state == BookingState.CONFIRMED and now >= booking.starts_at
+    return has_started and not is_deposit_secured(booking, booking.starts_at)
+
+
 def is_before(now: datetime, deadline: datetime | None) -> bool:
     return deadline is not None and now < deadline
 
@@ -122,11 +128,7 @@ DEPOSIT_DECLINED = Condition(
     "This trip doesn’t need another card.",
 )
 DEPOSIT_NOT_OVERDUE = Condition(
-    lambda attempt: (
-        attempt.booking.state != BookingState.CONFIRMED
-        or attempt.now < attempt.booking.starts_at
-        or is_deposit_secured(attempt.booking, attempt.now)
-    ),
+    lambda attempt: not has_missed_deposit(attempt.booking, attempt.now),
     "deposit_overdue",
     "The pick-up time passed without a deposit hold.",
 )

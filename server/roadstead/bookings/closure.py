@@ -3,9 +3,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, exists, or_, select, update
+from sqlalchemy import ColumnElement, case, exists, select, update
 
-from roadstead.bookings.access import COMMITTED_STATES, lock_booking
+from roadstead.bookings.access import (
+    COMMITTED_STATES,
+    build_party_predicate,
+    build_unsettled_predicate,
+    lock_booking,
+)
 from roadstead.bookings.confirmation import close_listing_requests
 from roadstead.bookings.settlement import close_request
 from roadstead.bookings.transitions import Event
@@ -13,6 +18,7 @@ from roadstead.core.context import Context
 from roadstead.core.errors import ConflictError
 from roadstead.listings.service import lock_owned_listing, mark_listing_deleted
 from roadstead.models.booking import Booking, BookingState
+from roadstead.models.listing import ERASED_LISTING_TITLE
 from roadstead.models.user import User
 
 
@@ -33,10 +39,9 @@ async def list_open_bookings(
     context: Context, user_id: UUID, *conditions: ColumnElement[bool]
 ) -> list[Booking]:
     """Return them in the order of their listings, which is the order in which to lock them."""
-    is_party = or_(Booking.renter_id == user_id, Booking.owner_id == user_id)
     bookings = await context.session.scalars(
         select(Booking)
-        .where(is_party, Booking.ended_at.is_(None), *conditions)
+        .where(build_party_predicate(user_id), Booking.ended_at.is_(None), *conditions)
         .order_by(Booking.listing_id, Booking.starts_at)
     )
     return list(bookings)
@@ -68,13 +73,13 @@ async def list_trips_ending_after(
 async def erase_booking_snapshots(context: Context, user_id: UUID) -> None:
     """Erase the user's listings and cards from their bookings. The amounts stay.
 
-    An open booking keeps its payment method, with which its deposit hold is renewed.
+    An unsettled booking keeps its payment method, to renew the deposit hold or collect an award.
     """
     await context.session.execute(
         update(Booking)
         .where(Booking.owner_id == user_id)
         .values(
-            listing_title="Former listing",
+            listing_title=ERASED_LISTING_TITLE,
             cover_image_id=None,
             rules="",
             address_text="",
@@ -82,11 +87,12 @@ async def erase_booking_snapshots(context: Context, user_id: UUID) -> None:
             lng=None,
         )
     )
+    is_unsettled = build_unsettled_predicate(context.now)
     await context.session.execute(
         update(Booking)
         .where(Booking.renter_id == user_id)
         .values(
-            payment_method_id=case((Booking.ended_at.is_(None), Booking.payment_method_id)),
+            payment_method_id=case((is_unsettled, Booking.payment_method_id)),
             card_last_digits=None,
         )
     )

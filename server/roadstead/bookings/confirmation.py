@@ -52,8 +52,15 @@ async def confirm_booking(
     booking.captured_amount = booking.total
     await defer_early_deposit(context, booking)
     await announce_change(context, booking, event)
-    has_lost_dates = build_conflict_predicate(Booking.start_date, Booking.end_date)
-    await close_listing_requests(context, listing, Event.LOSE_DATES, has_lost_dates)
+    await close_listing_requests(
+        context,
+        listing,
+        Event.LOSE_DATES,
+        Booking.start_date <= booking.end_date,
+        Booking.end_date >= booking.start_date,
+        # With same-day turnaround, sharing a date is not always a conflict.
+        build_conflict_predicate(Booking.start_date, Booking.end_date),
+    )
 
 
 async def accept_request(context: Context, owner: User, booking_id: UUID) -> Booking:

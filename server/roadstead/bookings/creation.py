@@ -44,7 +44,7 @@ def build_snapshot(listing: Listing, request: BookingInput, now: datetime) -> di
         "due_back_at": get_trip_due_time(listing, request.start_date, request.end_date),
         "listing_title": listing.title,
         "listing_kind": listing.kind,
-        "cover_image_id": listing.photo_ids[0] if listing.photo_ids else None,
+        "cover_image_id": listing.cover_image_id,
         "place_label": listing.place_label,
         "time_zone": listing.time_zone,
         "rules": listing.rules,

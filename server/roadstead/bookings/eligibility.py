@@ -1,5 +1,6 @@
 """Whether a renter may rent a listing. Checked at creation, at payment and at acceptance."""
 
+from roadstead.auth.dependencies import require_no_deletion_request
 from roadstead.core.context import Context
 from roadstead.core.errors import ConflictError, InvalidInputError
 from roadstead.listings.availability import build_availability_error
@@ -26,19 +27,11 @@ async def find_missing_licence(
     return None
 
 
-def require_no_pending_deletion(user: User) -> None:
-    if user.deletion_requested_at:
-        raise ConflictError(
-            "deletion_requested",
-            "You asked us to delete your data. Withdraw that request in Profile to book trips.",
-        )
-
-
 async def require_eligible_renter(context: Context, renter: User, listing: Listing) -> None:
     """Raise an error addressed to `renter` unless they may book `listing`."""
     if renter.id == listing.owner_id:
         raise ConflictError("own_listing", "You can’t book your own listing.")
-    require_no_pending_deletion(renter)
+    require_no_deletion_request(renter)
     owner = await get_user(context, listing.owner_id)
     if listing.state != ListingState.LIVE or not is_active_member(owner):
         raise build_availability_error("listing_unavailable", listing)
@@ -53,8 +46,9 @@ async def require_acceptable_renter(
     context: Context, owner: User, renter: User, listing: Listing
 ) -> None:
     """Raise an error addressed to `owner` unless they may accept `renter`'s request."""
-    require_no_pending_deletion(owner)
-    if listing.state == ListingState.REJECTED:
+    require_no_deletion_request(owner)
+    # Only an approval clears the reason, so resubmitting does not undo an unlisting.
+    if listing.rejection_reason:
         raise ConflictError("listing_unavailable", "This listing must be approved again first.")
     if not is_active_member(renter):
         raise ConflictError("renter_unavailable", f"{renter.first_name} can’t book right now.")

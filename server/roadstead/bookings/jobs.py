@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, and_, select
 
 from roadstead.bookings.access import lock_booking
-from roadstead.bookings.actions import is_deposit_secured
+from roadstead.bookings.actions import has_missed_deposit
 from roadstead.bookings.deadlines import HANDOVER_GRACE_PERIOD, get_report_deadline
 from roadstead.bookings.deposit_award import retry_award_capture
 from roadstead.bookings.deposits import hold_deposit, release_deposit, schedule_deposit
@@ -50,6 +50,10 @@ async def expire_request(context: Context, booking: Booking) -> None:
     await close_request(context, booking, event)
 
 
+def build_reminder_predicate(now: datetime) -> ColumnElement[bool]:
+    return and_(Booking.reminder_at <= now, Booking.expires_at > now)
+
+
 async def remind_owner(context: Context, booking: Booking) -> None:
     booking.reminder_at = None
     await announce_change(context, booking, Update.ANSWER_DUE)
@@ -61,11 +65,6 @@ def build_overdue_predicate(now: datetime) -> ColumnElement[bool]:
         Booking.due_back_at <= now - HANDOVER_GRACE_PERIOD,
         Booking.state == BookingState.ACTIVE,
     )
-
-
-def has_missed_deposit(booking: Booking, now: datetime) -> bool:
-    is_overdue = booking.state == BookingState.CONFIRMED and now >= booking.starts_at
-    return is_overdue and not is_deposit_secured(booking, booking.starts_at)
 
 
 async def renew_deposit(context: Context, booking: Booking) -> None:
@@ -96,10 +95,9 @@ async def maintain_deposit(context: Context, booking: Booking) -> None:
         await renew_deposit(context, booking)
 
 
-# In this order, a late run sends no reminder for an expired request and renews no needless hold.
 JOBS = [
     create_booking_job("expire_requests", lambda now: Booking.expires_at <= now, expire_request),
-    create_booking_job("remind_owners", lambda now: Booking.reminder_at <= now, remind_owner),
+    create_booking_job("remind_owners", build_reminder_predicate, remind_owner),
     create_booking_job("complete_overdue_trips", build_overdue_predicate, auto_complete_booking),
     create_booking_job(
         "maintain_deposits", lambda now: Booking.deposit_due_at <= now, maintain_deposit

@@ -32,7 +32,7 @@ SORT_COLUMNS = {
 }
 
 
-def build_party_predicate(user_id: UUID, role: Role) -> ColumnElement[bool]:
+def build_role_predicate(user_id: UUID, role: Role) -> ColumnElement[bool]:
     if role == Role.OWNER:
         return and_(Booking.owner_id == user_id, Booking.paid_at.is_not(None))
     return Booking.renter_id == user_id
@@ -57,7 +57,7 @@ async def load_booking_page(
     statement = (
         select(Booking, User, build_reviewed_predicate(user_id))
         .join(User, User.id == other_party_id)
-        .where(build_party_predicate(user_id, role), build_segment_predicate(segment, role))
+        .where(build_role_predicate(user_id, role), build_segment_predicate(segment, role))
     )
     rows, next_cursor = await fetch_page_by_time(
         context.session,
@@ -75,7 +75,7 @@ async def load_booking_page(
 
 
 async def count_bookings(context: Context, user_id: UUID, role: Role) -> BookingCounts:
-    is_party = build_party_predicate(user_id, role)
+    is_party = build_role_predicate(user_id, role)
     result = await context.session.execute(
         select(
             func.count().filter(IS_PENDING).label("pending"),

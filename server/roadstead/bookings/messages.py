@@ -22,12 +22,15 @@ class Update(Enum):
     DEPOSIT_UNCOLLECTED = auto()
 
 
+DEPOSIT_UPDATES = {update for update in Update if update.name.startswith("DEPOSIT_")}
+
+
 class Message(NamedTuple):
     title: str
     body: str
 
 
-def address_both(title: str, body: str) -> dict[Role, Message]:
+def build_shared_messages(title: str, body: str) -> dict[Role, Message]:
     return dict.fromkeys(Role, Message(title, body))
 
 
@@ -85,15 +88,17 @@ MESSAGES: dict[Event | Update, dict[Role, Message]] = {
             "{name} cancelled your trip", "{trip}. The full {refund} goes back to your card."
         ),
     },
-    Update.WEATHER_PROPOSED: address_both(
+    Update.WEATHER_PROPOSED: build_shared_messages(
         "{name} proposes cancelling for weather",
         "{trip}. If you agree, the trip is refunded in full and counts against nobody.",
     ),
-    Update.WEATHER_REFUSED: address_both("{name} wants to go ahead", "{trip} stays booked."),
-    Update.WEATHER_WITHDRAWN: address_both(
+    Update.WEATHER_REFUSED: build_shared_messages(
+        "{name} wants to go ahead", "{trip} stays booked."
+    ),
+    Update.WEATHER_WITHDRAWN: build_shared_messages(
         "{name} withdrew the weather proposal", "{trip} stays booked."
     ),
-    Event.CANCEL_FOR_WEATHER: address_both(
+    Event.CANCEL_FOR_WEATHER: build_shared_messages(
         "Cancelled for weather", "{trip}. You both agreed, and {refund} is refunded in full."
     ),
     Update.DEPOSIT_DECLINED: {
@@ -106,7 +111,7 @@ MESSAGES: dict[Event | Update, dict[Role, Message]] = {
             "{trip}. Their card declined the {deposit} hold, and we asked for another.",
         ),
     },
-    Update.DEPOSIT_RESTORED: address_both(
+    Update.DEPOSIT_RESTORED: build_shared_messages(
         "The deposit is held", "{trip}. The {deposit} hold is now in place."
     ),
     Event.MISS_DEPOSIT: {
@@ -119,7 +124,7 @@ MESSAGES: dict[Event | Update, dict[Role, Message]] = {
             "{trip}. There was no deposit hold at pick-up time.{compensation}",
         ),
     },
-    Event.AUTO_COMPLETE: address_both(
+    Event.AUTO_COMPLETE: build_shared_messages(
         "Your trip with {name} is complete",
         "{trip}. Nobody checked out, so it ended 24 hours after it was due back. "
         "You can report a problem until {report_deadline}.",

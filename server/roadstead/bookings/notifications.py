@@ -1,15 +1,12 @@
 """Tells the parties about a booking's changes. Times are those of the listing's time zone."""
 
 from collections.abc import Iterable
-from datetime import date, datetime
-from zoneinfo import ZoneInfo
-
-from babel.dates import format_datetime, format_interval
 
 from roadstead.bookings.deadlines import get_report_deadline
-from roadstead.bookings.messages import MESSAGES, Update
+from roadstead.bookings.messages import DEPOSIT_UPDATES, MESSAGES, Update
 from roadstead.bookings.transitions import Event
 from roadstead.core.context import Context
+from roadstead.core.dates import format_date_range, format_local_time
 from roadstead.core.money import format_money
 from roadstead.models.booking import Booking, BookingState
 from roadstead.models.notification import NotificationCategory
@@ -18,21 +15,6 @@ from roadstead.notifications.service import NotificationContent, create_notifica
 from roadstead.realtime.schemas import BookingChanged
 from roadstead.realtime.service import publish_event
 from roadstead.users.service import get_user
-
-
-def format_local_time(instant: datetime, time_zone: str) -> str:
-    """Format as "Fri, Mar 12, 10:00 AM"."""
-    return format_datetime(instant, "EEE, MMM d, h:mm a", ZoneInfo(time_zone), locale="en")
-
-
-def format_local_date(instant: datetime, time_zone: str) -> str:
-    """Format as "Mar 12, 2027"."""
-    return format_datetime(instant, "MMM d, y", ZoneInfo(time_zone), locale="en")
-
-
-def format_date_range(start_date: date, end_date: date, skeleton: str = "MMMd") -> str:
-    """Format as "Mar 12 – 15", or with the fields of another CLDR `skeleton`."""
-    return " ".join(format_interval(start_date, end_date, skeleton, locale="en").split())
 
 
 def describe_trip(booking: Booking) -> str:
@@ -78,9 +60,8 @@ async def announce_change(
     if not messages:
         return
     values = build_values(booking)
-    category = (
-        NotificationCategory.TRIPS if booking.checked_in_at else NotificationCategory.BOOKINGS
-    )
+    is_trip_change = booking.checked_in_at is not None or change in DEPOSIT_UPDATES
+    category = NotificationCategory.TRIPS if is_trip_change else NotificationCategory.BOOKINGS
     for role in (role for role in roles if role in messages):
         user_id = booking.get_party_id(role)
         other_party = await get_user(context, booking.get_other_party_id(user_id))

@@ -8,7 +8,7 @@ from roadstead.bookings.eligibility import find_missing_licence
 from roadstead.bookings.pricing import Price, calculate_late_cancellation, calculate_price
 from roadstead.bookings.schemas import MoneyTimeline, Quote, QuotedListing
 from roadstead.core.context import Context
-from roadstead.images.service import build_image_url
+from roadstead.images.service import build_optional_image_url
 from roadstead.listings.availability import require_available
 from roadstead.listings.schedule import count_trip_days, get_trip_due_time, get_trip_start
 from roadstead.listings.service import get_visible_listing, is_instant_bookable
@@ -39,10 +39,10 @@ def build_quoted_listing(listing: Listing, owner: User) -> QuotedListing:
         id=listing.id,
         title=listing.title,
         kind=listing.kind,
-        photo_url=build_image_url(listing.photo_ids[0]) if listing.photo_ids else None,
+        photo_url=build_optional_image_url(listing.cover_image_id),
         place_label=listing.place_label,
         rules=listing.rules,
-        rating_avg=listing.rating_key / 1000 if listing.rating_count else None,
+        rating_avg=listing.rating_avg,
         rating_count=listing.rating_count,
         owner_first_name=owner.first_name,
     )

@@ -6,10 +6,10 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from roadstead.bookings.access import get_booking_for_party
 from roadstead.bookings.actions import BookingAction, require_action
-from roadstead.bookings.notifications import format_date_range, format_local_date
 from roadstead.bookings.schemas import Receipt, TripTerms
 from roadstead.bookings.views import build_booked_listing, get_deposit_charge
 from roadstead.core.context import Context
+from roadstead.core.dates import format_date_range, format_local_date
 from roadstead.core.money import format_money
 from roadstead.models.user import User
 from roadstead.users.service import get_user

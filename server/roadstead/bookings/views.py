@@ -21,7 +21,7 @@ from roadstead.bookings.schemas import (
 )
 from roadstead.bookings.settlement import get_earning_time
 from roadstead.core.context import Context
-from roadstead.images.service import build_image_url
+from roadstead.images.service import build_optional_image_url
 from roadstead.models.booking import Booking, DepositState, RequestOutcome
 from roadstead.models.review import Review
 from roadstead.models.user import Role, User
@@ -38,7 +38,7 @@ def build_booked_listing(booking: Booking) -> BookedListing:
         id=booking.listing_id,
         title=booking.listing_title,
         kind=booking.listing_kind,
-        photo_url=build_image_url(booking.cover_image_id) if booking.cover_image_id else None,
+        photo_url=build_optional_image_url(booking.cover_image_id),
         place_label=booking.place_label,
     )
 

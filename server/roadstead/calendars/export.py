@@ -6,8 +6,9 @@ import icalendar
 from sqlalchemy import delete, select
 
 from roadstead.core.context import Context
+from roadstead.core.dates import ONE_DAY
 from roadstead.core.errors import NotFoundError
-from roadstead.listings.schedule import ONE_DAY, get_local_date
+from roadstead.listings.schedule import get_local_date
 from roadstead.models.calendar_feed import CalendarExport
 from roadstead.models.listing import Listing
 from roadstead.models.unavailability import Unavailability

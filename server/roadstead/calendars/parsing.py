@@ -12,13 +12,14 @@ import icalendar
 import recurring_ical_events
 from anyio import to_process
 
+from roadstead.core.dates import ONE_DAY
+
 MAX_CALENDAR_MEGABYTES = 2
 MAX_CALENDAR_BYTES = MAX_CALENDAR_MEGABYTES * 1024 * 1024
 TOO_LARGE_MESSAGE = f"That calendar is too large. The limit is {MAX_CALENDAR_MEGABYTES} MB."
 MAX_OCCURRENCES = 5000
 IMPORT_WINDOW = timedelta(days=3 * 365)
 PARSE_TIMEOUT_SECONDS = 10
-ONE_DAY = timedelta(days=1)
 
 # The first and the last blocked date.
 DateRange = tuple[date, date]

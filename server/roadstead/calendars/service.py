@@ -122,7 +122,10 @@ async def record_failure(
     feed.next_sync_at = context.now + SYNC_INTERVAL
     if is_stale(context, feed) and not feed.has_reported_staleness:
         feed.has_reported_staleness = True
-        body = f"{error} Its dates stay blocked on {listing.title}, and each booking needs your answer."
+        body = (
+            f"{error} Its dates stay blocked on {listing.title},"
+            " and each booking needs your answer."
+        )
         await notify_owner(context, listing, f"We can’t sync {feed.name}", body)
 
 

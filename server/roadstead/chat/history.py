@@ -12,7 +12,7 @@ from roadstead.chat.schemas import (
     MessagePageParameters,
 )
 from roadstead.core.context import Context
-from roadstead.images.service import build_image_url
+from roadstead.images.service import build_optional_image_url
 from roadstead.models.conversation import Message
 from roadstead.models.user import User
 
@@ -30,7 +30,7 @@ def build_chat_message(message: Message) -> ChatMessage:
         client_id=message.client_id,
         body=message.body,
         is_masked=message.is_masked,
-        image_url=build_image_url(message.image_id) if message.image_id else None,
+        image_url=build_optional_image_url(message.image_id),
         sent_at=message.sent_at,
         read_at=message.read_at,
     )

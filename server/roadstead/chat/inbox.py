@@ -25,12 +25,12 @@ from roadstead.chat.schemas import (
 from roadstead.core.context import Context
 from roadstead.core.pagination import fetch_page_by_time
 from roadstead.core.sql import inline_constant
-from roadstead.images.service import build_image_url
+from roadstead.images.service import build_optional_image_url
 from roadstead.models.booking import Booking
 from roadstead.models.conversation import Conversation, ConversationMember, Message
 from roadstead.models.listing import Listing, ListingState
 from roadstead.models.user import Role, User, UserBlock
-from roadstead.users.blocks import build_block_condition
+from roadstead.users.blocks import build_block_predicate
 from roadstead.users.schemas import build_public_user
 
 OtherMember = aliased(ConversationMember)
@@ -51,7 +51,7 @@ BLOCK_RESTRICTION = case(
         ),
         ChatRestriction.BLOCKED_BY_YOU,
     ),
-    (build_block_condition(ConversationMember.user_id, User.id), ChatRestriction.UNAVAILABLE),
+    (build_block_predicate(ConversationMember.user_id, User.id), ChatRestriction.UNAVAILABLE),
 )
 SELECT_SUMMARIES = (
     select(
@@ -61,7 +61,7 @@ SELECT_SUMMARIES = (
         User,
         Message,
         Booking,
-        OtherMember.read_sequence,
+        OtherMember,
         HAS_OPEN_TRIP,
         BLOCK_RESTRICTION,
     )
@@ -100,7 +100,7 @@ SELECT_UNREAD_COUNTS = (
 def build_conversation_listing(listing: Listing) -> ConversationListing:
     return ConversationListing(
         title=listing.title,
-        cover_url=build_image_url(listing.photo_ids[0]) if listing.photo_ids else None,
+        cover_url=build_optional_image_url(listing.cover_image_id),
         daily_price=listing.daily_price,
         currency=listing.currency,
         is_live=listing.state == ListingState.LIVE,
@@ -114,13 +114,14 @@ def build_summary(
     other_user: User,
     last_message: Message | None,
     booking: Booking | None,
-    other_read_sequence: int,
+    other_member: ConversationMember,
     has_open_trip: bool,
     restriction: ChatRestriction | None,
 ) -> ConversationSummary:
     other_role = Role.OWNER if other_user.id == conversation.owner_id else Role.RENTER
     if not can_receive_messages(other_user, has_open_trip):
         restriction = ChatRestriction.UNAVAILABLE
+    is_archived_by = {item.user_id: item.is_archived for item in (member, other_member)}
     return ConversationSummary(
         id=conversation.id,
         listing_id=conversation.listing_id,
@@ -132,9 +133,11 @@ def build_summary(
         other_user=build_public_user(other_user, other_role),
         last_message=build_chat_message(last_message) if last_message else None,
         last_message_at=member.last_message_at,
+        archived_by_renter=is_archived_by[conversation.renter_id],
+        archived_by_owner=is_archived_by[conversation.owner_id],
         is_archived=member.is_archived,
         unread_count=member.unread_count,
-        other_read_sequence=other_read_sequence,
+        other_read_sequence=other_member.read_sequence,
         masks_contacts=not has_open_trip,
         restriction=restriction,
     )

@@ -80,7 +80,9 @@ class ConversationSummary(ApiModel):
     other_user: PublicUser
     last_message: ChatMessage | None
     last_message_at: datetime | None
-    is_archived: bool
+    archived_by_renter: bool
+    archived_by_owner: bool
+    is_archived: bool = Field(description="By the caller.")
     unread_count: int
     other_read_sequence: int = Field(description="The other party has read up to this message.")
     masks_contacts: bool

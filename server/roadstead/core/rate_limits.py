@@ -1,6 +1,5 @@
 """Fixed-window counters in PostgreSQL, so that every process enforces the same limit."""
 
-import hmac
 import math
 from dataclasses import dataclass
 from datetime import timedelta
@@ -10,6 +9,7 @@ from sqlalchemy import text
 
 from roadstead.core.context import Context
 from roadstead.core.errors import RateLimitError
+from roadstead.core.signing import sign_text
 
 COUNT_ATTEMPT = text("""
     INSERT INTO rate_limit_counters AS counter (key, attempt_count, expires_at)
@@ -39,8 +39,7 @@ def describe_delay(seconds: int) -> str:
 async def check_rate_limit(context: Context, limit: RateLimit, subject: UUID | str) -> None:
     """Count one attempt by `subject`, even if the request fails later; 429 above `limit`."""
     # A keyed digest, because `subject` may be an e-mail or IP address.
-    secret_key = context.settings.secret_key.get_secret_value().encode()
-    key = hmac.digest(secret_key, f"{limit.name}:{subject}".encode(), "sha256")
+    key = sign_text(context.settings, f"{limit.name}:{subject}")
     parameters = {"key": key, "now": context.now, "expires_at": context.now + limit.window}
     async with context.runtime.autocommit_engine.connect() as connection:
         counter = (await connection.execute(COUNT_ATTEMPT, parameters)).one()

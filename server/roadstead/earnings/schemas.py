@@ -20,9 +20,11 @@ class PayoutInput(ApiModel):
 
 class PayoutSummary(ApiModel):
     id: UUID
+    owner_id: UUID
     amount: int
     currency: str
     state: PayoutState
+    provider_ref: str | None = Field(description="Null until the gateway has accepted the payout.")
     account_last_digits: str | None
     created_at: datetime
     settled_at: datetime | None

@@ -10,7 +10,7 @@ from sqlalchemy.orm import aliased
 from roadstead.core.context import Context
 from roadstead.core.pagination import PageParameters, fetch_page_by_time
 from roadstead.earnings.schemas import TripEarning, TripEarningPage, TripEarningStatus
-from roadstead.images.service import build_image_url
+from roadstead.images.service import build_optional_image_url
 from roadstead.models.booking import Booking, BookingState
 from roadstead.models.ledger import LedgerEntry, LedgerReason
 
@@ -39,7 +39,7 @@ def build_trip_earning(booking: Booking, entries: list[LedgerEntry], now: dateti
         id=booking.id,
         listing_title=booking.listing_title,
         listing_kind=booking.listing_kind,
-        photo_url=build_image_url(booking.cover_image_id) if booking.cover_image_id else None,
+        photo_url=build_optional_image_url(booking.cover_image_id),
         start_date=booking.start_date,
         end_date=booking.end_date,
         is_cancelled=booking.state == BookingState.CANCELLED,

@@ -16,7 +16,7 @@ from roadstead.models.user import User
 UNREFERENCED_IMAGE_LIFETIME = timedelta(hours=24)
 
 
-def build_unreferenced_condition() -> ColumnElement[bool]:
+def build_unreferenced_predicate() -> ColumnElement[bool]:
     """Read the foreign keys from the metadata, so that a new table's images are kept too."""
     listing_photos = select(func.unnest(Listing.photo_ids).label("image_id")).subquery()
     foreign_key_columns = [
@@ -34,7 +34,7 @@ async def delete_unreferenced_images(runtime: Runtime) -> None:
         # The statement reads every image row.
         await context.session.execute(text("SET LOCAL statement_timeout = 0"))
         is_old = Image.created_at <= context.now - UNREFERENCED_IMAGE_LIFETIME
-        await delete_images(context, is_old & build_unreferenced_condition())
+        await delete_images(context, is_old & build_unreferenced_predicate())
 
 
 async def delete_files_without_rows(runtime: Runtime) -> None:

@@ -37,6 +37,10 @@ def build_image_url(image_id: UUID) -> str:
     return f"{URL_PREFIX}{image_id}"
 
 
+def build_optional_image_url(image_id: UUID | None) -> str | None:
+    return build_image_url(image_id) if image_id else None
+
+
 async def store_image(
     context: Context, owner_id: UUID, file: BinaryIO, purpose: ImagePurpose
 ) -> Image:

@@ -85,20 +85,12 @@ def build_availability_predicate(
     return and_(*build_conditions(start_date, end_date, now).values())
 
 
-START_DATE = bindparam("trip_start_date", type_=Date)
-END_DATE = bindparam("trip_end_date", type_=Date)
-CURRENT_INSTANT = bindparam("current_instant", type_=DateTime(timezone=True))
-
-CONDITIONS = build_conditions(START_DATE, END_DATE, CURRENT_INSTANT)
-# Execute with the values of `build_availability_parameters`.
-IS_AVAILABLE = and_(*CONDITIONS.values())
+CONDITIONS = build_conditions(
+    bindparam("trip_start_date", type_=Date),
+    bindparam("trip_end_date", type_=Date),
+    bindparam("now", type_=DateTime(timezone=True)),
+)
 SELECT_CONDITIONS = select(*CONDITIONS.values()).where(Listing.id == bindparam("listing_id"))
-
-
-def build_availability_parameters(
-    start_date: date, end_date: date, now: datetime
-) -> dict[str, object]:
-    return {START_DATE.key: start_date, END_DATE.key: end_date, CURRENT_INSTANT.key: now}
 
 
 def describe_notice(hours: int) -> str:
@@ -129,10 +121,13 @@ async def require_available(
 ) -> None:
     """Raise the 409 or 422 of the first condition that a trip on these dates violates."""
     validate_trip_dates(start_date, end_date)
-    parameters = build_availability_parameters(start_date, end_date, context.now)
-    result = await context.session.execute(
-        SELECT_CONDITIONS, {**parameters, "listing_id": listing.id}
-    )
+    parameters = {
+        "listing_id": listing.id,
+        "trip_start_date": start_date,
+        "trip_end_date": end_date,
+        "now": context.now,
+    }
+    result = await context.session.execute(SELECT_CONDITIONS, parameters)
     for code, is_met in zip(CONDITIONS, result.one(), strict=True):
         if not is_met:
             raise build_availability_error(code, listing)

@@ -5,8 +5,9 @@ from datetime import date
 from sqlalchemy import delete, select
 
 from roadstead.core.context import Context
+from roadstead.core.dates import ONE_DAY
 from roadstead.core.errors import ConflictError, InvalidFieldError
-from roadstead.listings.schedule import ONE_DAY, get_local_date, validate_date_order
+from roadstead.listings.schedule import get_local_date, validate_date_order
 from roadstead.listings.service import publish_listing_change
 from roadstead.listings.trip_options import CALENDAR_LENGTH
 from roadstead.models.listing import Listing

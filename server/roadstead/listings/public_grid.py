@@ -16,12 +16,12 @@ def snap_to_grid(lat: float, lng: float) -> tuple[float, float]:
     """
     row_height = 180 / ROW_COUNT
     row_index = min(math.floor((lat + 90) / row_height), ROW_COUNT - 1)
-    centre_lat = (row_index + 0.5) * row_height - 90
+    center_lat = (row_index + 0.5) * row_height - 90
 
-    row_length_km = EARTH_CIRCUMFERENCE_KM * math.cos(math.radians(centre_lat))
+    row_length_km = EARTH_CIRCUMFERENCE_KM * math.cos(math.radians(center_lat))
     column_count = round(row_length_km / CELL_SIZE_KM)
     column_width = 360 / column_count
     column_index = math.floor((lng + 180) / column_width) % column_count
-    centre_lng = (column_index + 0.5) * column_width - 180
+    center_lng = (column_index + 0.5) * column_width - 180
 
-    return round(centre_lat, COORDINATE_DECIMALS), round(centre_lng, COORDINATE_DECIMALS)
+    return round(center_lat, COORDINATE_DECIMALS), round(center_lng, COORDINATE_DECIMALS)

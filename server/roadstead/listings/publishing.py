@@ -1,7 +1,7 @@
 """The state changes that an owner makes to a locked listing."""
 
+from roadstead.auth.dependencies import require_no_deletion_request
 from roadstead.core.context import Context
-from roadstead.core.errors import ConflictError
 from roadstead.listings.completeness import require_complete_listing
 from roadstead.listings.service import publish_listing_change, require_listing_state
 from roadstead.models.listing import Listing, ListingState
@@ -9,14 +9,6 @@ from roadstead.models.user import User
 
 UNSUBMITTED_STATES = (ListingState.DRAFT, ListingState.REJECTED)
 APPROVED_STATES = (ListingState.LIVE, ListingState.PAUSED)
-
-
-def require_no_deletion_request(owner: User) -> None:
-    if owner.deletion_requested_at:
-        raise ConflictError(
-            "deletion_requested",
-            "You asked us to delete your data. Withdraw that request in Profile first.",
-        )
 
 
 def send_to_review(context: Context, listing: Listing) -> None:

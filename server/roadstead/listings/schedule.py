@@ -9,7 +9,6 @@ from roadstead.models.listing import Listing
 MAX_TRIP_DAYS = 30
 MAX_DAYS_AHEAD = 365
 SAME_DAY_TRIP_DURATION = timedelta(hours=8)
-ONE_DAY = timedelta(days=1)
 # Bounds date arithmetic: asyncpg sends `date.min` and `date.max` to PostgreSQL as infinities.
 SUPPORTED_YEARS = range(2000, 3000)
 

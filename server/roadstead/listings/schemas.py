@@ -162,6 +162,8 @@ class BlockDates(ApiModel):
 
 
 class UnavailableRange(ApiModel):
+    id: UUID
+    listing_id: UUID
     start_date: date
     end_date: date
     reason: UnavailabilityReason

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_, update
 
 from roadstead.core.context import Context
 from roadstead.core.errors import ConflictError, NotFoundError
-from roadstead.models.listing import Listing, ListingState
+from roadstead.models.listing import ERASED_LISTING_TITLE, Listing, ListingState
 from roadstead.models.user import User
 from roadstead.realtime.schemas import ListingChanged
 from roadstead.realtime.service import publish_event
@@ -123,7 +123,7 @@ async def erase_listings_of_owner(context: Context, owner_id: UUID) -> None:
         .values(
             state=ListingState.PAUSED,
             deleted_at=context.now,
-            title="Former listing",
+            title=ERASED_LISTING_TITLE,
             description="",
             rules="",
             rejection_reason=None,

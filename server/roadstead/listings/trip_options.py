@@ -7,11 +7,11 @@ from datetime import date, datetime, timedelta
 from sqlalchemy import select
 
 from roadstead.core.context import Context
+from roadstead.core.dates import ONE_DAY
 from roadstead.core.schemas import ApiModel
 from roadstead.listings.schedule import (
     MAX_DAYS_AHEAD,
     MAX_TRIP_DAYS,
-    ONE_DAY,
     get_local_date,
     get_trip_start,
 )

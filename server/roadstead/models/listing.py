@@ -1,16 +1,18 @@
 from datetime import datetime, time
 from enum import StrEnum
-from typing import ClassVar
+from types import MappingProxyType
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Integer, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
-from sqlalchemy.types import UserDefinedType
 
+from roadstead.core.ratings import calculate_average_rating
 from roadstead.models.base import Entity
+from roadstead.models.cube import Cube
 
 DEFAULT_HANDOVER_TIME = time(10)
+ERASED_LISTING_TITLE = "Former listing"
 
 
 class ListingKind(StrEnum):
@@ -31,15 +33,6 @@ class Transmission(StrEnum):
     MANUAL = "manual"
 
 
-class Cube(UserDefinedType[str]):
-    """The point type of PostgreSQL's `cube` extension."""
-
-    cache_ok = True
-
-    def get_col_spec(self, **_options: object) -> str:
-        return "cube"
-
-
 class Listing(Entity):
     """In a draft, text that is not entered yet is empty and `daily_price` is 0."""
 
@@ -56,7 +49,7 @@ class Listing(Entity):
         Index(None, "photo_ids", postgresql_using="gin"),
     )
     # Reads the generated columns back after an UPDATE; an async session cannot load them lazily.
-    __mapper_args__: ClassVar = {"eager_defaults": True}
+    __mapper_args__ = MappingProxyType({"eager_defaults": True})
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     state: Mapped[ListingState] = mapped_column(default=ListingState.DRAFT)
@@ -130,3 +123,11 @@ class Listing(Entity):
     created_at: Mapped[datetime]
     submitted_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
+
+    @property
+    def cover_image_id(self) -> UUID | None:
+        return self.photo_ids[0] if self.photo_ids else None
+
+    @property
+    def rating_avg(self) -> float | None:
+        return calculate_average_rating(self.rating_sum, self.rating_count)

@@ -2,7 +2,7 @@ from sqlalchemy import Computed, Index, Integer, PrimaryKeyConstraint, Text, tex
 from sqlalchemy.orm import Mapped, mapped_column
 
 from roadstead.models.base import Base
-from roadstead.models.listing import Cube
+from roadstead.models.cube import Cube
 
 # Few names have this weight, so a partial index ranks those with a short prefix in a few pages.
 MAJOR_NAME_WEIGHT = 100_000

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from fastapi.responses import RedirectResponse
 
 from roadstead.auth.dependencies import SessionUser
@@ -65,6 +65,7 @@ async def update_notification_settings(
 
 
 @router.get("/open/{link:path}", include_in_schema=False)
-async def open_app_link(link: str) -> RedirectResponse:
+async def open_app_link(request: Request, link: str) -> RedirectResponse:
     """Mail clients strip links with a custom scheme, so mail links here."""
-    return RedirectResponse(APP_URL_PREFIX + link)
+    query = f"?{request.url.query}" if request.url.query else ""
+    return RedirectResponse(APP_URL_PREFIX + link + query)

@@ -27,7 +27,9 @@ FORCED_CLOSURE_DELAY = CLOSURE_DEADLINE - 2 * CLOSURE_JOB_PERIOD
 PAYOUT_RETRY_DELAY = timedelta(days=3)
 
 
-async def stop_new_business(context: Context, user_id: UUID, requested_at: datetime) -> None:
+async def close_listings_and_bookings(
+    context: Context, user_id: UUID, requested_at: datetime
+) -> None:
     await pause_listings_of_owner(context, user_id)
     await close_requests_of_user(context, user_id)
     for trip in await list_trips_ending_after(context, user_id, requested_at + LAST_TRIP_END):
@@ -39,12 +41,14 @@ async def stop_new_business(context: Context, user_id: UUID, requested_at: datet
 async def request_deletion(context: Context, user: User) -> None:
     if user.deletion_requested_at:
         return
-    await stop_new_business(context, user.id, context.now)
-    await lock_user(context, user.id)
+    await close_listings_and_bookings(context, user.id, context.now)
+    # Locking reloads the row, which a simultaneous request may have changed.
+    if (await lock_user(context, user.id)).deletion_requested_at:
+        return
     user.deletion_requested_at = context.now
     body = (
-        f"Your account closes within {CLOSURE_DEADLINE.days} days, and we pay out what you have earned first."
-        " Until it closes, you can undo this in the app."
+        f"Your account closes within {CLOSURE_DEADLINE.days} days, and we pay out what you have"
+        " earned first. Until it closes, you can undo this in the app."
     )
     content = NotificationContent(
         NotificationCategory.ACCOUNT, "We have your deletion request", body, "delete-data"
@@ -83,11 +87,10 @@ async def advance_deletion(context: Context, user_id: UUID) -> None:
         return
     await pay_out_remaining_balance(context, user_id)
     blockers = await list_blockers(context, user)
-    if context.now < user.deletion_requested_at + (
-        FORCED_CLOSURE_DELAY if blockers else UNDO_PERIOD
-    ):
+    closure_delay = FORCED_CLOSURE_DELAY if blockers else UNDO_PERIOD
+    if context.now < user.deletion_requested_at + closure_delay:
         return
-    await stop_new_business(context, user_id, user.deletion_requested_at)
+    await close_listings_and_bookings(context, user_id, user.deletion_requested_at)
     user.closed_at = user.closed_at or context.now
     await erase_personal_data(context, user)
     if not await list_blockers(context, user):

@@ -5,9 +5,10 @@ Each function can run again: the evidence of an unsettled booking waits for a la
 
 from uuid import UUID
 
-from sqlalchemy import Select, delete, or_, select, union_all, update
+from sqlalchemy import CompoundSelect, Select, delete, or_, select, union_all, update
 
 from roadstead.auth.sessions import revoke_all_sessions
+from roadstead.bookings.access import build_party_predicate
 from roadstead.bookings.closure import erase_booking_snapshots
 from roadstead.calendars.service import erase_calendars_of_owner
 from roadstead.chat.erasure import erase_messages
@@ -47,7 +48,7 @@ async def delete_account_rows(context: Context, user: User) -> None:
 
 async def erase_free_text(context: Context, user_id: UUID, kept_booking_ids: Select[UUID]) -> None:
     """Erase what the user wrote, and the reviews, reports and decisions written about them."""
-    is_party = or_(Booking.renter_id == user_id, Booking.owner_id == user_id)
+    is_party = build_party_predicate(user_id)
     settled_booking_ids = select(Booking.id).where(is_party).except_(kept_booking_ids)
     settled_dispute_ids = select(Dispute.id).where(Dispute.booking_id.in_(settled_booking_ids))
     for statement in (
@@ -69,7 +70,7 @@ async def erase_free_text(context: Context, user_id: UUID, kept_booking_ids: Sel
 
 
 async def erase_images(context: Context, user_id: UUID, kept_booking_ids: Select[UUID]) -> None:
-    evidence_ids = union_all(
+    evidence_ids: CompoundSelect[UUID | None] = union_all(
         select(InspectionPhoto.image_id).where(InspectionPhoto.booking_id.in_(kept_booking_ids)),
         select(DamageRecord.image_id).where(
             DamageRecord.booking_id.in_(kept_booking_ids), DamageRecord.image_id.is_not(None)

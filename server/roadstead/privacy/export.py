@@ -10,8 +10,9 @@ from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, or_, select
+from sqlalchemy import ColumnElement, Select, select
 
+from roadstead.bookings.access import build_party_predicate
 from roadstead.core.context import Context
 from roadstead.images.storage import get_image_path
 from roadstead.models.auth import UserSession
@@ -59,16 +60,12 @@ def select_rows(
 
 def build_statements(user_id: UUID) -> dict[str, Statement]:
     listing_ids = select(Listing.id).where(Listing.owner_id == user_id)
-    booking_ids = select(Booking.id).where(
-        or_(Booking.renter_id == user_id, Booking.owner_id == user_id)
-    )
+    booking_ids = select(Booking.id).where(build_party_predicate(user_id))
     conversation_ids = select(ConversationMember.conversation_id).where(
         ConversationMember.user_id == user_id
     )
     is_paid_request_to_user = (Booking.owner_id == user_id) & Booking.paid_at.is_not(None)
-    is_published_review_of_user = (Review.target_user_id == user_id) & Review.published_at.is_not(
-        None
-    )
+    is_received_review = (Review.target_user_id == user_id) & Review.published_at.is_not(None)
     return {
         "profile": select_rows(User, User.id == user_id),
         "licences": select_rows(Licence, Licence.user_id == user_id),
@@ -85,7 +82,7 @@ def build_statements(user_id: UUID) -> dict[str, Statement]:
         "disputes": select_rows(Dispute, Dispute.booking_id.in_(booking_ids)),
         "disputeStatements": select_rows(DisputeStatement, DisputeStatement.author_id == user_id),
         "reviewsWritten": select_rows(Review, Review.author_id == user_id),
-        "reviewsReceived": select_rows(Review, is_published_review_of_user),
+        "reviewsReceived": select_rows(Review, is_received_review),
         "messages": select_rows(Message, Message.conversation_id.in_(conversation_ids)).order_by(
             Message.conversation_id, Message.sequence
         ),

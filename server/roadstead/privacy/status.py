@@ -15,12 +15,12 @@ from sqlalchemy import (
     select,
 )
 
+from roadstead.bookings.access import build_party_predicate, build_unsettled_predicate
 from roadstead.bookings.closure import list_open_bookings, list_trips_ending_after
-from roadstead.bookings.deadlines import REPORT_WINDOW
 from roadstead.bookings.pricing import calculate_cancellation
 from roadstead.core.context import Context
 from roadstead.earnings.balances import list_balances
-from roadstead.models.booking import Booking, BookingState
+from roadstead.models.booking import Booking, BookingState, DepositState
 from roadstead.models.ledger import LedgerMonth
 from roadstead.models.listing import Listing, ListingState
 from roadstead.models.payout import Payout, PayoutState
@@ -33,6 +33,9 @@ LAST_TRIP_END = timedelta(days=25)
 CLOSURE_DEADLINE = timedelta(days=30)
 
 IS_DELETION_PENDING = User.deletion_requested_at.is_not(None) & User.erased_at.is_(None)
+IS_IN_DISPUTE = or_(
+    Booking.state == BookingState.DISPUTED, Booking.deposit_state == DepositState.AWARDED
+)
 
 
 UserId = SQLColumnExpression[UUID] | UUID
@@ -40,11 +43,7 @@ Instant = ColumnElement[datetime] | datetime
 
 
 def select_unsettled_booking_ids(user_id: UserId, now: Instant) -> Select[UUID]:
-    """Select the user's bookings that are open, or on which a problem can still be reported."""
-    return select(Booking.id).where(
-        or_(Booking.renter_id == user_id, Booking.owner_id == user_id),
-        or_(Booking.ended_at.is_(None), Booking.completed_at >= now - REPORT_WINDOW),
-    )
+    return select(Booking.id).where(build_party_predicate(user_id), build_unsettled_predicate(now))
 
 
 async def list_owed_amounts(context: Context, user_id: UUID) -> list[OwedAmount]:
@@ -58,6 +57,7 @@ async def list_owed_amounts(context: Context, user_id: UUID) -> list[OwedAmount]
 def build_blocker_conditions(now: Instant) -> dict[ClosureBlocker, ColumnElement[bool]]:
     """Return the SQL condition on `User` under which each blocker applies."""
     bookings = select_unsettled_booking_ids(User.id, now)
+    is_accepted = Booking.state != BookingState.REQUESTED
     is_owed = (
         select(LedgerMonth.currency)
         .where(LedgerMonth.owner_id == User.id)
@@ -66,12 +66,8 @@ def build_blocker_conditions(now: Instant) -> dict[ClosureBlocker, ColumnElement
         .exists()
     )
     return {
-        ClosureBlocker.OPEN_DISPUTE: bookings.where(
-            Booking.state == BookingState.DISPUTED
-        ).exists(),
-        ClosureBlocker.OPEN_TRIP: bookings.where(
-            Booking.state.not_in([BookingState.DISPUTED, BookingState.REQUESTED])
-        ).exists(),
+        ClosureBlocker.OPEN_DISPUTE: bookings.where(IS_IN_DISPUTE).exists(),
+        ClosureBlocker.OPEN_TRIP: bookings.where(~IS_IN_DISPUTE, is_accepted).exists(),
         ClosureBlocker.PENDING_PAYOUT: exists().where(
             Payout.owner_id == User.id, Payout.state == PayoutState.PENDING
         ),

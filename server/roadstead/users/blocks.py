@@ -15,7 +15,7 @@ from roadstead.users.service import get_user
 UserId = SQLColumnExpression[UUID] | UUID
 
 
-def build_block_condition(first_id: UserId, second_id: UserId) -> ColumnElement[bool]:
+def build_block_predicate(first_id: UserId, second_id: UserId) -> ColumnElement[bool]:
     """Build the SQL condition that either user has blocked the other."""
     return exists().where(
         ((UserBlock.blocker_id == first_id) & (UserBlock.blocked_id == second_id))
@@ -23,7 +23,7 @@ def build_block_condition(first_id: UserId, second_id: UserId) -> ColumnElement[
     )
 
 
-SELECT_IS_BLOCKED = select(build_block_condition(bindparam("first_id"), bindparam("second_id")))
+SELECT_IS_BLOCKED = select(build_block_predicate(bindparam("first_id"), bindparam("second_id")))
 
 
 async def require_not_blocked(context: Context, first_id: UUID, second_id: UUID) -> None:

@@ -6,8 +6,9 @@ from pydantic import AfterValidator, Field
 
 from roadstead.auth.addresses import Phone, SignInAddress
 from roadstead.core.pagination import Page
+from roadstead.core.ratings import calculate_average_rating
 from roadstead.core.schemas import ApiModel, limit_text
-from roadstead.images.service import build_image_url
+from roadstead.images.service import build_optional_image_url
 from roadstead.models.user import LicenceStatus, Role, User
 
 
@@ -33,8 +34,8 @@ def build_public_user(user: User, role: Role) -> PublicUser:
     return PublicUser(
         id=user.id,
         first_name=user.first_name,
-        avatar_url=build_image_url(user.avatar_image_id) if user.avatar_image_id else None,
-        rating_avg=round(rating_sum / rating_count, 2) if rating_count else None,
+        avatar_url=build_optional_image_url(user.avatar_image_id),
+        rating_avg=calculate_average_rating(rating_sum, rating_count),
         rating_count=rating_count,
         trip_count=user.owner_trip_count if role == Role.OWNER else user.renter_trip_count,
         licence_status=user.licence_status,
@@ -90,12 +91,8 @@ class ProfileUpdate(ApiModel):
     push_token: Annotated[str, limit_text(1000)] | None = None
 
 
-def normalize_code(text: str) -> str:
-    return "".join(text.split())
-
-
 class SignInRequest(SignInAddress):
-    code: Annotated[str, limit_text(20), AfterValidator(normalize_code)]
+    code: Annotated[str, limit_text(20)]
 
 
 class SignInResult(ApiModel):

@@ -81,8 +81,9 @@ async def test_erasing_snapshots_keeps_amounts(server):
     assert trip["total"] == 16500
 
 
-async def test_erasing_snapshots_keeps_payment_method_of_open_booking_only(server):
+async def test_erasing_snapshots_keeps_payment_method_of_unsettled_booking_only(server):
     ended = await finish_trip(server)
+    await server.advance_clock(hours=24)
     upcoming = await create_confirmed_booking(
         server, renter=ended.renter, start_date="2027-04-01", end_date="2027-04-02"
     )

@@ -4,6 +4,7 @@ from datetime import date, timedelta
 from sqlalchemy import update
 
 from dev.gateway import Fault
+from roadstead.listings.moderation import unlist_listing
 from roadstead.models.listing import Listing
 from roadstead.models.user import User
 from tests.factories.bookings import (
@@ -218,3 +219,25 @@ async def test_same_day_request_cannot_be_accepted_after_start(server):
 
     assert (await booking.fetch())["expiresAt"] == "2027-03-01T15:00:00Z"
     assert (await booking.accept()).status_code == 409
+
+
+async def test_accept_keeps_request_that_overlaps_only_a_block(server):
+    first, second = await create_requests(
+        server, ("2027-07-10", "2027-07-12"), ("2027-08-10", "2027-08-12")
+    )
+    await block_dates(server, first.listing, date(2027, 8, 10), date(2027, 8, 10))
+
+    await first.accept()
+
+    assert (await second.fetch())["state"] == "requested"
+
+
+async def test_unlisted_listing_accepts_no_request_until_it_is_approved_again(server):
+    booking = await create_requested_booking(server)
+    async with server.runtime.begin() as context:
+        await unlist_listing(context, booking.listing.id, "The brakes are unsafe.")
+    (await booking.owner.client.post(f"/listings/{booking.listing.id}/submit")).raise_for_status()
+
+    response = await booking.accept()
+
+    assert (response.status_code, response.json()["code"]) == (409, "listing_unavailable")

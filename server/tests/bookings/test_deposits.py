@@ -157,3 +157,22 @@ async def test_dispute_keeps_hold_renewed(server):
     await advance_days(server, 8)
 
     assert get_held_amount(server, booking) == 20000
+
+
+async def test_card_can_be_replaced_when_the_hold_lapses_between_start_and_check_in(server):
+    # The first hold lapses on 8 March at 12:00 UTC, 21 hours after the start.
+    booking = await create_confirmed_booking(server, start_date="2027-03-07")
+    server.gateway.decline_booking(booking.id)
+    await move_clock_to(server, booking.starts_at + timedelta(hours=22))
+
+    response = await replace_card(booking, CARD)
+
+    assert "check_in" in response.raise_for_status().json()["allowedActions"]
+
+
+async def test_declined_hold_is_reported_in_the_trips_category(server):
+    booking = await create_booking_with_declined_deposit(server)
+
+    latest, *_ = (await booking.renter.client.get("/notifications")).json()["items"]
+
+    assert latest["category"] == "trips"

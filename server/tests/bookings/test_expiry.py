@@ -1,8 +1,10 @@
 import asyncio
+from datetime import timedelta
 
 import pytest
 
 from dev.gateway import Fault
+from roadstead.bookings.jobs import JOBS
 from tests.factories.bookings import (
     create_requested_booking,
     create_unpaid_booking,
@@ -68,3 +70,13 @@ async def test_owner_is_reminded_once_4_hours_before_expiry(server, seconds, rem
 
     titles = await list_notification_titles(server, booking.owner)
     assert titles.count("Sofia is still waiting") == reminder_count
+
+
+async def test_owner_is_not_reminded_of_a_request_past_its_deadline(server):
+    booking = await create_requested_booking(server)
+    server.clock.advance(timedelta(hours=24))
+
+    (reminder_job,) = (job for job in JOBS if job.name == "remind_owners")
+    await reminder_job.run(server.runtime)
+
+    assert await list_notification_titles(server, booking.owner) == ["Sofia wants to book"]

@@ -115,3 +115,11 @@ async def test_quote_holds_no_exact_address(server):
     response = await request_quote(await create_renter(server), listing)
 
     assert "Biscayne" not in response.text
+
+
+async def test_quote_rounds_the_rating_as_the_listing_does(server):
+    listing = await create_listing(server, await create_user(server), rating_sum=14, rating_count=3)
+
+    response = await request_quote(await create_renter(server), listing)
+
+    assert response.json()["listing"]["ratingAvg"] == 4.67

@@ -195,3 +195,12 @@ async def test_history_pages_by_sequence(server, chat, query, expected_sequences
 
     assert [item["sequence"] for item in page["items"]] == expected_sequences
     assert page["nextCursor"] == expected_cursor
+
+
+async def test_conversation_names_the_party_that_archived_it(server):
+    conversation = await create_conversation(server)
+    await conversation.renter.client.patch(conversation.url, json={"isArchived": True})
+
+    summary = (await conversation.renter.client.get(conversation.url)).json()
+
+    assert (summary["archivedByRenter"], summary["archivedByOwner"]) == (True, False)

@@ -1,3 +1,7 @@
+from unittest.mock import AsyncMock
+
+from asyncpg import InternalClientError
+from asyncpg.transaction import Transaction
 from sqlalchemy import func, select, text
 
 
@@ -16,3 +20,12 @@ async def test_database_probes_a_silent_connection_after_30_seconds(server):
     statement = text("SELECT reset_val FROM pg_settings WHERE name = 'tcp_keepalives_idle'")
 
     assert await server.fetch_one(statement) == "30"
+
+
+async def test_commit_during_a_database_shutdown_is_a_503(server, monkeypatch):
+    # asyncpg raises this between PostgreSQL's shutdown message and the socket's closure.
+    monkeypatch.setattr(Transaction, "commit", AsyncMock(side_effect=InternalClientError))
+
+    response = await server.client.get("/ready")
+
+    assert (response.status_code, response.json()["code"]) == (503, "unavailable")

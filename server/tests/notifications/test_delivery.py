@@ -56,3 +56,9 @@ async def test_undeliverable_mail_leaves_the_outbox_after_three_days(server):
     await server.advance_clock(days=3)
 
     assert await server.fetch_all(select(OutboxTask)) == []
+
+
+async def test_mail_link_keeps_its_query(server):
+    response = await server.client.get("/open/listings/42?startDate=2027-03-10")
+
+    assert response.headers["Location"] == "roadstead://listings/42?startDate=2027-03-10"

@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import func, select, text
 
+from dev.gateway import Fault
 from roadstead.models.base import Base
 from roadstead.models.dispute import DisputeStatement
 from roadstead.models.image import Image
@@ -208,3 +209,31 @@ async def test_evidence_is_erased_once_the_dispute_is_decided(server):
     await server.advance_clock(hours=1)
 
     assert await list_image_ids(server, booking.renter) == []
+
+
+async def decide_with_uncollected_award(server, booking):
+    """Refund the whole subtotal and award 150.00, of which the card declines each capture."""
+    server.gateway.inject_fault("capture", Fault.REFUSE, count=1000)
+    await decide_case(server, booking, refund_subtotal=15000, deposit_award=15000)
+
+
+async def test_award_is_collected_from_a_renter_whose_account_has_closed(server):
+    booking = await create_disputed_booking(server)
+    await close_account(server, booking.renter)
+    await decide_with_uncollected_award(server, booking)
+    await server.advance_clock(hours=1)
+    server.gateway.clear_faults()
+
+    await server.advance_clock(hours=12)
+
+    assert (await booking.fetch(booking.owner))["depositState"] == "captured"
+
+
+async def test_closed_owner_stays_on_record_while_an_award_is_uncollected(server):
+    booking = await create_disputed_booking(server)
+    await close_account(server, booking.owner)
+    await decide_with_uncollected_award(server, booking)
+
+    await server.advance_clock(hours=1)
+
+    assert (await load_user(server, booking.owner)).erased_at is None

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import date, timedelta
 
 from sqlalchemy import select
@@ -8,6 +9,7 @@ from tests.factories.bookings import (
     create_renter,
     create_requested_booking,
     get_gateway_amounts,
+    list_notification_titles,
     post_booking,
 )
 from tests.factories.earnings import create_earning
@@ -130,3 +132,11 @@ async def test_withdrawn_request_closes_nothing(server):
     await server.advance_clock(days=31)
 
     assert (await user.client.get("/me")).json()["deletionRequestedAt"] is None
+
+
+async def test_simultaneous_requests_notify_once(server):
+    user = await create_user(server)
+
+    await asyncio.gather(*(request_deletion(user) for _ in range(5)))
+
+    assert await list_notification_titles(server, user) == ["We have your deletion request"]

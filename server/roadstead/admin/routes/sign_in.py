@@ -64,7 +64,7 @@ async def create_admin_session(
     code: Annotated[str, Form()] = "",
 ) -> Response:
     try:
-        await consume_code(context, email, "".join(code.split()))
+        await consume_code(context, email, code)
     except InvalidFieldError as error:
         return render_page(
             request, "sign_in_code.html", status_code=422, email=email, error=error.message

@@ -1,6 +1,6 @@
 import { toast } from 'sonner-native';
 
-import { ConfirmSheet } from '@/components/ui';
+import { Confirmation, Notice } from '@/components/ui';
 import { myListingsStrings as strings } from '@/constants/strings/myListings';
 import { useListingPause } from '@/hooks/useListingPause';
 import { toApiError } from '@/services/api/errors';
@@ -11,12 +11,12 @@ import { getListingTitle } from './OwnedListingRow';
 
 const CONFLICT_STATUS = 409;
 
-interface DeleteListingSheetProps {
+interface ListingDeletionProps {
   listing: OwnedListing;
   onClose: () => void;
 }
 
-export function DeleteListingSheet({ listing, onClose }: DeleteListingSheetProps) {
+export function ListingDeletion({ listing, onClose }: ListingDeletionProps) {
   const [deleteListing, deletion] = useDeleteListingMutation();
   const { isToggling, togglePause } = useListingPause(listing);
   const error = deletion.error ? toApiError(deletion.error) : null;
@@ -38,11 +38,9 @@ export function DeleteListingSheet({ listing, onClose }: DeleteListingSheetProps
   }
 
   return (
-    <ConfirmSheet
-      isOpen
-      title={isRefused ? strings.deleteRefusedTitle : strings.deleteTitle}
+    <Confirmation
       message={isRefused ? undefined : describeDeletion(getListingTitle(listing))}
-      error={error?.message}
+      error={isRefused ? undefined : error?.message}
       confirmLabel={offersPause ? strings.pauseInstead : strings.delete}
       cancelLabel={strings.keep}
       isDestructive={!offersPause}
@@ -50,6 +48,10 @@ export function DeleteListingSheet({ listing, onClose }: DeleteListingSheetProps
       loading={deletion.isLoading || isToggling}
       onConfirm={offersPause ? pauseListing : confirmDeletion}
       onClose={onClose}
-    />
+    >
+      {isRefused && (
+        <Notice tone="error" title={strings.deleteRefusedTitle} message={error.message} />
+      )}
+    </Confirmation>
   );
 }

@@ -1,0 +1,23 @@
+import { View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/spacing';
+import { createThemedStyles } from '@/providers/ThemeProvider';
+
+/** The bar at the bottom of a screen, padded to stay clear of the home indicator. */
+export function BottomBar(props: Omit<ViewProps, 'style'>) {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  return <View style={[styles.bar, { paddingBottom }]} {...props} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,3 +1,0 @@
-from roadstead.core.jobs import Job
-
-JOBS: list[Job] = []
