@@ -55,7 +55,7 @@ export const darkColors: ThemeColors = {
   divider: '#2A465E',
   fieldBorder: '#7F93A6',
   skeleton: '#26445D',
-  avatar: '#040F19',
+  avatar: '#0A1D2E',
   overlay: 'rgba(4, 13, 21, 0.66)',
 
   header: '#081826',
@@ -76,7 +76,7 @@ export const darkColors: ThemeColors = {
   onAccent: '#1A2B4C',
   accentText: '#E6C757',
   accentIcon: '#D4AF37',
-  accentTint: '#343D38',
+  accentTint: '#23425B',
 
   selected: '#33648F',
   onSelected: '#FFFFFF',
@@ -85,7 +85,7 @@ export const darkColors: ThemeColors = {
 
   successFill: '#184A3A',
   successText: '#9BE5BB',
-  waitingFill: '#45432C',
+  waitingFill: '#4B3F1C',
   waitingText: '#F0D983',
   infoFill: '#1F4668',
   infoText: '#B5D8F5',

@@ -55,7 +55,9 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const labelColor = LABEL_COLORS[variant];
+  // A faded fill would leave its label unreadable, so a disabled one turns grey instead.
+  const hasDisabledFill = disabled && (variant === 'primary' || variant === 'danger');
+  const labelColor = hasDisabledFill ? 'textSecondary' : LABEL_COLORS[variant];
 
   function handlePress() {
     if (haptic) void impactAsync(ImpactFeedbackStyle.Medium);
@@ -73,11 +75,11 @@ export function Button({
         styles[size],
         styles[variant],
         fill && styles.fill,
-        disabled && styles.disabled,
+        disabled && (hasDisabledFill ? styles.disabledFill : styles.disabled),
         style,
       ]}
     >
-      {variant === 'primary' && <GoldGradient borderRadius={radius.button} />}
+      {variant === 'primary' && !disabled && <GoldGradient borderRadius={radius.button} />}
       {loading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {!loading && icon && <Icon name={icon} size={19} color={labelColor} />}
       <Text
@@ -112,4 +114,5 @@ const useStyles = createThemedStyles((colors) => ({
   danger: { backgroundColor: colors.error },
   fill: { flex: 1 },
   disabled: { opacity: 0.45 },
+  disabledFill: { backgroundColor: colors.neutralFill },
 }));
