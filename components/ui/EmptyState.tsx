@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.xxl,
+    paddingVertical: spacing.xl,
   },
   message: { maxWidth: 270 },
   action: { minWidth: 200, marginTop: spacing.sm },

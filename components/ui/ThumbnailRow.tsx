@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius } from '@/constants/radius';
 import { createThemedStyles } from '@/providers/ThemeProvider';
@@ -8,6 +8,9 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
+
+/** Below this width, the regular thumbnail shrinks to leave room for the text. */
+const NARROW_WINDOW_WIDTH = 360;
 
 interface ThumbnailRowProps extends PropsWithChildren {
   imageUrl: string | null | undefined;
@@ -26,9 +29,12 @@ export function ThumbnailRow({
   children,
 }: ThumbnailRowProps) {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <Row gap="md">
-      <View style={[styles.thumbnail, styles[size]]}>
+      <View
+        style={[styles.thumbnail, styles[size], isNarrow && size === 'regular' && styles.narrow]}
+      >
         {imageUrl ? (
           <RemoteImage url={imageUrl} style={StyleSheet.absoluteFill} />
         ) : (
@@ -59,6 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.neutralFill,
   },
   regular: { width: 88, height: 72, borderRadius: radius.photo },
+  narrow: { width: 64, height: 64 },
   small: { width: 56, height: 48, borderRadius: radius.field },
   details: { flex: 1, gap: 2 },
 }));

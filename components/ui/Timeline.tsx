@@ -41,14 +41,20 @@ export function Timeline({ items }: { items: readonly TimelineItem[] }) {
               {!isLast && <View style={styles.connector} />}
             </View>
             <Column fill gap="none" style={!isLast && styles.spacer}>
-              <Text variant="smallStrong">{title}</Text>
+              <Row justify="between" style={styles.titleRow}>
+                <Text variant="smallStrong">{title}</Text>
+                {value ? (
+                  <Text variant="smallStrong" style={styles.value}>
+                    {value}
+                  </Text>
+                ) : null}
+              </Row>
               {description ? (
                 <Text variant="caption" color="textSecondary">
                   {description}
                 </Text>
               ) : null}
             </Column>
-            {value ? <Text variant="smallStrong">{value}</Text> : null}
           </Row>
         );
       })}
@@ -60,5 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
   item: { alignItems: 'stretch' },
   track: { alignItems: 'center' },
   connector: { flex: 1, width: 2, backgroundColor: colors.divider },
+  titleRow: { alignItems: 'flex-start' },
+  value: { flexShrink: 0 },
   spacer: { paddingBottom: spacing.md },
 }));

@@ -12,7 +12,7 @@ export const commonStrings = {
   loading: 'Loading',
   loadFailedTitle: 'We couldn’t load this',
   loadMoreFailed: 'We couldn’t load more.',
-  offlineBanner: 'You’re offline. Some things may be out of date.',
+  offlineBanner: 'You’re offline. This may be out of date.',
   offlineTitle: 'You’re offline',
   offlineMessage: 'Check your connection, then try again.',
 
