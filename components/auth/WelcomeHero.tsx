@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import logoImage from '@/assets/splash-icon.png';
 import welcomeImage from '@/assets/welcome.jpg';
@@ -12,33 +12,44 @@ import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 
 const NAVY = lightColors.header;
 
-// Opaque over the picture's top edge, dense behind the text, and clear below it.
-const SCRIM_COLORS = [NAVY, NAVY, `${NAVY}D9`, `${NAVY}00`] as const;
-const SCRIM_STOPS = [0, 0.36, 0.74, 1] as const;
+/** Below this height, the logo sits beside the name so that the text stays above the boat. */
+const SHORT_WINDOW_HEIGHT = 740;
+
+// Dense behind the text, and clear below it.
+const SCRIM_COLORS = [NAVY, `${NAVY}D1`, `${NAVY}00`] as const;
+const SCRIM_STOPS = [0, 0.7, 1] as const;
 
 export function WelcomeHero() {
-  const paddingTop = useHeaderTopPadding() + spacing.sm;
+  const paddingTop = useHeaderTopPadding();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <View style={styles.hero}>
       <Image
         source={welcomeImage}
         accessibilityLabel=""
-        style={[StyleSheet.absoluteFill, { top: paddingTop + spacing.lg }]}
+        contentPosition="bottom"
+        style={StyleSheet.absoluteFill}
       />
       <LinearGradient
         colors={SCRIM_COLORS}
         locations={SCRIM_STOPS}
-        style={[styles.scrim, { paddingTop }]}
+        style={[styles.scrim, { paddingTop, paddingBottom: isShort ? spacing.xxl : 72 }]}
       >
-        <Image source={logoImage} accessibilityLabel="" style={styles.logo} />
-        <Text
-          role="heading"
-          variant="display"
-          color="onHeader"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          {appStrings.name}
-        </Text>
+        <View style={isShort ? styles.inlineBrand : styles.stackedBrand}>
+          <Image
+            source={logoImage}
+            accessibilityLabel=""
+            style={isShort ? styles.smallLogo : styles.logo}
+          />
+          <Text
+            role="heading"
+            variant="display"
+            color="onHeader"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {appStrings.name}
+          </Text>
+        </View>
         <Text color="accent" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {appStrings.tagline}
         </Text>
@@ -49,6 +60,9 @@ export function WelcomeHero() {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, minHeight: 280, backgroundColor: NAVY },
-  scrim: { alignItems: 'center', paddingHorizontal: spacing.gutter, paddingBottom: 64 },
+  scrim: { alignItems: 'center', paddingHorizontal: spacing.gutter },
+  stackedBrand: { alignItems: 'center', paddingTop: spacing.lg },
+  inlineBrand: { flexDirection: 'row', alignItems: 'center' },
   logo: { width: 60, height: 60 },
+  smallLogo: { width: 48, height: 48 },
 });
