@@ -1,4 +1,5 @@
 from datetime import date
+from unittest.mock import ANY
 
 import pytest
 
@@ -25,7 +26,13 @@ async def test_renter_sees_a_block(server, owner):
 
     response = await renter.client.get(f"/listings/{listing.id}/unavailability")
     assert response.json()["items"] == [
-        {"startDate": "2027-07-10", "endDate": "2027-07-10", "reason": "owner_block"}
+        {
+            "id": ANY,
+            "listingId": str(listing.id),
+            "startDate": "2027-07-10",
+            "endDate": "2027-07-10",
+            "reason": "owner_block",
+        }
     ]
 
 
