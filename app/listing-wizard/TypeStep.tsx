@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 
 import { TipList } from '@/components/listing-wizard/TipList';
 import { WizardForm } from '@/components/listing-wizard/WizardForm';
-import { OptionList } from '@/components/ui';
+import { OptionList, type Option } from '@/components/ui';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
 import type { ListingWizard } from '@/hooks/useListingWizard';
 import { useWizardStep } from '@/hooks/useWizardStep';
