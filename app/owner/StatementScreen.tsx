@@ -27,7 +27,7 @@ export function StatementScreen() {
       footer={
         hasStatements && (
           <Button
-            icon="export-variant"
+            icon="share-variant-outline"
             label={strings.share}
             loading={isDownloading}
             disabled={isOffline}

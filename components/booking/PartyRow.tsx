@@ -11,7 +11,7 @@ import type { BookingSummary, LicenceStatus } from '@/services/api/generated';
 function LicenceMark({ status }: { status: LicenceStatus }) {
   const isApproved = status === 'approved';
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.licenceMark}>
       <Icon
         name={isApproved ? 'check-decagram' : 'card-account-details-outline'}
         size={14}
@@ -62,5 +62,6 @@ export function PartyRow({ booking: { otherParty, role }, fullName, right }: Par
 
 const styles = StyleSheet.create({
   profile: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  licenceMark: { flexShrink: 1 },
   facts: { rowGap: 0 },
 });

@@ -61,16 +61,19 @@ function ChatMenuSheet({ conversation, onClose }: ChatMenuSheetProps) {
       ) : (
         <View>
           <MenuRow
+            hasChevron={false}
             icon="account-outline"
             label={chatStrings.viewProfile}
             onPress={() => closeAndRun(() => navigation.navigate('UserProfile', { userId }))}
           />
           <MenuRow
+            hasChevron={false}
             {...getArchiveAction(conversation.isArchived)}
             onPress={() => closeAndRun(() => toggleArchived(conversation))}
           />
           {conversation.restriction !== 'blocked_by_you' && (
             <MenuRow
+              hasChevron={false}
               isDestructive
               icon="account-cancel-outline"
               label={chatStrings.block(firstName)}
@@ -78,6 +81,7 @@ function ChatMenuSheet({ conversation, onClose }: ChatMenuSheetProps) {
             />
           )}
           <MenuRow
+            hasChevron={false}
             isDestructive
             icon="flag-outline"
             label={chatStrings.report(firstName)}

@@ -7,7 +7,7 @@ import { MAX_FONT_SCALE, textVariants } from '@/constants/typography';
 import { useComposer } from '@/hooks/useComposer';
 import { createThemedStyles, useTheme } from '@/providers/ThemeProvider';
 
-const MAX_INPUT_HEIGHT = 132;
+const MAX_INPUT_HEIGHT = 126;
 
 export function Composer({ conversationId }: { conversationId: string }) {
   const styles = useStyles();
@@ -45,7 +45,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
         </View>
         <IconButton
           icon="send"
-          variant="accent"
+          variant={canSend ? 'accent' : 'tinted'}
           label={chatStrings.send}
           disabled={!canSend}
           onPress={sendText}
@@ -71,11 +71,13 @@ const useStyles = createThemedStyles((colors) => ({
     ...textVariants.body,
     flex: 1,
     minWidth: 0,
-    minHeight: MIN_TOUCH_TARGET,
+    minHeight: MIN_TOUCH_TARGET - 2 * spacing.xs,
     maxHeight: MAX_INPUT_HEIGHT,
+    // Unlike padding, the margin keeps scrolled lines off the border.
+    marginVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingTop: 11,
-    paddingBottom: 11,
+    paddingTop: 7,
+    paddingBottom: 7,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -50,6 +50,7 @@ export function ListingMenuSheet({ listing, onClose }: ListingMenuSheetProps) {
         <Column gap="none">
           {links.map(({ screen, icon, label }) => (
             <MenuRow
+              hasChevron={false}
               key={screen}
               icon={icon}
               label={label}
@@ -60,6 +61,7 @@ export function ListingMenuSheet({ listing, onClose }: ListingMenuSheetProps) {
             />
           ))}
           <MenuRow
+            hasChevron={false}
             isDestructive
             icon="trash-can-outline"
             label={strings.delete}

@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xl,
   },
-  message: { maxWidth: 270 },
+  message: { maxWidth: 256 },
   action: { minWidth: 200, marginTop: spacing.sm },
 });
