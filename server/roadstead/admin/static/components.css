@@ -43,6 +43,10 @@
   white-space: nowrap;
 }
 
+a + .badge {
+  margin-left: 6px;
+}
+
 .notice {
   display: flex;
   gap: 8px;

@@ -98,6 +98,7 @@ textarea {
 
 [aria-invalid] {
   border-color: var(--error);
+  outline-color: var(--error);
 }
 
 .field-error {

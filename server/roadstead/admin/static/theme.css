@@ -73,12 +73,12 @@
     --text-muted: #aab6c3;
     --link: #9cc8ee;
     --accent: #d4af37;
-    --accent-tint: #34402f;
+    --accent-tint: #23425b;
     --divider: #28465f;
     --success: #8fdcae;
     --success-fill: #17432f;
     --waiting: #ecd27c;
-    --waiting-fill: #453c17;
+    --waiting-fill: #4b3f1c;
     --info: #a9d0f2;
     --info-fill: #1c4365;
     --neutral: #d3dae1;
