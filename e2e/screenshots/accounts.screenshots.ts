@@ -1,4 +1,5 @@
 import { completeProfileSetup, requestCode } from '../support/accounts';
+import { submitBackOfficeForm } from '../support/admin';
 import { LICENCE_PATH } from '../support/api';
 import { chooseFiles, setOffline } from '../support/device';
 import { API_URL } from '../support/environment';
@@ -69,6 +70,14 @@ test('Profile with a long name, and Edit profile', async ({ openApp, createUser 
 
   await page.getByRole('button', { name: 'Edit profile' }).click();
   await captureScreen(page, 'accounts/edit-profile');
+});
+
+test('Profile of a suspended member', async ({ openApp, createUser }) => {
+  const user = await createUser();
+  await submitBackOfficeForm(`/users/${user.id}/suspend`, { reason: 'Asked to be paid in cash.' });
+  const page = await openApp(user, '/profile');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'accounts/profile-suspended');
 });
 
 test('Licences', async ({ openApp, signInAs }) => {

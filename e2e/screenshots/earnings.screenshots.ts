@@ -1,4 +1,3 @@
-import { setOffline } from '../support/device';
 import { createOwnerWithEarning, linkPayoutAccount } from '../support/earnings';
 import { test } from '../support/fixtures';
 import { AS_OWNER, pressButton } from '../support/listings';
@@ -35,9 +34,6 @@ test('withdraw', async ({ signInAs, openApp }) => {
   await pressButton(page, 'Withdraw');
   await page.getByLabel('Amount').fill('120');
   await captureScreen(page, 'earnings/withdraw');
-  await setOffline(page, true);
-  await captureScreen(page, 'earnings/withdraw-offline');
-  await setOffline(page, false);
   await page.getByLabel('Amount').fill('19.99');
   await pressButton(page, 'Withdraw');
   await captureScreen(page, 'earnings/withdraw-refused');
@@ -56,6 +52,12 @@ test('new owner', async ({ createUser, openApp }) => {
   await page.goto('/earnings/statement');
   await page.getByText('No statements yet').waitFor();
   await captureScreen(page, 'earnings/statement-empty');
+  await page.goto('/earnings/payouts');
+  await page.getByText('No payouts yet').waitFor();
+  await captureScreen(page, 'earnings/payouts-empty');
+  await page.goto('/earnings/trips');
+  await page.getByText('No earnings yet').filter({ visible: true }).waitFor();
+  await captureScreen(page, 'earnings/trips-empty');
 });
 
 test('first payout', { tag: '@clock' }, async ({ createUser, openApp, advanceClock }) => {

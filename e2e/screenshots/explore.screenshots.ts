@@ -148,6 +148,13 @@ test('The owner’s preview', async ({ createUser, openApp }) => {
   await captureScreen(page, 'explore/listing-preview');
 });
 
+test('No date alerts', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), '/saved');
+  await page.getByRole('tab', { name: 'Date alerts' }).click();
+  await page.getByText('No date alerts').waitFor();
+  await captureScreen(page, 'explore/alerts-empty');
+});
+
 test('Saved listings', async ({ signInAs, openApp }) => {
   const page = await openApp(await signInAs('renter@example.com'), '/saved');
   await page.getByRole('link').first().waitFor();

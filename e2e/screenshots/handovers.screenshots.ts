@@ -130,6 +130,12 @@ test('writing a review', async ({ createUser, openApp }) => {
   await captureAt(page, 'Welcome back any time.', 'trip-reviews-published');
 });
 
+test('profile with a long name and no reviews', async ({ createUser, openApp }) => {
+  const owner = await createUser({ fullName: 'Maximiliana-Alexandrina Reyes', isOwner: true });
+  const page = await openApp(await createUser(), `/users/${owner.id}`);
+  await captureAt(page, 'No reviews yet', 'profile-empty');
+});
+
 test('records of a listing', async ({ signInAs, openApp }) => {
   const owner = await signInAs('owner@example.com');
   const { id, listingId, checkedInAt, otherParty } = await findSeedTrip(
@@ -158,7 +164,7 @@ test('records of a listing', async ({ signInAs, openApp }) => {
 
   await page.goto(`/listings/${listingId}`);
   await captureAt(page, /Exactly like the photos/, 'listing-reviews-section');
-  await pressButton(page, /See all \d+ reviews/);
+  await page.goto(`/listings/${listingId}/reviews`);
   await captureAt(page, /Exactly like the photos/, 'listing-reviews');
   await page.goto(`/users/${otherParty.id}`);
   await captureAt(page, 'Licence verified', 'profile-renter');

@@ -29,8 +29,10 @@ test('download, report and block', async ({ createUser, openApp }) => {
   await captureScreen(page, 'privacy/download');
 
   await page.goto(`/report?userId=${other.id}`);
-  await pressButton(page, 'Send report');
+  await page.getByRole('button', { name: 'Block Victor' }).waitFor();
   await captureScreen(page, 'privacy/report');
+  await pressButton(page, 'Send report');
+  await captureScreen(page, 'privacy/report-invalid');
 
   await page.goto('/profile/blocked');
   await page.getByText('You haven’t blocked anyone').waitFor();

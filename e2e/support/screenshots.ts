@@ -28,7 +28,11 @@ const isQuickRun = process.env.SCREENSHOTS === 'quick';
 const ANIMATION_DURATION_MS = 450;
 
 export async function expectNoSeriousAxeViolations(page: Page): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The pages have no frames, so legacy mode gives the same result without opening a second page.
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   const descriptions = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 240)}`));
