@@ -1,5 +1,6 @@
 import asyncpg
 from sqlalchemy import event
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.pool import ConnectionPoolEntry
@@ -37,6 +38,12 @@ def reject_closed_connection(
         raise DisconnectionError
 
 
+def detect_disconnect(context: ExceptionContext) -> None:
+    """asyncpg raises InternalClientError between a shutdown message and the socket's closure."""
+    if isinstance(context.original_exception.__cause__, asyncpg.InternalClientError):
+        context.is_disconnect = True
+
+
 def create_engine(settings: DatabaseSettings, pool_size: int | None = None) -> AsyncEngine:
     engine = create_async_engine(
         "postgresql+asyncpg://",
@@ -54,6 +61,7 @@ def create_engine(settings: DatabaseSettings, pool_size: int | None = None) -> A
         hide_parameters=True,
     )
     event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    event.listen(engine.sync_engine, "handle_error", detect_disconnect)
     return engine
 
 

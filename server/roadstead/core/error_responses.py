@@ -80,6 +80,9 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        # The cause of a 400 may be a full temporary directory, where uploads are spooled.
+        if isinstance(error.__cause__, OSError):
+            return build_failure_response(error.__cause__)
         # The framework answers 400 when it cannot parse a body; this API has 422 for all bad input.
         if error.status_code == HTTPStatus.BAD_REQUEST:
             return build_error_response(InvalidInputError("invalid_input", error.detail))

@@ -1,5 +1,6 @@
 """Turns an upload into upright sRGB JPEGs without metadata."""
 
+import errno
 import io
 from dataclasses import dataclass
 from typing import BinaryIO
@@ -18,6 +19,7 @@ FULL_QUALITY = 85
 CARD_SIZE = 720
 CARD_QUALITIES = (78, 65, 50, 35, 20)
 MAX_CARD_BYTES = 60_000
+NO_SPACE_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG)
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 
 
@@ -48,7 +50,10 @@ def decode_image(file: BinaryIO) -> Image.Image:
     except Image.DecompressionBombError:
         message = f"That photo is too large. The limit is {MAX_MEGAPIXELS} megapixels."
         raise InvalidFieldError("too_many_pixels", message, "file") from None
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError):
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+        # Pillow asks for the file's descriptor, which moves an upload from memory to disk.
+        if isinstance(error, OSError) and error.errno in NO_SPACE_ERRNOS:
+            raise
         message = "That photo is damaged or incomplete. Choose it again, or use another."
         raise InvalidFieldError("damaged_image", message, "file") from None
 

@@ -45,22 +45,23 @@ async def store_image(
     context: Context, owner_id: UUID, file: BinaryIO, purpose: ImagePurpose
 ) -> Image:
     loop = asyncio.get_running_loop()
-    encoded = await loop.run_in_executor(encoding_executor, encode_image, file)
+    image_id = uuid4()
+    try:
+        encoded = await loop.run_in_executor(encoding_executor, encode_image, file)
+        directory = context.settings.image_directory
+        await asyncio.to_thread(write_image_files, directory, image_id, encoded)
+    except OSError as error:
+        logger.error("image_write_failed", exc_info=error)
+        message = "We couldn’t store that photo. Try again in a moment."
+        raise UnavailableError("image_not_stored", message) from error
     image = Image(
-        id=uuid4(),
+        id=image_id,
         owner_id=owner_id,
         purpose=purpose,
         width=encoded.width,
         height=encoded.height,
         created_at=context.now,
     )
-    try:
-        directory = context.settings.image_directory
-        await asyncio.to_thread(write_image_files, directory, image.id, encoded)
-    except OSError as error:
-        logger.error("image_write_failed", exc_info=error)
-        message = "We couldn’t store that photo. Try again in a moment."
-        raise UnavailableError("image_not_stored", message) from error
     context.session.add(image)
     await context.session.flush()
     return image

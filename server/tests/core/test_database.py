@@ -24,7 +24,8 @@ async def test_database_probes_a_silent_connection_after_30_seconds(server):
 
 async def test_commit_during_a_database_shutdown_is_a_503(server, monkeypatch):
     # asyncpg raises this between PostgreSQL's shutdown message and the socket's closure.
-    monkeypatch.setattr(Transaction, "commit", AsyncMock(side_effect=InternalClientError))
+    error = InternalClientError("another operation is in progress")
+    monkeypatch.setattr(Transaction, "commit", AsyncMock(side_effect=error))
 
     response = await server.client.get("/ready")
 
