@@ -49,15 +49,15 @@ def build_segment_predicate(segment: BookingSegment, role: Role) -> ColumnElemen
 
 
 async def load_booking_page(
-    context: Context, user_id: UUID, parameters: BookingListParameters
+    context: Context, user: User, parameters: BookingListParameters
 ) -> BookingPage:
     """List open bookings soonest first, and past ones latest first."""
     role, segment = parameters.role, parameters.segment
     other_party_id = Booking.renter_id if role == Role.OWNER else Booking.owner_id
     statement = (
-        select(Booking, User, build_reviewed_predicate(user_id))
+        select(Booking, User, build_reviewed_predicate(user.id))
         .join(User, User.id == other_party_id)
-        .where(build_role_predicate(user_id, role), build_segment_predicate(segment, role))
+        .where(build_role_predicate(user.id, role), build_segment_predicate(segment, role))
     )
     rows, next_cursor = await fetch_page_by_time(
         context.session,
@@ -68,7 +68,7 @@ async def load_booking_page(
         ascending=segment != BookingSegment.PAST,
     )
     items = [
-        build_booking_summary(booking, other_party, context.now, has_reviewed=has_reviewed)
+        build_booking_summary(booking, user, other_party, context.now, has_reviewed=has_reviewed)
         for booking, other_party, has_reviewed in rows
     ]
     return BookingPage(items=items, next_cursor=next_cursor)

@@ -75,7 +75,7 @@ async def list_bookings(
     user: SessionUser,
     parameters: Annotated[BookingListParameters, Query()],
 ) -> BookingPage:
-    return await load_booking_page(context, user.id, parameters)
+    return await load_booking_page(context, user, parameters)
 
 
 @booking_router.get("/me/booking-counts")

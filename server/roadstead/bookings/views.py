@@ -28,6 +28,9 @@ from roadstead.models.user import Role, User
 from roadstead.users.schemas import build_public_user
 from roadstead.users.service import get_user
 
+# Their routes refuse a suspended user.
+SUSPENDED_ACTIONS = (BookingAction.PAY, BookingAction.ACCEPT, BookingAction.REVIEW)
+
 
 def build_reviewed_predicate(author_id: UUID) -> ColumnElement[bool]:
     return exists().where(Review.booking_id == Booking.id, Review.author_id == author_id)
@@ -60,10 +63,17 @@ def get_current_deposit_state(booking: Booking, now: datetime) -> DepositState:
     return booking.deposit_state
 
 
+def list_viewer_actions(
+    booking: Booking, viewer: User, now: datetime, *, has_reviewed: bool
+) -> list[BookingAction]:
+    actions = list_allowed_actions(booking, viewer.id, now, has_reviewed=has_reviewed)
+    refused_actions = SUSPENDED_ACTIONS if viewer.suspended_at else ()
+    return [action for action in actions if action not in refused_actions]
+
+
 def build_booking_summary(
-    booking: Booking, other_party: User, now: datetime, *, has_reviewed: bool
+    booking: Booking, viewer: User, other_party: User, now: datetime, *, has_reviewed: bool
 ) -> BookingSummary:
-    viewer_id = booking.get_other_party_id(other_party.id)
     return BookingSummary(
         **dict(TripTerms.model_validate(booking)),
         id=booking.id,
@@ -72,8 +82,8 @@ def build_booking_summary(
         owner_id=booking.owner_id,
         state=booking.state,
         end_reason=booking.end_reason,
-        role=booking.get_role(viewer_id),
-        allowed_actions=list_allowed_actions(booking, viewer_id, now, has_reviewed=has_reviewed),
+        role=booking.get_role(viewer.id),
+        allowed_actions=list_viewer_actions(booking, viewer, now, has_reviewed=has_reviewed),
         listing=build_booked_listing(booking),
         other_party=build_public_user(other_party, booking.get_role(other_party.id)),
         address_text=booking.address_text if is_address_visible(booking, now) else None,
@@ -128,9 +138,12 @@ async def has_user_reviewed(context: Context, booking: Booking, user_id: UUID) -
 async def build_booking_detail(
     context: Context, booking: Booking, viewer_id: UUID
 ) -> BookingDetail:
+    viewer = await get_user(context, viewer_id)
     other_party = await get_user(context, booking.get_other_party_id(viewer_id))
     has_reviewed = await has_user_reviewed(context, booking, viewer_id)
-    summary = build_booking_summary(booking, other_party, context.now, has_reviewed=has_reviewed)
+    summary = build_booking_summary(
+        booking, viewer, other_party, context.now, has_reviewed=has_reviewed
+    )
     is_disclosed = is_address_visible(booking, context.now)
     return BookingDetail(
         **dict(summary),

@@ -56,7 +56,7 @@ async def build_request(network: Network, url: httpx.URL) -> httpx.Request:
 
 async def read_body(response: httpx.Response) -> bytes:
     if response.status_code != httpx.codes.OK:
-        raise CalendarError(f"The calendar’s site answered with an error ({response.status_code}).")
+        raise CalendarError("The calendar’s site didn’t send it. Check that the link still works.")
     body = bytearray()
     async for chunk in response.aiter_bytes():
         body += chunk

@@ -20,6 +20,8 @@ TOO_LARGE_MESSAGE = f"That calendar is too large. The limit is {MAX_CALENDAR_MEG
 MAX_OCCURRENCES = 5000
 IMPORT_WINDOW = timedelta(days=3 * 365)
 PARSE_TIMEOUT_SECONDS = 10
+# zoneinfo raises OSError for a TZID that names a directory, such as "Europe".
+PARSER_ERRORS = (ValueError, KeyError, TypeError, AttributeError, OverflowError, OSError)
 
 # The first and the last blocked date.
 DateRange = tuple[date, date]
@@ -86,7 +88,7 @@ def parse_calendar(content: bytes, time_zone: str, today: date) -> ParsedCalenda
     try:
         calendar = icalendar.Calendar.from_ical(content)
         ranges = merge_ranges(list_event_ranges(calendar, ZoneInfo(time_zone), today))
-    except (ValueError, KeyError, TypeError, AttributeError, OverflowError) as error:
+    except PARSER_ERRORS as error:
         raise CalendarError("That calendar is incomplete or has a date we can’t read.") from error
     source = f"{calendar.get('PRODID')}\n{calendar.get('X-WR-CALNAME')}"
     return ParsedCalendar(hashlib.sha256(source.encode()).hexdigest(), ranges)

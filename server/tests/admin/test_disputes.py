@@ -95,10 +95,15 @@ async def test_preview_moves_no_money(server, admin, booking):
     assert get_gateway_amounts(server, booking) == {"captured": 16500, "deposit_hold": 20000}
 
 
-async def test_decision_moves_the_previewed_amounts_and_is_logged(server, admin, booking):
+async def test_decision_moves_the_previewed_amounts(server, admin, booking):
     await admin.submit(f"/disputes/{booking.id}/decide", **DECISION)
 
     assert get_gateway_amounts(server, booking) == {"captured": 28550, "refunded": 5500}
+
+
+async def test_decision_is_logged(server, admin, booking):
+    await admin.submit(f"/disputes/{booking.id}/decide", **DECISION)
+
     assert await list_audit_entries(server) == [
         ("dispute_decided", booking.id, "$55.00 refunded, $120.50 of the deposit awarded")
     ]

@@ -46,13 +46,20 @@ async def test_review_page_shows_every_photo(admin, listing):
     assert [f"/admin/images/{photo_id}" in page for photo_id in listing.photo_ids] == [True] * 4
 
 
-async def test_approval_makes_the_listing_live_and_is_logged(server, admin, listing):
+async def test_approval_makes_the_listing_live(server, admin, listing):
     submitted_at = extract_field(await admin.get(f"/listings/{listing.id}"), "submitted_at")
 
     response = await admin.submit(f"/listings/{listing.id}/approve", submitted_at=submitted_at)
 
     assert "Listing approved." in extract_text(response)
     assert await get_state(server) == "live"
+
+
+async def test_approval_is_logged(server, admin, listing):
+    submitted_at = extract_field(await admin.get(f"/listings/{listing.id}"), "submitted_at")
+
+    await admin.submit(f"/listings/{listing.id}/approve", submitted_at=submitted_at)
+
     assert await list_audit_entries(server) == [("listing_approved", listing.id, "")]
 
 

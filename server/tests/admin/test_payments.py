@@ -45,13 +45,20 @@ async def test_failed_mail_is_not_a_payment_operation(server, admin, owner):
     assert "No payment operations have failed." in await admin.read_page("/queues/payments")
 
 
-async def test_retry_sends_the_payout_and_is_logged(server, admin, owner):
+async def test_retry_sends_the_payout(server, admin, owner):
     path = await fail_payout_request(server, owner)
 
     response = await admin.submit(f"{path}/retry")
 
     assert "Nothing left to retry" in extract_text(response)
     assert [payout.amount for payout in server.gateway.list_payouts()] == [12000]
+
+
+async def test_retry_is_logged(server, admin, owner):
+    path = await fail_payout_request(server, owner)
+
+    await admin.submit(f"{path}/retry")
+
     assert await list_audit_entries(server) == [("payment_retried", owner.id, "Payout")]
 
 

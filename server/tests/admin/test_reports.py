@@ -40,10 +40,15 @@ async def test_page_shows_the_reporters_words(admin, report_path):
     assert "Reported by Ravi Patel Their words Asked for cash." in page
 
 
-async def test_closing_empties_the_queue_and_is_logged(server, admin, owner, report_path):
+async def test_closing_empties_the_queue(server, admin, owner, report_path):
     response = await admin.submit(f"{report_path}/close")
 
     assert "No reports are open." in extract_text(response)
+
+
+async def test_closing_is_logged(server, admin, owner, report_path):
+    await admin.submit(f"{report_path}/close")
+
     assert await list_audit_entries(server) == [("report_closed", owner.id, "Scam")]
 
 

@@ -65,10 +65,15 @@ async def test_viewing_a_licence_photo_is_logged(server, admin, member, licence)
     assert await list_audit_entries(server) == [("licence_viewed", member.id, "")]
 
 
-async def test_suspension_is_applied_and_logged(server, admin, member):
+async def test_suspension_is_applied(server, admin, member):
     await admin.submit(f"/users/{member.id}/suspend", reason="Fraud")
 
     assert (await get_me(member))["suspended"] is True
+
+
+async def test_suspension_is_logged(server, admin, member):
+    await admin.submit(f"/users/{member.id}/suspend", reason="Fraud")
+
     assert await list_audit_entries(server) == [("user_suspended", member.id, "Fraud")]
 
 

@@ -85,14 +85,22 @@ async def test_late_share_is_available_48_hours_later(server):
     assert trip["deadlines"]["earningAvailableAt"] == "2027-03-10T15:00:00Z"
 
 
-async def test_owner_cancellation_refunds_all_and_is_recorded(server):
+async def test_owner_cancellation_refunds_all(server):
+    booking = await create_confirmed_booking(server)
+    await move_clock_to(server, booking.starts_at - SECOND)
+
+    await cancel(booking, booking.owner)
+
+    assert get_gateway_amounts(server, booking) == {"captured": 16500, "refunded": 16500}
+
+
+async def test_owner_cancellation_is_recorded(server):
     booking = await create_confirmed_booking(server)
     await move_clock_to(server, booking.starts_at - SECOND)
 
     response = await cancel(booking, booking.owner)
 
     assert response.json()["cancelledBy"] == "owner"
-    assert get_gateway_amounts(server, booking) == {"captured": 16500, "refunded": 16500}
 
 
 async def test_cancellation_frees_dates(server):
@@ -112,7 +120,7 @@ async def test_cancellation_is_refused_from_the_start(server):
     assert (response.status_code, response.json()["code"]) == (409, "trip_started")
 
 
-async def test_preview_shows_amounts_and_changes_nothing(server):
+async def test_preview_shows_amounts(server):
     booking = await create_confirmed_booking(server)
     await move_clock_to(server, booking.starts_at - NOTICE)
 
@@ -125,6 +133,14 @@ async def test_preview_shows_amounts_and_changes_nothing(server):
         "ownerShare": 7500,
         "countsAgainstOwner": False,
     }
+
+
+async def test_preview_changes_nothing(server):
+    booking = await create_confirmed_booking(server)
+    await move_clock_to(server, booking.starts_at - NOTICE)
+
+    await booking.renter.client.get(f"{booking.url}/cancellation-preview")
+
     assert (await booking.fetch())["state"] == "confirmed"
 
 

@@ -34,6 +34,13 @@ async def test_accept_captures_total(server):
 
     assert response.json()["state"] == "confirmed"
     assert get_gateway_amounts(server, booking) == {"captured": 16500}
+
+
+async def test_accept_notifies_renter(server):
+    booking = await create_requested_booking(server)
+
+    await booking.accept()
+
     assert await list_notification_titles(server, booking.renter) == [
         "Daniel accepted your request"
     ]
@@ -127,7 +134,7 @@ async def test_stale_calendar_feed_turns_instant_book_into_request(server):
     assert (await booking.pay()).json()["state"] == "requested"
 
 
-async def test_refused_capture_cancels_request_and_tells_both(server):
+async def test_refused_capture_cancels_request(server):
     booking = await create_requested_booking(server)
     server.gateway.inject_fault("capture", Fault.REFUSE)
 
@@ -135,17 +142,33 @@ async def test_refused_capture_cancels_request_and_tells_both(server):
 
     assert (response.status_code, (await booking.fetch())["state"]) == (402, "cancelled")
     assert get_gateway_amounts(server, booking) == {}
+
+
+async def test_refused_capture_notifies_both_parties(server):
+    booking = await create_requested_booking(server)
+    server.gateway.inject_fault("capture", Fault.REFUSE)
+
+    await booking.accept()
+
     assert "Your card was declined" in await list_notification_titles(server, booking.renter)
     assert "Sofia’s card was declined" in await list_notification_titles(server, booking.owner)
 
 
-async def test_refused_capture_frees_dates_and_counts_as_answer(server):
+async def test_refused_capture_frees_dates(server):
     booking = await create_requested_booking(server)
     server.gateway.inject_fault("capture", Fault.REFUSE)
 
     await booking.accept()
 
     assert (await post_booking(booking.renter, booking.listing)).status_code == 201
+
+
+async def test_refused_capture_counts_as_answer(server):
+    booking = await create_requested_booking(server)
+    server.gateway.inject_fault("capture", Fault.REFUSE)
+
+    await booking.accept()
+
     assert (await load_booking(server, booking.id)).request_outcome == "answered"
 
 

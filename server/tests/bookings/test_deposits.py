@@ -84,7 +84,7 @@ async def test_lapsed_hold_is_not_shown_as_held_before_the_job_runs(server):
     assert (await booking.fetch())["depositState"] == "scheduled"
 
 
-async def test_declined_hold_tells_both_once(server):
+async def test_declined_hold_notifies_both_once(server):
     booking = await create_booking_with_declined_deposit(server)
 
     await server.advance_clock(hours=12)

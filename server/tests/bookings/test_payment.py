@@ -40,7 +40,7 @@ async def test_holds_survive_the_jobs(server):
     assert get_gateway_amounts(server, booking) == BOTH_HOLDS
 
 
-async def test_payment_tells_owner(server):
+async def test_payment_notifies_owner(server):
     booking = await create_requested_booking(server)
 
     assert await list_notification_titles(server, booking.owner) == ["Sofia wants to book"]

@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import update
 
+from roadstead.models.user import User
 from tests.factories.bookings import (
     create_confirmed_booking,
     create_requested_booking,
@@ -139,3 +141,11 @@ async def test_receipt_page_keeps_title_as_text(server):
 
     assert "&lt;b&gt;Sedan&lt;/b&gt; {name}" in page
     assert "$165.00" in page
+
+
+async def test_suspended_owner_is_offered_only_to_decline(server):
+    booking = await create_requested_booking(server)
+    suspension = update(User).values(suspended_at=server.clock.get_current_time())
+    await server.execute(suspension.where(User.id == booking.owner.id))
+
+    assert (await booking.fetch(booking.owner))["allowedActions"] == ["decline"]

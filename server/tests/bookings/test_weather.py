@@ -23,29 +23,43 @@ async def agree(booking, user):
     return await user.client.post(f"{booking.url}/weather-cancellation/accept")
 
 
-async def test_proposal_tells_other_party_and_cancels_nothing(server, booking):
+async def test_proposal_cancels_nothing(server, booking):
     trip = await booking.fetch(booking.owner)
 
     assert (trip["state"], trip["weatherProposedBy"]) == ("confirmed", "renter")
+
+
+async def test_proposal_notifies_other_party(server, booking):
     titles = await list_notification_titles(server, booking.owner)
+
     assert "Sofia proposes cancelling for weather" in titles
 
 
-async def test_agreement_refunds_all_and_counts_against_nobody(server, booking):
+async def test_agreement_refunds_all(server, booking):
+    await agree(booking, booking.owner)
+
+    assert get_gateway_amounts(server, booking) == {"captured": 16500, "refunded": 16500}
+
+
+async def test_agreement_counts_against_nobody(server, booking):
     trip = (await agree(booking, booking.owner)).json()
 
     assert (trip["state"], trip["endReason"], trip["cancelledBy"]) == ("cancelled", "weather", None)
-    assert get_gateway_amounts(server, booking) == {"captured": 16500, "refunded": 16500}
 
 
 async def test_proposer_cannot_agree(booking):
     assert (await agree(booking, booking.renter)).json()["code"] == "own_proposal"
 
 
-async def test_refusal_keeps_trip_and_tells_proposer(server, booking):
+async def test_refusal_keeps_trip(server, booking):
     response = await booking.owner.client.delete(f"{booking.url}/weather-cancellation")
 
     assert (response.json()["state"], response.json()["weatherProposedBy"]) == ("confirmed", None)
+
+
+async def test_refusal_notifies_proposer(server, booking):
+    await booking.owner.client.delete(f"{booking.url}/weather-cancellation")
+
     assert "Daniel wants to go ahead" in await list_notification_titles(server, booking.renter)
 
 

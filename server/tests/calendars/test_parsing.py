@@ -113,3 +113,8 @@ async def test_runaway_recurrence_is_stopped(monkeypatch):
 
     with pytest.raises(CalendarError, match="too long"):
         await parse_calendar_with_timeout(content.encode(), "UTC", TODAY)
+
+
+def test_time_zone_without_a_city_is_refused():
+    with pytest.raises(CalendarError):
+        parse_events(build_event("DTSTART;TZID=Europe:20270624T100000"))

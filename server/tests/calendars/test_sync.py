@@ -68,7 +68,9 @@ async def test_unreadable_file_keeps_the_earlier_blocks(server, owner, listing):
 async def test_unreachable_link_is_not_saved(owner, listing):
     response = await subscribe_to_feed(owner, listing)
 
-    assert response.json()["fields"] == {"url": "The calendar’s site answered with an error (404)."}
+    assert response.json()["fields"] == {
+        "url": "The calendar’s site didn’t send it. Check that the link still works."
+    }
     assert (await get_calendar_sync(owner, listing))["calendars"] == []
 
 

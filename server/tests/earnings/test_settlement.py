@@ -33,12 +33,19 @@ async def test_payout_stays_pending_until_the_gateway_settles_it(server, owner):
     assert await get_state_and_balance(owner) == ("pending", 10000)
 
 
-async def test_settled_payout_is_paid_and_announced(server, owner):
+async def test_settled_payout_is_paid(server, owner):
     await post_payout(owner, 20000)
 
     await server.advance_clock(hours=24)
 
     assert await get_state_and_balance(owner) == ("paid", 10000)
+
+
+async def test_settled_payout_notifies_the_owner(server, owner):
+    await post_payout(owner, 20000)
+
+    await server.advance_clock(hours=24)
+
     assert await list_notification_titles(server, owner) == ["$200.00 has been paid out"]
 
 

@@ -13,12 +13,19 @@ async def apply_decision(server, decision, listing, *arguments):
         return await decision(context, listing.id, *arguments)
 
 
-async def test_approval_makes_the_listing_live_and_tells_the_owner(server, owner):
+async def test_approval_makes_the_listing_live(server, owner):
     listing = await create_listing(server, owner, state="pending_review")
 
     approved = await apply_decision(server, approve_listing, listing)
 
     assert approved.state == "live"
+
+
+async def test_approval_notifies_the_owner(server, owner):
+    listing = await create_listing(server, owner, state="pending_review")
+
+    await apply_decision(server, approve_listing, listing)
+
     assert await server.fetch_one(select(Notification.title)) == "Your listing is live"
 
 
