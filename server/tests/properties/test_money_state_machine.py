@@ -196,9 +196,6 @@ class MoneyMachine(RuleBasedStateMachine):
         for days in (20, 3, 15, 1):
             self.run_step(self.server.advance_clock(days=days))
             self.decide_disputes(refund_percent=33, award_percent=33)
-        for row in self.marketplace.rows.values():
-                f"{row.end_reason} {row.deposit_state}\n"
-            )
         self.wait_for(assert_all_settled(self.marketplace))
 
 
