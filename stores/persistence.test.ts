@@ -6,14 +6,14 @@ import { createTestStore } from '@/test/createTestStore';
 import { saveDraft } from './chatDraftsSlice';
 import { startPersistence } from './persistence';
 
-test('a draft that is saved in the background is written without waiting for a timer', async () => {
+test('a draft that is saved on leaving the app is written without waiting for a timer', async () => {
   const { store } = await createTestStore();
-  let stopPersistence = () => {};
-  await new Promise<void>((resolve) => (stopPersistence = startPersistence(store, resolve)));
-  AppState.currentState = 'background';
+  await new Promise<void>((resolve) => startPersistence(store, resolve));
+  const notifyAppState = jest.mocked(AppState.addEventListener).mock.lastCall![1];
 
+  notifyAppState('background');
   store.dispatch(saveDraft('conversation-1', 'Half a thought'));
-  stopPersistence();
+  await Promise.resolve();
 
   expect(jest.mocked(AsyncStorage.setItem).mock.lastCall?.[1]).toContain('Half a thought');
 });

@@ -7,17 +7,14 @@ import type { AppStore } from './store';
 export function startPersistence(store: AppStore, onRehydrated: () => void): () => void {
   const persistor = persistStore(store, null, onRehydrated);
 
-  // redux-persist writes on a timer, which does not run in the background. The system may end the
-  // app there, and the chat draft or queued message would be lost.
-  function flushInBackground() {
-    if (AppState.currentState === 'background') void persistor.flush();
-  }
-  const unsubscribeFromStore = store.subscribe(flushInBackground);
-  const appStateSubscription = AppState.addEventListener('change', flushInBackground);
+  // redux-persist writes on a timer, which does not run in the background, where the system may
+  // end the app. The microtask lets the other listeners of this event save their drafts first.
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'background') void Promise.resolve().then(persistor.flush);
+  });
 
   return () => {
-    unsubscribeFromStore();
-    appStateSubscription.remove();
+    subscription.remove();
     persistor.pause();
   };
 }
