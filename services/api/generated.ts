@@ -1807,6 +1807,8 @@ export type EarningEstimate = {
 };
 export type UnavailabilityReason = 'owner_block' | 'booking';
 export type UnavailableRange = {
+  id: string;
+  listingId: string;
   startDate: string;
   endDate: string;
   reason: UnavailabilityReason;
@@ -2379,9 +2381,12 @@ export type EarningsBalance = {
 export type PayoutState = 'pending' | 'paid' | 'failed';
 export type PayoutSummary = {
   id: string;
+  ownerId: string;
   amount: number;
   currency: string;
   state: PayoutState;
+  /** Null until the gateway has accepted the payout. */
+  providerRef: string | null;
   accountLastDigits: string | null;
   createdAt: string;
   settledAt: string | null;
@@ -2581,6 +2586,9 @@ export type ConversationSummary = {
   otherUser: PublicUser;
   lastMessage: ChatMessage | null;
   lastMessageAt: string | null;
+  archivedByRenter: boolean;
+  archivedByOwner: boolean;
+  /** By the caller. */
   isArchived: boolean;
   unreadCount: number;
   /** The other party has read up to this message. */
