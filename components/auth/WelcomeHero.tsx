@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import logoImage from '@/assets/splash-icon.png';
 import welcomeImage from '@/assets/welcome.jpg';
@@ -9,11 +9,9 @@ import { lightColors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 import { appStrings } from '@/constants/strings/app';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
+import { useWindowSize } from '@/hooks/useWindowSize';
 
 const NAVY = lightColors.header;
-
-/** Below this height, the logo sits beside the name so that the text stays above the boat. */
-const SHORT_WINDOW_HEIGHT = 740;
 
 // Dense behind the text, and clear below it.
 const SCRIM_COLORS = [NAVY, `${NAVY}D1`, `${NAVY}00`] as const;
@@ -21,7 +19,8 @@ const SCRIM_STOPS = [0, 0.7, 1] as const;
 
 export function WelcomeHero() {
   const paddingTop = useHeaderTopPadding();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  // On a short screen, the logo sits beside the name so that the text stays above the boat.
+  const { isShort } = useWindowSize();
   return (
     <View style={styles.hero}>
       <Image

@@ -17,6 +17,7 @@ import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
 import { exploreStrings, filterStrings } from '@/constants/strings/explore';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 import { useAppDispatch } from '@/stores/hooks';
 import { kindChanged } from '@/stores/searchSlice';
@@ -42,6 +43,7 @@ export function ExploreHeader({ criteria, onOpenFilters }: ExploreHeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const { isNarrow } = useWindowSize();
   const placeLabel = criteria.place?.label ?? exploreStrings.anywhere;
   const datesLabel = criteria.dates ? formatTripDates(criteria.dates) : exploreStrings.anyDates;
   const activeFilterCount = countActiveFilters(criteria);
@@ -55,7 +57,7 @@ export function ExploreHeader({ criteria, onOpenFilters }: ExploreHeaderProps) {
             onPress={() => navigation.navigate('PlaceSearch')}
             style={styles.placeButton}
           >
-            <Icon name="magnify" size={24} color="accentIcon" />
+            {!isNarrow && <Icon name="magnify" size={24} color="accentIcon" />}
             <Column fill gap="none">
               <Text
                 variant="cardTitle"

@@ -72,7 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     borderWidth: 1,
-    borderColor: colors.skeleton,
+    borderColor: colors.chipBorder,
     borderRadius: radius.full,
     backgroundColor: colors.surface,
   },

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/spacing';
+import { useWindowSize } from '@/hooks/useWindowSize';
 
 import { Button, type Action } from './Button';
 import type { IconName } from './Icon';
@@ -16,9 +17,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const { isShort } = useWindowSize();
   return (
     <Column style={styles.container}>
-      <IconCircle icon={icon} size={104} />
+      <IconCircle icon={icon} size={isShort ? 64 : 104} />
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>

@@ -45,6 +45,7 @@ export function PagedList<Item extends { id: string }>({
   keyExtractor = (item) => item.id,
 }: PagedListProps<Item>) {
   const bodyBottomPadding = useBodyBottomPadding();
+  const paddingBottom = hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : bodyBottomPadding;
   const { isRefreshing, refresh } = usePullToRefresh(async () => query.refetch());
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
@@ -64,7 +65,10 @@ export function PagedList<Item extends { id: string }>({
     <QueryView query={query} skeleton={skeleton}>
       {() =>
         items.length === 0 ? (
-          <ScrollBody onRefresh={query.refetch} contentStyle={isFullBleed && styles.fullBleed}>
+          <ScrollBody
+            onRefresh={query.refetch}
+            contentStyle={[isFullBleed && styles.fullBleed, { paddingBottom }]}
+          >
             {header}
             {empty}
           </ScrollBody>
@@ -79,9 +83,7 @@ export function PagedList<Item extends { id: string }>({
               <View style={!isFullBleed && [styles.top, header && styles.item]}>{header}</View>
             }
             ListFooterComponent={<NextPageStatus query={query} />}
-            contentContainerStyle={{
-              paddingBottom: hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : bodyBottomPadding,
-            }}
+            contentContainerStyle={{ paddingBottom }}
             // New rows are inserted at the top and must scroll into view.
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"

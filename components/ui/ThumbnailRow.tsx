@@ -1,16 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius } from '@/constants/radius';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
-
-/** Below this width, the regular thumbnail shrinks to leave room for the text. */
-const NARROW_WINDOW_WIDTH = 360;
 
 interface ThumbnailRowProps extends PropsWithChildren {
   imageUrl: string | null | undefined;
@@ -29,7 +27,7 @@ export function ThumbnailRow({
   children,
 }: ThumbnailRowProps) {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { isNarrow } = useWindowSize();
   return (
     <Row gap="md">
       <View

@@ -5,7 +5,7 @@ export const earningsStrings = {
   emptyTitle: 'No earnings yet',
   emptyMessage: 'You earn with every completed trip, and can withdraw it two days later.',
   openListings: 'Go to my listings',
-  offline: 'You’re offline. Withdrawals need a connection.',
+  offline: 'You’re offline. Reconnect to withdraw.',
   currency: 'Currency',
   allPayouts: 'All payouts',
   allTrips: 'All trips',
@@ -84,7 +84,7 @@ export const statementStrings = {
   wholeYear: (year: number) => `All of ${year}`,
   earned: (amounts: string) => `${amounts} earned`,
   share: 'Share statement',
-  offline: 'You’re offline. Statements need a connection.',
+  offline: 'You’re offline. Reconnect to share.',
   emptyTitle: 'No statements yet',
   emptyMessage: 'You get one for every month in which you earn or withdraw.',
 } as const;

@@ -1,7 +1,7 @@
 export const listingWizardStrings = {
   newTitle: 'New listing',
   editTitle: 'Edit listing',
-  offline: 'You’re offline. Your changes can’t be saved until you reconnect.',
+  offline: 'You’re offline. Reconnect to save.',
   skip: 'Skip for now',
   backTo: (stepName: string) => `Back to ${stepName}`,
   saveChanges: 'Save changes',

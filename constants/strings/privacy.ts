@@ -58,7 +58,7 @@ export const downloadStrings = {
   photos: 'Every photo that you uploaded',
   caution: 'The file holds your licence photos. Keep it somewhere private.',
   submit: 'Download my data',
-  offline: 'You’re offline. The download needs a connection.',
+  offline: 'You’re offline. Reconnect to download.',
 };
 
 export const reportStrings = {

@@ -27,7 +27,8 @@ test('Explore', async ({ signInAs, openApp, getServerDate }) => {
   await page.getByText('Best rated anywhere').waitFor();
   await captureScreen(page, 'explore/anywhere');
 
-  await searchPlace(page, 'Miami', 'Florida');
+  // Other tests add their listings to Miami.
+  await searchPlace(page, 'Split', 'Croatia');
   await page.getByRole('button', { name: 'Change dates' }).click();
   await getCalendarDay(page, await getServerDate(32)).click();
   await getCalendarDay(page, await getServerDate(35)).click();
@@ -35,7 +36,7 @@ test('Explore', async ({ signInAs, openApp, getServerDate }) => {
   await captureScreen(page, 'explore/dates');
 
   await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByText('available near Miami').waitFor();
+  await page.getByText('available near Split').waitFor();
   await captureScreen(page, 'explore/results');
   await captureRequestStates(page, 'explore/results', '/listings');
 });
