@@ -2,19 +2,23 @@ from sqlalchemy import text
 
 from roadstead.models.base import Base
 
+# DELETE is far quicker than TRUNCATE on few rows, but these tables' triggers refuse it.
+APPEND_ONLY_TABLES = ("ledger_entries", "audit_entries")
+
+
+def build_clear_statement(table_name):
+    statement = f"DELETE FROM {table_name};"
+    if table_name in APPEND_ONLY_TABLES:
+        statement = (
+            f"ALTER TABLE {table_name} DISABLE TRIGGER USER; {statement}"
+            f" ALTER TABLE {table_name} ENABLE TRIGGER USER;"
+        )
+    return f"IF EXISTS (SELECT FROM {table_name}) THEN {statement} END IF;"
+
 
 async def clear_tables(engine):
-    """Empty every table except the gazetteer's. DELETE is far quicker than TRUNCATE on few rows."""
-    names = [name for name in Base.metadata.tables if not name.startswith("place")]
+    """Empty every table except the gazetteer's, in one round trip."""
+    names = [table.name for table in reversed(Base.metadata.sorted_tables)]
+    body = " ".join(build_clear_statement(name) for name in names if not name.startswith("place"))
     async with engine.begin() as connection:
-        append_only_names = await connection.scalars(
-            text("SELECT DISTINCT tgrelid::regclass::text FROM pg_trigger WHERE NOT tgisinternal")
-        )
-        append_only_names = list(append_only_names)
-        for name in append_only_names:
-            await connection.execute(text(f"ALTER TABLE {name} DISABLE TRIGGER USER"))
-        for table in reversed(Base.metadata.sorted_tables):
-            if table.name in names:
-                await connection.execute(table.delete())
-        for name in append_only_names:
-            await connection.execute(text(f"ALTER TABLE {name} ENABLE TRIGGER USER"))
+        await connection.execute(text(f"DO $$ BEGIN {body} END $$"))
