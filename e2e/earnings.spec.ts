@@ -93,7 +93,7 @@ test(
 
     await setOffline(page, true);
 
-    await expect(page.getByRole('alert')).toContainText('Withdrawals need a connection.');
+    await expect(page.getByRole('alert')).toContainText('Reconnect to withdraw.');
     await expect(page.getByRole('button', { name: 'Withdraw $120.00' })).toBeDisabled();
   },
 );

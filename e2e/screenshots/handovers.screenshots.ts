@@ -92,6 +92,7 @@ test('dispute', async ({ createUser, openApp, openSecondApp }) => {
     .getByLabel('What happened?')
     .fill('The rear bumper has a deep scratch that needs a respray.');
   await choosePhotos(page, () => pressButton(page, 'Library'), 2);
+  await page.getByRole('button', { name: 'Remove Photo 2' }).waitFor();
   await page.getByLabel('Amount you’re asking for').fill('150');
   await captureAt(page, 'What happens next', 'report-filled');
   await pressButton(page, 'Send report');
