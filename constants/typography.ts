@@ -9,7 +9,7 @@ export const fontAssets = {
   ...MaterialCommunityIcons.font,
 };
 
-export const fontFamilies = {
+const fontFamilies = {
   semiBold: 'Montserrat_600SemiBold',
   bold: 'Montserrat_700Bold',
 } as const;

@@ -31,12 +31,17 @@ test('cardSchema gives the fields of the API', () => {
   });
 });
 
-test('cardSchema refuses a wrong check digit, a past date and a short code', () => {
+test.each([
+  ['a wrong check digit', 'number', '4242 4242 4242 4241'],
+  ['a past date', 'expiry', '04 / 20'],
+  ['a short code', 'cvc', '1'],
+])('cardSchema refuses %s', (_case, field, text) => {
   const result = cardSchema.safeParse({
-    number: '4242 4242 4242 4241',
-    expiry: '04 / 20',
-    cvc: '1',
+    number: '4242 4242 4242 4242',
+    expiry: '12 / 40',
+    cvc: '123',
+    [field]: text,
   });
 
-  expect(result.error?.issues.map((issue) => issue.path[0])).toEqual(['number', 'expiry', 'cvc']);
+  expect(result.error?.issues.map((issue) => issue.path[0])).toEqual([field]);
 });

@@ -19,10 +19,15 @@ async function pressLast(name: string) {
   if (button) await userEvent.press(button);
 }
 
-test('shows the address and the refund terms of a confirmed trip', async () => {
+test('shows the address of a confirmed trip', async () => {
   await renderTrip(buildBooking());
 
   expect(screen.getByText('420 Harbor Lane, Miami')).toBeOnTheScreen();
+});
+
+test('shows the refund terms of a confirmed trip', async () => {
+  await renderTrip(buildBooking());
+
   expect(screen.getByText(/for a full refund, then \$90\.00 back/)).toBeOnTheScreen();
 });
 

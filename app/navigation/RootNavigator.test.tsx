@@ -1,7 +1,8 @@
-import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { AppProviders } from '@/app/AppProviders';
+import { buildConversation } from '@/dev/api-stand-in/chat';
 import { generatedApi } from '@/services/api/generated';
 import { apiStandIn } from '@/test/apiStandIn';
 import { createTestDevice } from '@/test/createTestDevice';
@@ -97,4 +98,20 @@ test('opens the screen of a notification that is pressed while the app runs', as
   act(() => jest.mocked(device.localNotifications.onPress).mock.lastCall?.[0]('licences'));
 
   expect(await findHeading('Licences')).toBeOnTheScreen();
+});
+
+test('a notification for another chat shows that chat with an empty composer', async () => {
+  apiStandIn.state.chat.conversations.push(
+    buildConversation(),
+    buildConversation({ id: 'conversation-2' }),
+  );
+  jest.mocked(Linking.getInitialURL).mockResolvedValue('roadstead://chat/conversation-1');
+  const { device } = await renderApp();
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Half a thought');
+
+  act(() =>
+    jest.mocked(device.localNotifications.onPress).mock.lastCall?.[0]('chat/conversation-2'),
+  );
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
 });

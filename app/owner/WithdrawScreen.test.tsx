@@ -17,15 +17,24 @@ async function submitAmount(text: string) {
   await userEvent.press(getSubmitButton());
 }
 
-test('sends the amount in minor units and goes back', async () => {
+test('sends the amount in minor units', async () => {
+  await renderScreen(WithdrawScreen, { params });
+
+  await submitAmount('120.5');
+
+  await waitFor(() =>
+    expect(apiStandIn.getRequests('POST /payouts')).toMatchObject([
+      { body: { amount: 12050, currency: 'USD' } },
+    ]),
+  );
+});
+
+test('goes back after a withdrawal', async () => {
   const { goBack } = await renderScreen(WithdrawScreen, { params });
 
   await submitAmount('120.5');
 
   await waitFor(() => expect(goBack).toHaveBeenCalled());
-  expect(apiStandIn.getRequests('POST /payouts')).toMatchObject([
-    { body: { amount: 12050, currency: 'USD' } },
-  ]);
 });
 
 test('fills in the whole balance', async () => {

@@ -15,15 +15,19 @@ test('invites a new renter to explore', async () => {
   expect(navigate).toHaveBeenCalledWith('Tabs', { screen: 'Explore' });
 });
 
-test('shows the next trip’s address and a request’s time left', async () => {
-  const expiresAt = new Date(Date.now() + 21.5 * 3_600_000).toISOString();
-  apiStandIn.state.bookings.segments.upcoming = [
-    buildBooking(),
-    buildRequest({ id: 'booking-2', expiresAt }),
-  ];
+test('shows the next trip’s address', async () => {
+  apiStandIn.state.bookings.segments.upcoming = [buildBooking()];
 
   await renderScreen(TripsScreen);
 
   expect(await screen.findByText('420 Harbor Lane, Miami')).toBeOnTheScreen();
+});
+
+test('shows a request’s time left', async () => {
+  const expiresAt = new Date(Date.now() + 21.5 * 3_600_000).toISOString();
+  apiStandIn.state.bookings.segments.upcoming = [buildRequest({ expiresAt })];
+
+  await renderScreen(TripsScreen);
+
   expect(await screen.findByText('Waiting for Daniel · 21 h left')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { darkColors } from '@/constants/colors';
@@ -11,8 +12,7 @@ import { Row } from './Layout';
 import { Pager } from './Pager';
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
-
-const MAX_ZOOM_SCALE = 4;
+import { ZoomView } from './ZoomView';
 
 interface ImageViewerProps {
   urls: readonly string[];
@@ -34,20 +34,16 @@ function OpenImageViewer({ urls, index, onClose }: ImageViewerProps & { index: n
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={Keyboard.dismiss}
       onRequestClose={onClose}
     >
-      <View style={styles.viewer}>
+      <GestureHandlerRootView style={styles.viewer}>
         <Pager
           urls={urls}
           initialIndex={index}
           onIndexChange={setCurrentIndex}
           renderPage={(url, pageIndex) => (
-            <ScrollView
-              tabIndex={0}
-              centerContent
-              maximumZoomScale={MAX_ZOOM_SCALE}
-              contentContainerStyle={styles.photo}
-            >
+            <ZoomView>
               <RemoteImage
                 url={url}
                 size="full"
@@ -55,7 +51,7 @@ function OpenImageViewer({ urls, index, onClose }: ImageViewerProps & { index: n
                 label={`${commonStrings.photo} ${pageIndex + 1}`}
                 style={styles.photo}
               />
-            </ScrollView>
+            </ZoomView>
           )}
         />
         <Row justify="between" style={[styles.toolbar, { marginTop: insets.top }]}>
@@ -66,7 +62,7 @@ function OpenImageViewer({ urls, index, onClose }: ImageViewerProps & { index: n
             </Text>
           )}
         </Row>
-      </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -6,7 +6,7 @@ import type { ApiClient } from './api';
 import { createLiveListing } from './listings';
 import type { TestUser, UserOptions } from './users';
 
-export const APPROVED_CARD_NUMBER = '4242424242424242';
+const APPROVED_CARD_NUMBER = '4242424242424242';
 export const DECLINED_CARD_NUMBER = '4000000000000002';
 
 interface PaymentRecord {

@@ -29,7 +29,7 @@ const BOAT: ListingChanges = {
   needsSkipper: false,
 };
 
-export async function uploadListingPhotos(
+async function uploadListingPhotos(
   owner: TestUser,
   count: number,
   directory = 'silver-sedan',

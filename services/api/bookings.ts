@@ -6,7 +6,7 @@ interface BookingFilter {
   segment: BookingSegment;
 }
 
-export const bookingsApi = generatedApi
+const bookingsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       // A quote names the licence that the profile lacks. Neither amount may come from a cache.

@@ -1,7 +1,7 @@
 import { generatedApi, type PayoutPage, type TripEarningPage } from './generated';
 import { definePagedQuery, type Cursor } from './pagination';
 
-export const earningsApi = generatedApi
+const earningsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       createPayoutAccountLink: { invalidatesTags: [] },
