@@ -264,3 +264,14 @@ async def test_unlisted_listing_accepts_no_request_until_it_is_approved_again(se
     response = await booking.accept()
 
     assert (response.status_code, response.json()["code"]) == (409, "listing_unavailable")
+
+
+async def test_accept_is_refused_once_renter_is_suspended(server):
+    booking = await create_requested_booking(server)
+    await server.execute(
+        update(User).where(User.id == booking.renter.id).values(suspended_at=START_TIME)
+    )
+
+    response = await booking.accept()
+
+    assert (response.status_code, response.json()["code"]) == (409, "renter_unavailable")

@@ -4,12 +4,13 @@ import pytest
 from sqlalchemy import select, update
 
 from roadstead.chat.erasure import erase_messages
-from roadstead.core.errors import ForbiddenError
+from roadstead.core.errors import ForbiddenError, InvalidFieldError
 from roadstead.models.conversation import Message
 from roadstead.models.notification import Notification
 from roadstead.models.user import User
 from tests.factories.bookings import create_confirmed_booking, create_requested_booking
 from tests.factories.conversations import create_conversation, create_message
+from tests.factories.images import create_image
 from tests.support.server import START_TIME
 
 
@@ -147,3 +148,12 @@ async def test_further_unread_message_notifies_only_after_an_hour(
     await server.advance_clock(minutes=1)
 
     assert len(await list_message_notifications(server)) == expected_count
+
+
+async def test_image_sent_to_one_user_cannot_be_sent_to_another(server, chat):
+    image_url = f"/images/{await create_image(server, chat.renter, 'chat')}"
+    await create_message(server, chat, chat.renter, imageUrl=image_url)
+    other_chat = await create_conversation(server, renter=chat.renter)
+
+    with pytest.raises(InvalidFieldError, match="A photo is missing"):
+        await create_message(server, other_chat, chat.renter, imageUrl=image_url)

@@ -3,12 +3,14 @@ from sqlalchemy import func, select, text
 
 from dev.gateway import Fault
 from roadstead.models.base import Base
+from roadstead.models.calendar_feed import CalendarFeed
 from roadstead.models.dispute import DisputeStatement
 from roadstead.models.image import Image
 from roadstead.models.ledger import LedgerEntry
 from roadstead.models.payout import Payout
 from roadstead.models.user import User
 from tests.factories.bookings import create_confirmed_booking, create_renter, move_clock_to
+from tests.factories.calendars import build_calendar, publish_feed, subscribe_to_feed
 from tests.factories.conversations import create_conversation, create_message
 from tests.factories.earnings import create_earning, create_owner_with_balance
 from tests.factories.handovers import (
@@ -237,3 +239,13 @@ async def test_closed_owner_stays_on_record_while_an_award_is_uncollected(server
     await server.advance_clock(hours=1)
 
     assert (await load_user(server, booking.owner)).erased_at is None
+
+
+async def test_closure_erases_the_links_of_calendar_subscriptions(server):
+    owner = await create_user(server)
+    publish_feed(server, build_calendar())
+    (await subscribe_to_feed(owner, await create_listing(server, owner))).raise_for_status()
+
+    await close_account(server, owner)
+
+    assert await server.fetch_all(select(CalendarFeed.url)) == []

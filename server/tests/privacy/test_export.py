@@ -60,3 +60,11 @@ async def test_archive_does_not_reveal_an_unpublished_review(server):
     await post_review(booking, booking.owner)
 
     assert (await download_records(booking.renter))["reviewsReceived"] == []
+
+
+async def test_owners_archive_does_not_reveal_the_renters_card(server):
+    booking = await create_requested_booking(server)
+
+    (record,) = (await download_records(booking.owner))["bookingsAsOwner"]
+
+    assert {"cardLastDigits", "paymentMethodId"} & set(record) == set()
