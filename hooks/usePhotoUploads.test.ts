@@ -98,3 +98,12 @@ test('offers Settings when the camera is refused', async () => {
     expect.objectContaining({ action: expect.objectContaining({ label: 'Settings' }) }),
   );
 });
+
+test('counts as uploading while the chosen photos are being resized', async () => {
+  const { result, device } = await renderUploads();
+  jest.mocked(device.photos.pickPhotos).mockReturnValue(new Promise(() => undefined));
+
+  act(() => void result.current.pickPhotos());
+
+  expect(result.current.isUploading).toBe(true);
+});

@@ -46,6 +46,8 @@ export function usePhotoUploads({
   const device = useDeviceServices();
   const [uploadPhoto] = useUploadPhotoMutation();
   const [photos, setPhotos] = useState(() => initialPhotos.map(toUploadedPhoto));
+  // Resizing twenty photos takes a phone many seconds after its picker has closed.
+  const [isPicking, setIsPicking] = useState(false);
   const filesByKey = useRef(new Map<string, LocalFile>());
   const uploadQueue = useRef(Promise.resolve());
 
@@ -90,11 +92,13 @@ export function usePhotoUploads({
 
   async function pickPhotos(source: PhotoSource = 'library'): Promise<void> {
     if (remainingCount === 0) return;
+    setIsPicking(true);
     try {
       addPhotos(await device.photos.pickPhotos({ source, limit: remainingCount }));
     } catch (error) {
       showErrorToast(error, deviceStrings.unreadablePhoto);
     }
+    setIsPicking(false);
   }
 
   function retryPhoto(key: string): void {
@@ -119,7 +123,8 @@ export function usePhotoUploads({
     photos,
     /** The uploaded photos only, in display order. */
     imageIds: photos.flatMap((photo) => photo.imageId ?? []),
-    isUploading: photos.some((photo) => photo.status === 'uploading'),
+    isPicking,
+    isUploading: isPicking || photos.some((photo) => photo.status === 'uploading'),
     hasFailed: photos.some((photo) => photo.status === 'failed'),
     pickPhotos,
     addPhotos,

@@ -85,6 +85,7 @@ export function PhotosStep({ wizard, listing }: WizardStepProps) {
           size="small"
           icon="camera-outline"
           label={strings.takePhoto}
+          disabled={uploads.isPicking}
           onPress={() => uploads.pickPhotos('camera')}
         />
       )}

@@ -50,6 +50,7 @@ export function LicencePhotoField({ kind, uploads, savedUrl, error }: LicencePho
         <UploadArea
           label={licenceStrings.add[kind]}
           hint={licenceStrings.hints[kind]}
+          loading={uploads.isPicking}
           icon={kind === 'driving' ? 'card-account-details-outline' : 'sail-boat'}
           onPress={() => uploads.pickPhotos('library')}
           style={styles.uploadArea}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { Icon } from './Icon';
@@ -17,6 +18,7 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useErrorAnnouncement(message);
   if (!message) return null;
   return (
     <Row accessible role="alert" aria-live="polite" style={styles.error}>

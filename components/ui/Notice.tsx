@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { toneColorRoles, type ColorRole, type StatusTone } from '@/constants/colors';
 import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { useTheme } from '@/providers/ThemeProvider';
 
 import type { Action } from './Button';
@@ -35,6 +36,7 @@ export function Notice({ message, title, tone = 'accent', icon, value, action }:
   const { colors } = useTheme();
   const roles = tone === 'accent' ? ACCENT_COLOR_ROLES : toneColorRoles[tone];
   const isError = tone === 'error';
+  useErrorAnnouncement(isError ? message : undefined);
   const textColor = isError ? roles.text : 'text';
   return (
     <Row style={[styles.notice, { backgroundColor: colors[roles.fill] }]}>

@@ -1,8 +1,8 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
-import { createThemedStyles } from '@/providers/ThemeProvider';
+import { createThemedStyles, useTheme } from '@/providers/ThemeProvider';
 
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -12,6 +12,7 @@ import { Touchable } from './Touchable';
 interface UploadAreaProps extends Action {
   hint?: string;
   icon?: IconName;
+  loading?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,18 +20,26 @@ export function UploadArea({
   label,
   hint,
   icon = 'camera-plus-outline',
+  loading = false,
   onPress,
   style,
 }: UploadAreaProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
       accessibilityHint={hint}
+      aria-busy={loading}
+      disabled={loading}
       onPress={onPress}
       style={[styles.area, style]}
     >
-      <Icon name={icon} size={28} color="accentIcon" />
+      {loading ? (
+        <ActivityIndicator aria-hidden color={colors.accentIcon} />
+      ) : (
+        <Icon name={icon} size={28} color="accentIcon" />
+      )}
       <Text variant="smallStrong" align="center">
         {label}
       </Text>

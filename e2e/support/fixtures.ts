@@ -35,6 +35,7 @@ async function followServerClock(context: BrowserContext, api: ApiClient): Promi
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
   consoleProblems: async ({}, use) => {
     const problems: string[] = [];
     await use(problems);
