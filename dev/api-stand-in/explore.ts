@@ -63,6 +63,8 @@ export function buildPublicListing(overrides: Partial<PublicListing> = {}): Publ
     lat: 25.77,
     lng: -80.2,
     areaRadiusMeters: 750,
+    ownerId: 'owner-1',
+    createdAt: '2026-03-01T12:00:00Z',
     distanceKm: null,
     tripTotal: null,
     handoverTime: '10:00:00',

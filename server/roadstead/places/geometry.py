@@ -5,7 +5,7 @@ import math
 from sqlalchemy import Double, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from roadstead.models.listing import Cube
+from roadstead.models.cube import Cube
 
 EARTH_RADIUS_KM = 6371.0
 

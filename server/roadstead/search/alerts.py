@@ -7,7 +7,7 @@ from sqlalchemy import delete, func, select
 from roadstead.core.context import Context
 from roadstead.core.errors import ApiError, ConflictError, NotFoundError
 from roadstead.core.pagination import PageParameters, fetch_page_by_time
-from roadstead.images.service import build_image_url
+from roadstead.images.service import build_optional_image_url
 from roadstead.listings.availability import require_available
 from roadstead.models.availability_alert import AvailabilityAlert
 from roadstead.models.listing import Listing
@@ -28,7 +28,7 @@ def build_alert_response(alert: AvailabilityAlert, listing: Listing) -> Availabi
         end_date=alert.end_date,
         listing_id=listing.id,
         listing_title=listing.title,
-        listing_photo=build_image_url(listing.photo_ids[0]) if listing.photo_ids else None,
+        listing_photo=build_optional_image_url(listing.cover_image_id),
     )
 
 

@@ -47,7 +47,6 @@ def collect_facts(
     listing: Listing, super_owner: bool, now: datetime, photo_count: int | None = None
 ) -> dict[str, object]:
     """Return the fields of `ListingFacts`. The exact point and the address are never among them."""
-    rating_count = listing.rating_count
     return {
         "id": listing.id,
         "kind": listing.kind,
@@ -59,8 +58,8 @@ def collect_facts(
         "daily_price": listing.daily_price,
         "currency": listing.currency,
         "instant_book": is_instant_bookable(listing, now),
-        "rating_avg": round(listing.rating_sum / rating_count, 2) if rating_count else None,
-        "rating_count": rating_count,
+        "rating_avg": listing.rating_avg,
+        "rating_count": listing.rating_count,
         "super_owner": super_owner,
         "photos": [build_image_url(photo_id) for photo_id in listing.photo_ids[:photo_count]],
         "place_label": listing.place_label,

@@ -39,6 +39,8 @@ async def get_listing_detail(context: Context, viewer: User, listing_id: UUID) -
     return ListingDetail.model_validate(
         {
             **collect_facts(listing, owner.super_owner, context.now),
+            "owner_id": owner.id,
+            "created_at": listing.created_at,
             "state": listing.state,
             "is_own": owner.id == viewer.id,
             "description": listing.description,

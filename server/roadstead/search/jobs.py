@@ -1,10 +1,10 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from babel.dates import format_interval
 from sqlalchemy import DateTime, Select, delete, literal, select
 
 from roadstead.core.context import Context, Runtime
+from roadstead.core.dates import format_date_range
 from roadstead.core.jobs import Job, process_due_rows
 from roadstead.listings.availability import build_availability_predicate
 from roadstead.models.availability_alert import AvailabilityAlert
@@ -39,7 +39,7 @@ async def send_alert(context: Context, alert_id: UUID) -> None:
     if row is None:
         return
     _, alert, listing = row
-    dates = format_interval(alert.start_date, alert.end_date, "MMMd", locale="en")
+    dates = format_date_range(alert.start_date, alert.end_date)
     content = NotificationContent(
         category=NotificationCategory.ALERTS,
         title="Your dates are free",

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
@@ -94,6 +94,7 @@ class SearchPage(Page[ListingCard]):
 
 
 class ListingDetail(ListingFacts):
+    owner_id: UUID
     state: ListingState
     is_own: bool
     description: str
@@ -109,6 +110,7 @@ class ListingDetail(ListingFacts):
     trip_count: int
     area_radius_meters: int = Field(description="The exact point lies this close to `lat`, `lng`.")
     owner: PublicUser
+    created_at: datetime
 
 
 class MapBounds(ApiModel):

@@ -25,6 +25,8 @@ async def get_user(context: Context, user_id: UUID) -> User:
     user = await context.session.get(User, user_id)
     if user is None:
         raise NotFoundError("user_not_found", "We couldn’t find this member.")
+    # The identity map holds rows weakly. Without this reference, the next call would query again.
+    context.session.info[user_id] = user
     return user
 
 
