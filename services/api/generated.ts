@@ -1740,6 +1740,7 @@ export type ListingDetail = {
   /** The approximate point. Null only in a draft. */
   lat: number | null;
   lng: number | null;
+  ownerId: string;
   state: ListingState;
   isOwn: boolean;
   description: string;
@@ -1756,6 +1757,7 @@ export type ListingDetail = {
   /** The exact point lies this close to `lat`, `lng`. */
   areaRadiusMeters: number;
   owner: PublicUser;
+  createdAt: string;
 };
 export type ListingCardPage = {
   items: ListingCard[];
@@ -2189,7 +2191,11 @@ export type HandoverRecord = {
   meterReading: number | null;
   meterUnit: MeterUnit | null;
 };
+export type InspectionStage = 'checkin' | 'checkout';
 export type HandoverPhoto = {
+  id: string;
+  bookingId: string;
+  stage: InspectionStage;
   imageId: string;
   url: string;
   authorRole: Role;
@@ -2204,7 +2210,6 @@ export type MeterUsage = {
   amount: number;
   unit: MeterUnit;
 };
-export type InspectionStage = 'checkin' | 'checkout';
 export type TripDamageRecord = {
   id: string;
   stage: InspectionStage;
@@ -2270,6 +2275,7 @@ export type BookingLookupResult = {
 };
 export type ReviewItem = {
   id: string;
+  bookingId: string;
   authorId: string;
   authorRole: Role;
   authorName: string;
