@@ -3,9 +3,9 @@ import type { Me } from '@/services/api/generated';
 import { BACK_OFFICE_URL, signInToBackOffice } from './support/admin';
 import { collectConsoleProblems } from './support/app';
 import { getPaymentRecord } from './support/bookings';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { createCompletedTrip } from './support/handovers';
-import { pressButton } from './support/listings';
 import { readSignInCode } from './support/users';
 
 test.use({ viewport: { width: 1280, height: 800 }, hasTouch: false });

@@ -1,16 +1,17 @@
+import { AS_OWNER } from './support/app';
 import {
   buildCheckoutPath,
   confirmBooking,
-  confirmSheet,
   createParties,
   DECLINED_CARD_NUMBER,
   fillCard,
   getPaymentRecord,
   requestBooking,
 } from './support/bookings';
+import { pressButton, pressSheetButton } from './support/buttons';
 import { choosePhotos, setOffline } from './support/device';
 import { expect, test as base } from './support/fixtures';
-import { AS_OWNER, createLiveListing, pressButton } from './support/listings';
+import { createLiveListing } from './support/listings';
 
 const test = base.extend<{ dates: [string, string] }>({
   /** Three days, starting ten days from now. */
@@ -131,7 +132,7 @@ test('a late cancellation refunds the amount that the sheet shows', async ({
   await pressButton(page, 'Cancel trip');
   await expect(page.getByRole('dialog')).toContainText('Your refund$90.00');
 
-  await confirmSheet(page, 'Cancel trip');
+  await pressSheetButton(page, 'Cancel trip');
 
   await expect(page.getByText('You cancelled')).toBeVisible();
   await expect
@@ -149,11 +150,11 @@ test('both parties agree to cancel a boat trip for weather', async ({
   const booking = await confirmBooking(owner, renter, listingId, ...dates);
   const ownerPage = await openApp(owner, `/trips/${booking.id}`, AS_OWNER);
   await pressButton(ownerPage, /Cancel for weather/);
-  await confirmSheet(ownerPage, 'Send proposal');
+  await pressSheetButton(ownerPage, 'Send proposal');
   const renterPage = await openSecondApp(renter, `/trips/${booking.id}`);
 
   await pressButton(renterPage, 'Agree');
-  await confirmSheet(renterPage, 'Agree and cancel');
+  await pressSheetButton(renterPage, 'Agree and cancel');
 
   await expect(renterPage.getByText('$165.00 goes back to your card ending 4242.')).toBeVisible();
   await expect(ownerPage.getByText('Cancelled for weather, by agreement')).toBeVisible();

@@ -3,12 +3,13 @@ import { readFile } from 'node:fs/promises';
 import type { BookingDetail } from '@/services/api/generated';
 
 import { getServerTime } from './support/api';
+import { AS_OWNER } from './support/app';
 import { confirmBooking, createParties } from './support/bookings';
+import { pressButton } from './support/buttons';
 import { setOffline } from './support/device';
 import { createOwnerWithEarning, linkPayoutAccount } from './support/earnings';
 import { expect, test as base, type TestUser } from './support/fixtures';
 import { recordHandover } from './support/handovers';
-import { AS_OWNER, pressButton } from './support/listings';
 
 const MINUTE_MS = 60_000;
 

@@ -1,7 +1,9 @@
 import type { BookingDetail } from '@/services/api/generated';
 
 import { decideDispute } from './support/admin';
+import { AS_OWNER } from './support/app';
 import { buildCheckoutPath, confirmBooking, fillCard, getPaymentRecord } from './support/bookings';
+import { pressButton } from './support/buttons';
 import { choosePhotos, pickDateTime, setOffline } from './support/device';
 import { linkPayoutAccount } from './support/earnings';
 import { expect, test } from './support/fixtures';
@@ -14,7 +16,6 @@ import {
   photographSides,
   recordHandover,
 } from './support/handovers';
-import { AS_OWNER, pressButton } from './support/listings';
 
 test('a check-out is lined up with the check-in, and then compared with it', async ({
   createUser,

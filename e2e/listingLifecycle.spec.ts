@@ -1,8 +1,10 @@
 import { signInToBackOffice } from './support/admin';
+import { AS_OWNER } from './support/app';
 import { fillCard } from './support/bookings';
+import { pressButton } from './support/buttons';
 import { chooseDates, getResultCard, searchPlace } from './support/explore';
 import { expect, test } from './support/fixtures';
-import { AS_OWNER, createDraft, pressButton } from './support/listings';
+import { createDraft } from './support/listings';
 
 // No other test lists here, so the search finds this listing first.
 const PORTO = { lat: 41.1496, lng: -8.611 };

@@ -2,17 +2,13 @@ import type { Page } from '@playwright/test';
 
 import type { ListingUnavailability } from '@/services/api/generated';
 
+import { AS_OWNER } from './support/app';
 import { confirmBooking } from './support/bookings';
+import { pressButton } from './support/buttons';
 import { choosePhotos, pickDateTime } from './support/device';
 import { getCalendarDay } from './support/explore';
 import { expect, test } from './support/fixtures';
-import {
-  AS_OWNER,
-  createDraft,
-  createLiveListing,
-  getOwnedListing,
-  pressButton,
-} from './support/listings';
+import { createDraft, createLiveListing, getOwnedListing } from './support/listings';
 
 const PHOTO_COUNT_ERROR = 'Add at least 4 photos. You have 3 so far.';
 

@@ -3,8 +3,8 @@ import { readFile } from 'node:fs/promises';
 import type { Me } from '@/services/api/generated';
 
 import { signInToBackOffice } from './support/admin';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/listings';
 
 test('Acceptance check 12: “Delete my data” records the request and gives the 30-day notice', async ({
   createUser,

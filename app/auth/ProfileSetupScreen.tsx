@@ -4,7 +4,7 @@ import { LicencePhotoField } from '@/components/profile/LicencePhotoField';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { Field, FormBody, Notice, Screen, TabHeader } from '@/components/ui';
 import { licenceStrings, profileFormStrings } from '@/constants/strings/account';
-import { useProfileSetup } from '@/hooks/useProfileSetup';
+import { useProfileSetup } from '@/hooks/profile/useProfileSetup';
 
 export function ProfileSetupScreen() {
   const { form, drivingLicence, boatingLicence, licenceError, submit } = useProfileSetup();

@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/constants/spacing';
 import { signInStrings } from '@/constants/strings/account';
-import { useCodeVerification } from '@/hooks/useCodeVerification';
+import { useCodeVerification } from '@/hooks/auth/useCodeVerification';
 
 export function VerifyCodeScreen({ route }: RootScreenProps<'VerifyCode'>) {
   const { resendAfterSeconds, ...address } = route.params;

@@ -7,7 +7,7 @@ import { Button, Column, FormTextField, Notice, SegmentedControl, Text } from '@
 import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
 import { signInStrings } from '@/constants/strings/account';
-import { useSignInForm } from '@/hooks/useSignInForm';
+import { useSignInForm } from '@/hooks/auth/useSignInForm';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 import { useAppSelector } from '@/stores/hooks';
 import { selectHasSessionExpired } from '@/stores/sessionSlice';

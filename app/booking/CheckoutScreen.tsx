@@ -19,8 +19,8 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/constants/spacing';
 import { checkoutStrings as strings } from '@/constants/strings/checkout';
-import { useCardErrorScroll } from '@/hooks/useCardErrorScroll';
-import { useCheckout } from '@/hooks/useCheckout';
+import { useCardErrorScroll } from '@/hooks/booking/useCardErrorScroll';
+import { useCheckout } from '@/hooks/booking/useCheckout';
 import type { BookingDetail, Quote } from '@/services/api/generated';
 import { formatMoney } from '@/utils/money';
 import { joinFacts } from '@/utils/text';

@@ -14,7 +14,7 @@ import {
   ThumbnailRow,
 } from '@/components/ui';
 import { replaceCardStrings as strings } from '@/constants/strings/checkout';
-import { useCardReplacement } from '@/hooks/useCardReplacement';
+import { useCardReplacement } from '@/hooks/booking/useCardReplacement';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { BookingDetail } from '@/services/api/generated';
 import { formatDateRange } from '@/utils/calendarDates';

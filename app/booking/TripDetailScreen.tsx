@@ -23,7 +23,7 @@ import {
   Text,
 } from '@/components/ui';
 import { tripDetailStrings as strings } from '@/constants/strings/tripDetail';
-import { usePrimaryTripAction } from '@/hooks/usePrimaryTripAction';
+import { usePrimaryTripAction } from '@/hooks/booking/usePrimaryTripAction';
 import { useGetBookingQuery } from '@/services/api/bookings';
 import { toApiError } from '@/services/api/errors';
 import type { BookingDetail } from '@/services/api/generated';

@@ -11,7 +11,7 @@ import { MaskingNote } from '@/components/chat/MaskingNote';
 import { MessageList } from '@/components/chat/MessageList';
 import { BackHeader, EmptyState, QueryView, Screen, ScrollBody } from '@/components/ui';
 import { chatStrings } from '@/constants/strings/chat';
-import { useChat } from '@/hooks/useChat';
+import { useChat } from '@/hooks/chat/useChat';
 import type { ConversationSummary } from '@/services/api/generated';
 
 function EmptyChat({ conversation }: { conversation: ConversationSummary }) {

@@ -6,8 +6,8 @@ import { ConversationRow } from '@/components/chat/ConversationRow';
 import { NotificationBell } from '@/components/notification/NotificationBell';
 import { EmptyState, PagedList, Screen, SegmentedControl, TabHeader } from '@/components/ui';
 import { chatStrings } from '@/constants/strings/chat';
+import { useUnreadMessageCount } from '@/hooks/chat/useUnreadMessageCount';
 import { useActiveRole } from '@/hooks/useActiveRole';
-import { useUnreadMessageCount } from '@/hooks/useUnreadMessageCount';
 import {
   useGetUnreadMessageCountsQuery,
   useListInboxPagesInfiniteQuery,

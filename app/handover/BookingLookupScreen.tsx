@@ -2,11 +2,11 @@ import { Controller } from 'react-hook-form';
 
 import type { RootScreenProps } from '@/app/navigation/types';
 import { DateTimeField } from '@/components/form/DateTimeField';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { BookingLookupResultCard } from '@/components/handover/BookingLookupResultCard';
-import { SubmitFooter } from '@/components/handover/SubmitFooter';
 import { BackHeader, Card, Screen, ScrollBody, Text } from '@/components/ui';
 import { lookupStrings } from '@/constants/strings/handovers';
-import { useBookingLookup } from '@/hooks/useBookingLookup';
+import { useBookingLookup } from '@/hooks/handover/useBookingLookup';
 
 const FIELDS = [
   {

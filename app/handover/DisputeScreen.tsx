@@ -7,7 +7,7 @@ import { DisputeTimeline } from '@/components/dispute/DisputeTimeline';
 import { StatementCard } from '@/components/dispute/StatementCard';
 import { StatementFields } from '@/components/dispute/StatementFields';
 import { DiscardChangesGuard } from '@/components/form/DiscardChangesGuard';
-import { SubmitFooter } from '@/components/handover/SubmitFooter';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TripDamageCard } from '@/components/handover/TripDamageCard';
 import { TripScreen } from '@/components/handover/TripScreen';
 import { TripSummaryRow } from '@/components/handover/TripSummaryRow';
@@ -24,7 +24,7 @@ import {
 } from '@/components/ui';
 import { disputeStrings } from '@/constants/strings/disputes';
 import { damageStrings } from '@/constants/strings/handovers';
-import { useAnswerForm } from '@/hooks/useDisputeForms';
+import { useAnswerForm } from '@/hooks/dispute/useDisputeForms';
 import { useGetDisputeQuery } from '@/services/api/disputes';
 import { useGetHandoversQuery } from '@/services/api/handovers';
 

@@ -8,6 +8,7 @@ import {
 } from '@/dev/api-stand-in/handovers';
 import { apiStandIn } from '@/test/apiStandIn';
 import { createTestDevice } from '@/test/createTestDevice';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 
 import { HandoverScreen } from './HandoverScreen';
@@ -18,10 +19,6 @@ const CHECK_OUT = { params: { bookingId: 'booking-1', stage: 'checkout' } };
 beforeEach(() => {
   apiStandIn.state.bookings.booking = buildBooking({ allowedActions: ['check_in', 'check_out'] });
 });
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 async function takePhotos(count: number) {
   await pressButton('Open camera');

@@ -20,13 +20,22 @@ async function sendReport(claim: string) {
   await userEvent.press(screen.getByRole('button', { name: 'Send report' }));
 }
 
-test('sends the claim in minor units and opens the case', async () => {
+test('sends the claim in minor units', async () => {
+  await renderScreen(ReportProblemScreen, { params });
+
+  await sendReport('150,50');
+
+  await waitFor(() =>
+    expect(apiStandIn.getRequests(ROUTE)[0]?.body).toMatchObject({ claimedAmount: 15050 }),
+  );
+});
+
+test('opens the case after a report', async () => {
   const { navigate } = await renderScreen(ReportProblemScreen, { params });
 
   await sendReport('150,50');
 
   await waitFor(() => expect(navigate).toHaveBeenCalledWith('Dispute', params));
-  expect(apiStandIn.getRequests(ROUTE)[0]?.body).toMatchObject({ claimedAmount: 15050 });
 });
 
 test('asks for a reason', async () => {

@@ -5,13 +5,21 @@ import type { RootScreenProps } from '@/app/navigation/types';
 import { REASON_ICONS } from '@/components/dispute/reasonIcons';
 import { StatementFields } from '@/components/dispute/StatementFields';
 import { DiscardChangesGuard } from '@/components/form/DiscardChangesGuard';
-import { SubmitFooter } from '@/components/handover/SubmitFooter';
-import { QueryScreen, TripEmptyScreen } from '@/components/handover/TripScreen';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
+import { TripEmptyScreen } from '@/components/handover/TripScreen';
 import { TripSummaryRow } from '@/components/handover/TripSummaryRow';
-import { BackHeader, FormAmountField, FormBody, Notice, OptionList, Screen } from '@/components/ui';
+import {
+  BackHeader,
+  FormAmountField,
+  FormBody,
+  Notice,
+  OptionList,
+  QueryScreen,
+  Screen,
+} from '@/components/ui';
 import { reasonStrings, reportStrings } from '@/constants/strings/disputes';
-import { useReportForm } from '@/hooks/useDisputeForms';
-import { useSubmitSuccess } from '@/hooks/useSubmitSuccess';
+import { useReportForm } from '@/hooks/dispute/useDisputeForms';
+import { useSubmitSuccess } from '@/hooks/form/useSubmitSuccess';
 import { useGetBookingQuery } from '@/services/api/bookings';
 import type { BookingDetail, DisputeReason, Role } from '@/services/api/generated';
 import { formatMoney } from '@/utils/money';

@@ -4,8 +4,8 @@ import { AvailabilityFields } from '@/components/availability/AvailabilityFields
 import { WizardForm } from '@/components/listing-wizard/WizardForm';
 import { Column, Divider, MenuRow } from '@/components/ui';
 import { availabilityStrings as strings } from '@/constants/strings/availability';
-import type { WizardStepProps } from '@/hooks/useListingWizard';
-import { useWizardStep } from '@/hooks/useWizardStep';
+import type { WizardStepProps } from '@/hooks/listing-wizard/useListingWizard';
+import { useWizardStep } from '@/hooks/listing-wizard/useWizardStep';
 import { availabilitySchema } from '@/utils/listingForms';
 
 export function AvailabilityStep({ wizard, listing }: WizardStepProps) {

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { WizardForm } from '@/components/listing-wizard/WizardForm';
 import { Field, FormTextField, OptionList, Row, SegmentedControl } from '@/components/ui';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
-import type { WizardStepProps } from '@/hooks/useListingWizard';
-import { useWizardStep } from '@/hooks/useWizardStep';
+import type { WizardStepProps } from '@/hooks/listing-wizard/useListingWizard';
+import { useWizardStep } from '@/hooks/listing-wizard/useWizardStep';
 import { detailsSchema, TEXT_LIMITS } from '@/utils/listingForms';
 
 const TRANSMISSION_OPTIONS = (['auto', 'manual'] as const).map((value) => ({

@@ -8,7 +8,7 @@ import {
   useListingWizard,
   type WizardOptions,
   type WizardStepProps,
-} from '@/hooks/useListingWizard';
+} from '@/hooks/listing-wizard/useListingWizard';
 import { useGetMyListingQuery } from '@/services/api/listings';
 import { WIZARD_STEPS, type WizardStep } from '@/utils/wizardSteps';
 

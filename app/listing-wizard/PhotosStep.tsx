@@ -14,9 +14,9 @@ import {
   UploadArea,
 } from '@/components/ui';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
-import type { WizardStepProps } from '@/hooks/useListingWizard';
-import { usePhotoUploads } from '@/hooks/usePhotoUploads';
-import { useWizardStep } from '@/hooks/useWizardStep';
+import { usePhotoUploads } from '@/hooks/form/usePhotoUploads';
+import type { WizardStepProps } from '@/hooks/listing-wizard/useListingWizard';
+import { useWizardStep } from '@/hooks/listing-wizard/useWizardStep';
 import { photosSchema } from '@/utils/listingForms';
 
 const MAX_PHOTO_COUNT = 20;
@@ -54,7 +54,12 @@ export function PhotosStep({ wizard, listing }: WizardStepProps) {
   return (
     <WizardForm controls={controls} hasPendingWork={uploads.isUploading || uploads.hasFailed}>
       {photos.length === 0 ? (
-        <UploadArea {...uploadAction} hint={strings.addPhotosHint} style={styles.firstUpload} />
+        <UploadArea
+          loading={uploads.isPicking}
+          {...uploadAction}
+          hint={strings.addPhotosHint}
+          style={styles.firstUpload}
+        />
       ) : (
         <PhotoGrid>
           {photos.map((photo, index) => (

@@ -5,8 +5,8 @@ import { EarningEstimate } from '@/components/listing-wizard/EarningEstimate';
 import { WizardForm } from '@/components/listing-wizard/WizardForm';
 import { Column, FormAmountField, FormTextField, Notice, SwitchRow } from '@/components/ui';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
-import type { WizardStepProps } from '@/hooks/useListingWizard';
-import { useWizardStep } from '@/hooks/useWizardStep';
+import type { WizardStepProps } from '@/hooks/listing-wizard/useListingWizard';
+import { useWizardStep } from '@/hooks/listing-wizard/useWizardStep';
 import { createPriceSchema, TEXT_LIMITS } from '@/utils/listingForms';
 import { formatAmountInput } from '@/utils/money';
 

@@ -7,9 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text } from '@/components/ui';
 import { appStrings } from '@/constants/strings/app';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
+import { useUnreadMessageCount } from '@/hooks/chat/useUnreadMessageCount';
 import { useActiveRole } from '@/hooks/useActiveRole';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useUnreadMessageCount } from '@/hooks/useUnreadMessageCount';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { BackToTab } from './BackToTab';

@@ -15,8 +15,8 @@ import {
 } from '@/components/ui';
 import { commonStrings } from '@/constants/strings/common';
 import { notificationStrings } from '@/constants/strings/notifications';
+import { useNotificationPermission } from '@/hooks/notification/useNotificationPermission';
 import { showErrorToast } from '@/hooks/toasts';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import type { NotificationSettings } from '@/services/api/generated';
 import {

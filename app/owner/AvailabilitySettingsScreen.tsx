@@ -8,7 +8,7 @@ import { OwnedListingRow } from '@/components/my-listings/OwnedListingRow';
 import { BackHeader, Card, QueryView, Screen, ScrollBody } from '@/components/ui';
 import { availabilityStrings as strings } from '@/constants/strings/availability';
 import { commonStrings } from '@/constants/strings/common';
-import { useSubmitSuccess } from '@/hooks/useSubmitSuccess';
+import { useSubmitSuccess } from '@/hooks/form/useSubmitSuccess';
 import { getErrorMessage } from '@/services/api/errors';
 import { useGetMyListingQuery, useUpdateListingMutation } from '@/services/api/listings';
 import { availabilitySchema, type AvailabilitySettings } from '@/utils/listingForms';

@@ -20,7 +20,7 @@ import {
   TabHeader,
 } from '@/components/ui';
 import { earningsStrings as strings } from '@/constants/strings/earnings';
-import { useEarnings } from '@/hooks/useEarnings';
+import { useEarnings } from '@/hooks/earnings/useEarnings';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { EarningsBalance } from '@/services/api/generated';
 import { formatMoney } from '@/utils/money';

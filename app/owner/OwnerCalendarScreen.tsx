@@ -18,7 +18,7 @@ import {
 } from '@/components/ui';
 import { availabilityStrings as strings } from '@/constants/strings/availability';
 import { commonStrings } from '@/constants/strings/common';
-import { useOwnerCalendar, type OwnerCalendarState } from '@/hooks/useOwnerCalendar';
+import { useOwnerCalendar, type OwnerCalendarState } from '@/hooks/my-listings/useOwnerCalendar';
 import type { CalendarEntryKind, OwnerCalendarEntry } from '@/services/api/generated';
 import { formatDateRange } from '@/utils/calendarDates';
 import { joinFacts, pluralize } from '@/utils/text';

@@ -11,8 +11,8 @@ import {
   ScrollBody,
 } from '@/components/ui';
 import { statementStrings as strings } from '@/constants/strings/earnings';
+import { useStatement } from '@/hooks/earnings/useStatement';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useStatement } from '@/hooks/useStatement';
 
 export function StatementScreen() {
   const isOffline = useIsOffline();

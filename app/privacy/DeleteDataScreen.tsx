@@ -10,7 +10,7 @@ import {
   ScrollBody,
 } from '@/components/ui';
 import { deletionStrings as strings } from '@/constants/strings/privacy';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmation } from '@/hooks/form/useConfirmation';
 import {
   useGetDeletionStatusQuery,
   useRequestDeletionMutation,

@@ -15,8 +15,8 @@ import {
   Text,
 } from '@/components/ui';
 import { reportStrings as strings } from '@/constants/strings/privacy';
-import { REPORT_REASONS, useAbuseReport } from '@/hooks/useAbuseReport';
-import { useSubmitSuccess } from '@/hooks/useSubmitSuccess';
+import { useSubmitSuccess } from '@/hooks/form/useSubmitSuccess';
+import { REPORT_REASONS, useAbuseReport } from '@/hooks/privacy/useAbuseReport';
 
 const MAX_DETAILS_LENGTH = 2000;
 const REASON_OPTIONS = REPORT_REASONS.map((value) => ({ value, label: strings.reasons[value] }));

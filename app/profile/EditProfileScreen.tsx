@@ -5,9 +5,9 @@ import { AvatarEditor } from '@/components/profile/AvatarEditor';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { BackHeader, FormBody, Notice, Screen, Text } from '@/components/ui';
 import { profileFormStrings } from '@/constants/strings/account';
+import { useSubmitSuccess } from '@/hooks/form/useSubmitSuccess';
+import { useProfileForm } from '@/hooks/profile/useProfileForm';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useProfileForm } from '@/hooks/useProfileForm';
-import { useSubmitSuccess } from '@/hooks/useSubmitSuccess';
 
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>) {
   const user = useCurrentUser();

@@ -8,7 +8,7 @@ import { ResultSummary } from '@/components/explore/ResultSummary';
 import { ListingResultCard } from '@/components/listing/ListingResultCard';
 import { FloatingButton, ListSkeleton, PagedList, Screen } from '@/components/ui';
 import { exploreStrings } from '@/constants/strings/explore';
-import { useSearchCriteria } from '@/hooks/useSearchCriteria';
+import { useSearchCriteria } from '@/hooks/explore/useSearchCriteria';
 import { useSearchListingPagesInfiniteQuery } from '@/services/api/search';
 import { createRegion, WORLD_REGION } from '@/utils/mapRegion';
 import { buildSearchParameters } from '@/utils/searchCriteria';

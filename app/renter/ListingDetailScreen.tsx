@@ -9,7 +9,7 @@ import { ListingPlaceholder } from '@/components/listing-detail/ListingPlacehold
 import { ListingSections } from '@/components/listing-detail/ListingSections';
 import { ListingTopBar } from '@/components/listing-detail/ListingTopBar';
 import { Screen } from '@/components/ui';
-import { useListingDetail } from '@/hooks/useListingDetail';
+import { useListingDetail } from '@/hooks/listing/useListingDetail';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { toApiError } from '@/services/api/errors';
 

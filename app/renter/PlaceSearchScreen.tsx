@@ -5,8 +5,8 @@ import { PlaceSearchField } from '@/components/place/PlaceSearchField';
 import { BackHeader, FormBody, Notice, Screen } from '@/components/ui';
 import { commonStrings } from '@/constants/strings/common';
 import { exploreStrings, placeStrings } from '@/constants/strings/explore';
-import { usePlaceChoice } from '@/hooks/usePlaceChoice';
-import { useSearchCriteria } from '@/hooks/useSearchCriteria';
+import { usePlaceChoice } from '@/hooks/explore/usePlaceChoice';
+import { useSearchCriteria } from '@/hooks/explore/useSearchCriteria';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 
 export function PlaceSearchScreen() {

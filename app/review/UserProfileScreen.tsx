@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RootScreenProps } from '@/app/navigation/types';
-import { QueryScreen } from '@/components/handover/TripScreen';
 import { SuperOwnerBadge } from '@/components/listing/SuperOwnerBadge';
 import { ReputationCard } from '@/components/review/ReputationCard';
 import { ReviewRow } from '@/components/review/ReviewRow';
@@ -15,6 +14,7 @@ import {
   EmptyState,
   IconButton,
   PagedList,
+  QueryScreen,
   Row,
   Screen,
   SegmentedControl,

@@ -3,7 +3,7 @@ import { Controller } from 'react-hook-form';
 
 import type { RootScreenProps } from '@/app/navigation/types';
 import { DiscardChangesGuard } from '@/components/form/DiscardChangesGuard';
-import { SubmitFooter } from '@/components/handover/SubmitFooter';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TripEmptyScreen, TripScreen } from '@/components/handover/TripScreen';
 import { TripSummaryRow } from '@/components/handover/TripSummaryRow';
 import { StarInput } from '@/components/review/Stars';
@@ -20,8 +20,8 @@ import {
   Text,
 } from '@/components/ui';
 import { reviewFormStrings } from '@/constants/strings/reviews';
-import { useReviewForm } from '@/hooks/useReviewForm';
-import { useSubmitSuccess } from '@/hooks/useSubmitSuccess';
+import { useSubmitSuccess } from '@/hooks/form/useSubmitSuccess';
+import { useReviewForm } from '@/hooks/review/useReviewForm';
 import type { BookingDetail, TripReviews } from '@/services/api/generated';
 import { useGetTripReviewsQuery } from '@/services/api/reviews';
 import { MAX_REVIEW_LENGTH } from '@/utils/handoverSchemas';

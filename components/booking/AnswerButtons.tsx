@@ -2,8 +2,8 @@ import { toast } from 'sonner-native';
 
 import { Button, ConfirmSheet, Row } from '@/components/ui';
 import { requestsStrings as strings } from '@/constants/strings/trips';
+import { useConfirmation } from '@/hooks/form/useConfirmation';
 import { showErrorToast } from '@/hooks/toasts';
-import { useConfirmation } from '@/hooks/useConfirmation';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useAcceptBookingMutation, useDeclineBookingMutation } from '@/services/api/bookings';
 import type { BookingSummary } from '@/services/api/generated';

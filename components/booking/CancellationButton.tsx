@@ -1,7 +1,7 @@
 import { Button, ConfirmSheet, Notice, Skeleton, Text } from '@/components/ui';
 import { commonStrings } from '@/constants/strings/common';
 import { cancellationStrings as strings } from '@/constants/strings/tripDetail';
-import { useCancellation } from '@/hooks/useCancellation';
+import { useCancellation } from '@/hooks/booking/useCancellation';
 import { getErrorMessage } from '@/services/api/errors';
 import type { BookingDetail, CancellationPreview } from '@/services/api/generated';
 

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, FormTextField, IconRow, Row } from '@/components/ui';
 import { cardStrings } from '@/constants/strings/checkout';
-import type { CardForm } from '@/hooks/useCardForm';
+import type { CardForm } from '@/hooks/booking/useCardForm';
 import { formatCardNumber, formatCvc, formatExpiry } from '@/utils/cardForm';
 
 export function CardFields({ form: { control, setFocus } }: { form: CardForm }) {

@@ -1,6 +1,6 @@
 import { Button, Card } from '@/components/ui';
 import { tripDetailStrings as strings } from '@/constants/strings/tripDetail';
-import { useOpenConversation } from '@/hooks/useOpenConversation';
+import { useOpenConversation } from '@/hooks/chat/useOpenConversation';
 import type { BookingDetail } from '@/services/api/generated';
 
 import { PartyRow } from './PartyRow';

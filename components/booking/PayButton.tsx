@@ -1,5 +1,5 @@
 import { SubmitFooter } from '@/components/form/SubmitFooter';
-import type { CardForm } from '@/hooks/useCardForm';
+import type { CardForm } from '@/hooks/booking/useCardForm';
 
 interface PayButtonProps {
   form: CardForm;

@@ -2,8 +2,8 @@ import { toast } from 'sonner-native';
 
 import { Button, Card, ConfirmSheet, IconHeading, Row } from '@/components/ui';
 import { weatherStrings as strings } from '@/constants/strings/tripDetail';
+import { useConfirmation } from '@/hooks/form/useConfirmation';
 import { showErrorToast } from '@/hooks/toasts';
-import { useConfirmation } from '@/hooks/useConfirmation';
 import {
   useAcceptWeatherCancellationMutation,
   useDismissWeatherCancellationMutation,

@@ -1,6 +1,6 @@
 import { ConfirmSheet, MenuRow } from '@/components/ui';
 import { weatherStrings as strings } from '@/constants/strings/tripDetail';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmation } from '@/hooks/form/useConfirmation';
 import { useProposeWeatherCancellationMutation } from '@/services/api/bookings';
 import type { BookingDetail } from '@/services/api/generated';
 import { formatMoney } from '@/utils/money';

@@ -1,6 +1,6 @@
 import { Button, ConfirmSheet } from '@/components/ui';
 import { cancellationStrings as strings } from '@/constants/strings/tripDetail';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmation } from '@/hooks/form/useConfirmation';
 import { useCancelBookingMutation } from '@/services/api/bookings';
 
 export function WithdrawalButton({ bookingId }: { bookingId: string }) {

@@ -3,8 +3,8 @@ import { toast } from 'sonner-native';
 
 import { Button, Card, ConfirmSheet, Row, Text } from '@/components/ui';
 import { calendarSyncStrings as strings } from '@/constants/strings/calendarSync';
+import { useConfirmation } from '@/hooks/form/useConfirmation';
 import { showErrorToast } from '@/hooks/toasts';
-import { useConfirmation } from '@/hooks/useConfirmation';
 import {
   useCreateCalendarExportMutation,
   useRevokeCalendarExportMutation,

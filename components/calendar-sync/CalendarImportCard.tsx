@@ -1,6 +1,6 @@
 import { Button, Card, FormTextField, Notice, Text } from '@/components/ui';
 import { calendarSyncStrings as strings } from '@/constants/strings/calendarSync';
-import { useCalendarImport } from '@/hooks/useCalendarImport';
+import { useCalendarImport } from '@/hooks/calendar-sync/useCalendarImport';
 
 export function CalendarImportCard({ listingId }: { listingId: string }) {
   const { control, refusal, isSubscribing, isUploading, submitUrl, importFile } =

@@ -1,7 +1,7 @@
 import { Button, Card, ConfirmSheet, IconHeading, Notice, Row } from '@/components/ui';
 import { calendarSyncStrings as strings } from '@/constants/strings/calendarSync';
+import { useConfirmation } from '@/hooks/form/useConfirmation';
 import { showErrorToast } from '@/hooks/toasts';
-import { useConfirmation } from '@/hooks/useConfirmation';
 import { useRemoveCalendarMutation, useSyncCalendarMutation } from '@/services/api/calendars';
 import type { ImportedCalendar } from '@/services/api/generated';
 import { formatDateTime } from '@/utils/instants';

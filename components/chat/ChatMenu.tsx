@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Confirmation, IconButton, MenuRow, Sheet } from '@/components/ui';
 import { chatStrings } from '@/constants/strings/chat';
-import { useArchiveConversation } from '@/hooks/useArchiveConversation';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useArchiveConversation } from '@/hooks/chat/useArchiveConversation';
+import { useConfirmation } from '@/hooks/form/useConfirmation';
 import type { ConversationSummary } from '@/services/api/generated';
 import { useBlockUserMutation } from '@/services/api/privacy';
 

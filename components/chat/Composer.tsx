@@ -4,7 +4,7 @@ import { FieldError, IconButton, Row } from '@/components/ui';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/spacing';
 import { chatStrings } from '@/constants/strings/chat';
 import { MAX_FONT_SCALE, textVariants } from '@/constants/typography';
-import { useComposer } from '@/hooks/useComposer';
+import { useComposer } from '@/hooks/chat/useComposer';
 import { createThemedStyles, useTheme } from '@/providers/ThemeProvider';
 
 const MAX_INPUT_HEIGHT = 126;

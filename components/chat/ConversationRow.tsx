@@ -6,7 +6,7 @@ import { Avatar, Column, CountBadge, RemoteImage, Row, Text } from '@/components
 import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
 import { chatStrings } from '@/constants/strings/chat';
-import { useArchiveConversation } from '@/hooks/useArchiveConversation';
+import { useArchiveConversation } from '@/hooks/chat/useArchiveConversation';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { ConversationSummary } from '@/services/api/generated';
 import { useAppSelector } from '@/stores/hooks';

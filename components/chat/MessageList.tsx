@@ -7,7 +7,7 @@ import { shadows } from '@/constants/shadows';
 import { spacing } from '@/constants/spacing';
 import { chatStrings } from '@/constants/strings/chat';
 import { commonStrings } from '@/constants/strings/common';
-import { useChatScroll } from '@/hooks/useChatScroll';
+import { useChatScroll } from '@/hooks/chat/useChatScroll';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useTheme } from '@/providers/ThemeProvider';
 import { getDateInZone } from '@/utils/calendarDates';

@@ -2,8 +2,8 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 
 import { Button, Field, FormTextField, PhotoGrid, PhotoTile, Row } from '@/components/ui';
 import { statementStrings } from '@/constants/strings/disputes';
-import { MAX_STATEMENT_PHOTO_COUNT } from '@/hooks/useDisputeForms';
-import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+import { MAX_STATEMENT_PHOTO_COUNT } from '@/hooks/dispute/useDisputeForms';
+import type { PhotoUploads } from '@/hooks/form/usePhotoUploads';
 import { MAX_STATEMENT_LENGTH } from '@/utils/handoverSchemas';
 
 interface StatementFieldsProps<Values extends FieldValues, Output> {

@@ -1,6 +1,6 @@
 import { MenuCard, MenuRow } from '@/components/ui';
 import { earningsStrings } from '@/constants/strings/earnings';
-import { usePayoutAccountLink } from '@/hooks/usePayoutAccountLink';
+import { usePayoutAccountLink } from '@/hooks/earnings/usePayoutAccountLink';
 import type { PayoutAccountSummary } from '@/services/api/generated';
 
 const strings = earningsStrings.account;

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { Button, Card, IconHeading, Notice } from '@/components/ui';
 import { earningsStrings } from '@/constants/strings/earnings';
+import { usePayoutAccountLink } from '@/hooks/earnings/usePayoutAccountLink';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { usePayoutAccountLink } from '@/hooks/usePayoutAccountLink';
 import { useSyncPayoutAccountMutation } from '@/services/api/earnings';
 import { getErrorMessage } from '@/services/api/errors';
 

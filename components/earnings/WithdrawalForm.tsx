@@ -15,8 +15,8 @@ import {
   Text,
 } from '@/components/ui';
 import { earningsStrings, withdrawStrings as strings } from '@/constants/strings/earnings';
+import { useWithdrawal } from '@/hooks/earnings/useWithdrawal';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useWithdrawal } from '@/hooks/useWithdrawal';
 import type { EarningsBalance, EarningsOverview } from '@/services/api/generated';
 import { formatAmountInput, formatMoney } from '@/utils/money';
 

@@ -6,7 +6,7 @@ import { spacing } from '@/constants/spacing';
 import { commonStrings } from '@/constants/strings/common';
 import { exploreStrings } from '@/constants/strings/explore';
 import { listingFactStrings } from '@/constants/strings/listingDetail';
-import { useListingMap } from '@/hooks/useListingMap';
+import { useListingMap } from '@/hooks/explore/useListingMap';
 import type { MapCluster, MapPin } from '@/services/api/generated';
 import type { MapMarker } from '@/services/device/map';
 import { LISTING_KIND_ICONS } from '@/utils/listingFacts';

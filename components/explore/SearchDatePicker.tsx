@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { RangeCalendar } from '@/components/ui';
 import { dateStrings } from '@/constants/strings/explore';
-import { useSearchCriteria } from '@/hooks/useSearchCriteria';
+import { useSearchCriteria } from '@/hooks/explore/useSearchCriteria';
 import { toApiError } from '@/services/api/errors';
 import { useSearchListingsQuery } from '@/services/api/search';
 import { getToday } from '@/utils/calendarDates';

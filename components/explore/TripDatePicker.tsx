@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { QueryView, RangeCalendar, Skeleton, SkeletonGroup } from '@/components/ui';
 import { dateStrings } from '@/constants/strings/explore';
-import { useTripCalendar } from '@/hooks/useTripCalendar';
+import { useTripCalendar } from '@/hooks/explore/useTripCalendar';
 import { useGetListingQuery } from '@/services/api/search';
 import { formatTimeOfDay } from '@/utils/calendarDates';
 import {

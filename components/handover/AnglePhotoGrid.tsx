@@ -1,6 +1,6 @@
 import { Column, PhotoGrid, PhotoTile, Text, UploadArea } from '@/components/ui';
 import { angleStrings, handoverStrings } from '@/constants/strings/handovers';
-import type { AnglePhoto, HandoverPhotos } from '@/hooks/useHandoverPhotos';
+import type { AnglePhoto, HandoverPhotos } from '@/hooks/handover/useHandoverPhotos';
 import type { PhotoAngle } from '@/services/api/generated';
 
 import { ANGLE_ICONS } from './angleIcons';

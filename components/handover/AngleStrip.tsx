@@ -4,7 +4,7 @@ import { Icon, RemoteImage, Row, Touchable } from '@/components/ui';
 import { radius } from '@/constants/radius';
 import { MIN_TOUCH_TARGET } from '@/constants/spacing';
 import { angleStrings, cameraStrings } from '@/constants/strings/handovers';
-import type { HandoverPhotos } from '@/hooks/useHandoverPhotos';
+import type { HandoverPhotos } from '@/hooks/handover/useHandoverPhotos';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 import type { PhotoAngle } from '@/services/api/generated';
 

@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/components/ui';
 import { angleStrings, damageStrings } from '@/constants/strings/handovers';
-import type { HandoverFormState } from '@/hooks/useHandoverForm';
+import type { HandoverFormState } from '@/hooks/handover/useHandoverForm';
 import type { InspectionStage, PhotoAngle } from '@/services/api/generated';
 import { MAX_DAMAGE_NOTE_LENGTH } from '@/utils/handoverSchemas';
 

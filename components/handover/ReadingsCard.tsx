@@ -2,7 +2,7 @@ import { Controller } from 'react-hook-form';
 
 import { Card, Field, FormTextField, SegmentedControl, Text } from '@/components/ui';
 import { readingStrings } from '@/constants/strings/handovers';
-import type { HandoverFormState } from '@/hooks/useHandoverForm';
+import type { HandoverFormState } from '@/hooks/handover/useHandoverForm';
 import type { HandoverComparison, ListingKind } from '@/services/api/generated';
 import { formatFuelLevel, formatMeterReading } from '@/utils/readings';
 

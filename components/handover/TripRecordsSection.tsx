@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 
 import { DisputeSummaryCard } from '@/components/dispute/DisputeSummaryCard';
 import { TripReviewsCard } from '@/components/review/TripReviewsCard';
+import { QuerySection } from '@/components/ui';
 import { disputeStrings } from '@/constants/strings/disputes';
 import { comparisonStrings } from '@/constants/strings/handovers';
 import { reviewStrings } from '@/constants/strings/reviews';
@@ -11,7 +12,6 @@ import { useGetHandoversQuery } from '@/services/api/handovers';
 import { useGetTripReviewsQuery } from '@/services/api/reviews';
 
 import { HandoverSummaryCard } from './HandoverSummaryCard';
-import { QuerySection } from './QuerySection';
 
 /** The dispute, handover and review cards of Trip Detail, each once the trip has one. */
 export function TripRecordsSection({ booking }: { booking: BookingDetail }) {

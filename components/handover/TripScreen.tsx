@@ -1,30 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { BackHeader, EmptyState, QueryView, Screen, ScrollBody } from '@/components/ui';
-import type { QueryState } from '@/components/ui/QueryView';
+import {
+  BackHeader,
+  EmptyState,
+  QueryScreen,
+  Screen,
+  ScrollBody,
+  type QueryState,
+} from '@/components/ui';
 import { handoverStrings } from '@/constants/strings/handovers';
 import { useGetBookingQuery } from '@/services/api/bookings';
 import type { BookingDetail } from '@/services/api/generated';
 
-interface QueryScreenProps<Data> {
+interface TripScreenProps<Data> {
+  bookingId: string;
   title: string;
   query: QueryState<Data>;
-  /** Returns a whole screen, whose footer can then depend on the data. */
-  children: (data: Data) => ReactNode;
-}
-
-export function QueryScreen<Data>({ title, query, children }: QueryScreenProps<Data>) {
-  if (query.currentData !== undefined) return children(query.currentData);
-  return (
-    <Screen header={<BackHeader title={title} />}>
-      <QueryView query={query}>{children}</QueryView>
-    </Screen>
-  );
-}
-
-interface TripScreenProps<Data> extends Omit<QueryScreenProps<Data>, 'children'> {
-  bookingId: string;
   children: (booking: BookingDetail, data: Data) => ReactNode;
 }
 

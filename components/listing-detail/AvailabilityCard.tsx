@@ -16,7 +16,7 @@ import {
 } from '@/components/ui';
 import { commonStrings } from '@/constants/strings/common';
 import { listingDetailStrings as strings } from '@/constants/strings/listingDetail';
-import { useTripCalendar } from '@/hooks/useTripCalendar';
+import { useTripCalendar } from '@/hooks/explore/useTripCalendar';
 import type { ListingDetail } from '@/services/api/generated';
 import { formatMonth } from '@/utils/calendarDates';
 import { addCalendarMonths, getMonthStart } from '@/utils/calendarMonths';

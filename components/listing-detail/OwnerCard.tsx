@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { SuperOwnerBadge } from '@/components/listing/SuperOwnerBadge';
 import { Avatar, Button, Card, Column, Row, Text, Touchable } from '@/components/ui';
 import { listingDetailStrings as strings } from '@/constants/strings/listingDetail';
-import { useOpenConversation } from '@/hooks/useOpenConversation';
+import { useOpenConversation } from '@/hooks/chat/useOpenConversation';
 import type { ListingDetail } from '@/services/api/generated';
 import { formatPercent } from '@/utils/numbers';
 import { joinFacts, pluralize } from '@/utils/text';

@@ -1,6 +1,6 @@
 import { Column, MenuRow, Sheet } from '@/components/ui';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
-import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+import type { PhotoUploads } from '@/hooks/form/usePhotoUploads';
 
 interface PhotoActionsSheetProps {
   uploads: PhotoUploads;

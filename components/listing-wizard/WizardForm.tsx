@@ -5,8 +5,8 @@ import { Button, ConfirmSheet } from '@/components/ui';
 import { commonStrings } from '@/constants/strings/common';
 import { formStrings } from '@/constants/strings/form';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
-import { useWizardBackGuard } from '@/hooks/useWizardBackGuard';
-import type { WizardStepControls } from '@/hooks/useWizardStep';
+import { useWizardBackGuard } from '@/hooks/listing-wizard/useWizardBackGuard';
+import type { WizardStepControls } from '@/hooks/listing-wizard/useWizardStep';
 
 import { WizardLayout } from './WizardLayout';
 

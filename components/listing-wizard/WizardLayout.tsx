@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import { commonStrings } from '@/constants/strings/common';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
-import type { ListingWizard } from '@/hooks/useListingWizard';
+import type { ListingWizard } from '@/hooks/listing-wizard/useListingWizard';
 import { getStepNumber, WIZARD_STEPS } from '@/utils/wizardSteps';
 
 interface WizardLayoutProps extends PropsWithChildren {

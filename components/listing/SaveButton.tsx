@@ -2,7 +2,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { IconButton } from '@/components/ui';
 import { savedStrings } from '@/constants/strings/explore';
-import { useSavedListing } from '@/hooks/useSavedListing';
+import { useSavedListing } from '@/hooks/listing/useSavedListing';
 
 interface SaveButtonProps {
   listing: { id: string; title: string };

@@ -2,7 +2,7 @@ import { toast } from 'sonner-native';
 
 import { Confirmation, Notice } from '@/components/ui';
 import { myListingsStrings as strings } from '@/constants/strings/myListings';
-import { useListingPause } from '@/hooks/useListingPause';
+import { useListingPause } from '@/hooks/my-listings/useListingPause';
 import { toApiError } from '@/services/api/errors';
 import type { OwnedListing } from '@/services/api/generated';
 import { useDeleteListingMutation } from '@/services/api/listings';

@@ -16,7 +16,7 @@ import {
 } from '@/components/ui';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/spacing';
 import { myListingsStrings as strings } from '@/constants/strings/myListings';
-import { useListingPause } from '@/hooks/useListingPause';
+import { useListingPause } from '@/hooks/my-listings/useListingPause';
 import type { OwnedListing } from '@/services/api/generated';
 
 import { getListingTitle, OwnedListingRow } from './OwnedListingRow';

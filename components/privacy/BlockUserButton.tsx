@@ -1,7 +1,7 @@
 import { Button, ConfirmSheet } from '@/components/ui';
 import { chatStrings } from '@/constants/strings/chat';
 import { blockStrings } from '@/constants/strings/privacy';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmation } from '@/hooks/form/useConfirmation';
 import { useBlockUserMutation } from '@/services/api/privacy';
 import { useGetUserProfileQuery } from '@/services/api/reviews';
 

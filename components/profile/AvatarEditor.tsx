@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Button, Column, FieldError, Row } from '@/components/ui';
 import { profileFormStrings } from '@/constants/strings/account';
 import { commonStrings } from '@/constants/strings/common';
+import { usePhotoUploads } from '@/hooks/form/usePhotoUploads';
 import { showErrorToast } from '@/hooks/toasts';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { usePhotoUploads } from '@/hooks/usePhotoUploads';
 import { useUpdateMeMutation } from '@/services/api/account';
 
 /** Saves each change at once, independently of the form around it. */

@@ -11,7 +11,7 @@ import {
   UploadArea,
 } from '@/components/ui';
 import { licenceStrings } from '@/constants/strings/account';
-import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+import type { PhotoUploads } from '@/hooks/form/usePhotoUploads';
 
 export type LicenceKind = keyof typeof licenceStrings.names;
 

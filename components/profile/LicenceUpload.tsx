@@ -1,5 +1,5 @@
+import { usePhotoUploads } from '@/hooks/form/usePhotoUploads';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { usePhotoUploads } from '@/hooks/usePhotoUploads';
 import { useUpdateMeMutation } from '@/services/api/account';
 
 import { LicencePhotoField, type LicenceKind } from './LicencePhotoField';

@@ -1,6 +1,6 @@
 import { Button, ConfirmSheet } from '@/components/ui';
 import { licenceStrings } from '@/constants/strings/account';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmation } from '@/hooks/form/useConfirmation';
 import { useUpdateMeMutation } from '@/services/api/account';
 
 export function RemoveBoatingLicenceButton() {

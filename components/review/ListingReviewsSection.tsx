@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 
-import { QuerySection } from '@/components/handover/QuerySection';
-import { Button, Card, Divider, Text } from '@/components/ui';
+import { Button, Card, Divider, QuerySection, Text } from '@/components/ui';
 import { reviewStrings } from '@/constants/strings/reviews';
 import type { ListingReviewSummary } from '@/services/api/generated';
 import { useGetListingReviewSummaryQuery } from '@/services/api/reviews';

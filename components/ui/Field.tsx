@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
-import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
+import { useErrorAnnouncement } from '@/hooks/form/useErrorAnnouncement';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { Icon } from './Icon';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { toneColorRoles, type ColorRole, type StatusTone } from '@/constants/colors';
 import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
-import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
+import { useErrorAnnouncement } from '@/hooks/form/useErrorAnnouncement';
 import { useTheme } from '@/providers/ThemeProvider';
 
 import type { Action } from './Button';

@@ -36,7 +36,6 @@ export const handoverStrings = {
   added: 'Your photos are on record',
   tooFewPhotos: (minCount: number, count: number) =>
     `Take at least ${minCount} photos. You have ${count} so far.`,
-  uploading: 'Uploading photos…',
   uploadFailed: 'A photo didn’t upload. Tap it to retry, or remove it.',
   offline: 'You’re offline. Take the photos now, and retry them once you have a signal.',
   closedTitle: (stage: string) => `${stage} isn’t open`,

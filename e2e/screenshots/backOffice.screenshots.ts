@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { BACK_OFFICE_URL, signInToBackOffice } from '../support/admin';
 import { confirmBooking, createParties } from '../support/bookings';
+import { pressButton } from '../support/buttons';
 import { test } from '../support/fixtures';
 import { createCompletedTrip } from '../support/handovers';
-import { createSubmittedListing, pressButton } from '../support/listings';
+import { createSubmittedListing } from '../support/listings';
 import { expectNoSeriousAxeViolations } from '../support/screenshots';
 import { createEmailAddress } from '../support/users';
 

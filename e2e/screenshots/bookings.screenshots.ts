@@ -2,18 +2,19 @@ import type { Page } from '@playwright/test';
 
 import type { BookingPage, BookingState } from '@/services/api/generated';
 
+import { AS_OWNER } from '../support/app';
 import {
   buildCheckoutPath,
   confirmBooking,
-  confirmSheet,
   createParties,
   createUnpaidBooking,
   DECLINED_CARD_NUMBER,
   fillCard,
   requestBooking,
 } from '../support/bookings';
+import { pressButton, pressSheetButton } from '../support/buttons';
 import { expect, test, type TestUser } from '../support/fixtures';
-import { AS_OWNER, createLiveListing, pressButton } from '../support/listings';
+import { createLiveListing } from '../support/listings';
 import { captureRequestStates, captureScreen } from '../support/screenshots';
 
 const LONG_TITLE =
@@ -98,7 +99,7 @@ test('Requests', async ({ signInAs, openApp }) => {
   await captureSegments(page, 'requests', ['Past', 'Active', 'Upcoming', 'Pending']);
   await pressButton(page, 'Decline Jonas’s request');
   await captureScreen(page, 'bookings/requests-decline');
-  await confirmSheet(page, 'Keep it');
+  await pressSheetButton(page, 'Keep it');
   await captureRequestStates(page, 'bookings/requests', '/bookings');
 });
 
@@ -147,7 +148,7 @@ test('Unpaid request with a long title', async ({ createUser, openApp, getServer
 
   await pressButton(page, 'Withdraw request');
   await captureScreen(page, 'bookings/withdraw');
-  await confirmSheet(page, 'Keep request');
+  await pressSheetButton(page, 'Keep request');
 
   await pressButton(page, 'Add a card');
   await page.getByLabel('Card number').waitFor();
@@ -164,12 +165,12 @@ test('Cancellation and weather', async ({ createUser, openApp, openSecondApp, ge
     await pressButton(page, 'Cancel trip');
     await page.getByRole('dialog').getByText('$165.00').first().waitFor();
     await captureScreen(page, `bookings/cancel-${role}`);
-    await confirmSheet(page, 'Keep trip');
+    await pressSheetButton(page, 'Keep trip');
   }
 
   await pressButton(ownerPage, /Cancel for weather/);
   await captureScreen(ownerPage, 'bookings/weather-proposal');
-  await confirmSheet(ownerPage, 'Send proposal');
+  await pressSheetButton(ownerPage, 'Send proposal');
   await ownerPage.getByText('Waiting for Sofia to agree').scrollIntoViewIfNeeded();
   await captureScreen(ownerPage, 'bookings/weather-waiting');
   await renterPage.getByText('Daniel proposes cancelling').scrollIntoViewIfNeeded();

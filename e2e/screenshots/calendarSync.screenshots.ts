@@ -1,7 +1,8 @@
+import { AS_OWNER } from '../support/app';
 import { confirmBooking, createParties } from '../support/bookings';
+import { pressButton } from '../support/buttons';
 import { buildCalendar, publishFeed } from '../support/calendars';
 import { test } from '../support/fixtures';
-import { AS_OWNER, pressButton } from '../support/listings';
 import { captureRequestStates, captureScreen } from '../support/screenshots';
 
 test('calendar sync', async ({ createUser, devApi, getServerDate, openApp }) => {

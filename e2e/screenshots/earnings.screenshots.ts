@@ -1,6 +1,7 @@
+import { AS_OWNER } from '../support/app';
+import { pressButton } from '../support/buttons';
 import { createOwnerWithEarning, linkPayoutAccount } from '../support/earnings';
 import { test } from '../support/fixtures';
-import { AS_OWNER, pressButton } from '../support/listings';
 import { captureRequestStates, captureScreen } from '../support/screenshots';
 
 const LONG_TITLE =

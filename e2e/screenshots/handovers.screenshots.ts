@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import type { BookingDetail, BookingPage } from '@/services/api/generated';
 
 import { decideDispute } from '../support/admin';
+import { AS_OWNER } from '../support/app';
+import { pressButton } from '../support/buttons';
 import { choosePhotos, pickDateTime, setDeviceSetting, setOffline } from '../support/device';
 import { expect, test, type TestUser } from '../support/fixtures';
 import {
@@ -12,7 +14,6 @@ import {
   noteDamage,
   photographSides,
 } from '../support/handovers';
-import { AS_OWNER, pressButton } from '../support/listings';
 import { captureRequestStates, captureScreen } from '../support/screenshots';
 
 /** Waits for `text`, scrolls it to the middle of the screen, and captures the screen. */

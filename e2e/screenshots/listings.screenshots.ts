@@ -2,10 +2,12 @@ import type { Page } from '@playwright/test';
 
 import type { OwnedListingPage } from '@/services/api/generated';
 
+import { AS_OWNER } from '../support/app';
 import { confirmBooking } from '../support/bookings';
+import { pressButton } from '../support/buttons';
 import { choosePhotos } from '../support/device';
 import { test } from '../support/fixtures';
-import { AS_OWNER, createDraft, createLiveListing, pressButton } from '../support/listings';
+import { createDraft, createLiveListing } from '../support/listings';
 import { captureRequestStates, captureScreen } from '../support/screenshots';
 
 const LONG_TITLE =

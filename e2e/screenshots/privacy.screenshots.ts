@@ -1,6 +1,6 @@
 import { confirmBooking, createParties } from '../support/bookings';
+import { pressButton } from '../support/buttons';
 import { test } from '../support/fixtures';
-import { pressButton } from '../support/listings';
 import { captureRequestStates, captureScreen } from '../support/screenshots';
 
 test('deletion preview', async ({ signInAs, openApp }) => {

@@ -1,10 +1,11 @@
 /** The offline, loading and error states of the screens whose filled state another file captures. */
 import type { Page } from '@playwright/test';
 
+import { AS_OWNER } from '../support/app';
 import { createParties, createUnpaidBooking } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
 import { createCompletedTrip } from '../support/handovers';
-import { AS_OWNER, createLiveListing } from '../support/listings';
+import { createLiveListing } from '../support/listings';
 import { captureRequestStates } from '../support/screenshots';
 
 type ScreenRequest = [name: string, appPath: string, apiPath: string];

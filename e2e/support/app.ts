@@ -11,6 +11,8 @@ export interface OpenOptions {
   role?: 'renter' | 'owner';
 }
 
+export const AS_OWNER: OpenOptions = { role: 'owner' };
+
 // Chromium itself logs every failed request, including those that a test provokes on purpose.
 const NETWORK_FAILURE_PATTERN = /Failed to load resource|WebSocket (connection to|is closed)/;
 

@@ -79,8 +79,3 @@ export async function fillCard(page: Page, number = APPROVED_CARD_NUMBER): Promi
   await page.getByLabel('Expiry date').fill('1240');
   await page.getByLabel('Security code').fill('123');
 }
-
-/** Presses the button `name` in the open sheet. */
-export function confirmSheet(page: Page, name: string): Promise<void> {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-}

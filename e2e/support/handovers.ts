@@ -4,8 +4,8 @@ import type { HandoverInput, ListingChanges } from '@/services/api/generated';
 
 import { getServerTime } from './api';
 import { confirmBooking, createParties } from './bookings';
+import { pressButton } from './buttons';
 import type { TestUser } from './fixtures';
-import { pressButton } from './listings';
 import type { UserOptions } from './users';
 
 const HOUR_MS = 3_600_000;

@@ -1,7 +1,5 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
-
 import type { ListingChanges, OwnedListing } from '@/services/api/generated';
 
 import { approveListing } from './admin';
@@ -9,8 +7,6 @@ import { MIAMI } from './explore';
 import type { TestUser } from './users';
 
 const SEED_PHOTOS_DIRECTORY = path.join(__dirname, '../../server/dev/seed/photos');
-
-export const AS_OWNER = { role: 'owner' } as const;
 
 const VEHICLE: ListingChanges = {
   kind: 'vehicle',
@@ -84,8 +80,4 @@ export async function createLiveListing(
 
 export function getOwnedListing(owner: TestUser, listingId: string): Promise<OwnedListing> {
   return owner.api.get<OwnedListing>(`/me/listings/${listingId}`);
-}
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }

@@ -1,6 +1,6 @@
 import { generatedApi } from './generated';
 
-export const disputesApi = generatedApi.enhanceEndpoints({
+const disputesApi = generatedApi.enhanceEndpoints({
   endpoints: {
     reportProblem: { invalidatesTags: ['Bookings', 'Earnings'] },
     // The server announces an answer or a decision as a change of the booking.

@@ -1,7 +1,7 @@
 import { generatedApi, type DamageRecordPage, type ListDamageRecordsApiArg } from './generated';
 import { definePagedQuery, type Cursor } from './pagination';
 
-export const handoversApi = generatedApi
+const handoversApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       checkIn: { invalidatesTags: ['Bookings'] },

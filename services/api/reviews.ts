@@ -6,7 +6,7 @@ import {
 } from './generated';
 import { definePagedQuery, type Cursor } from './pagination';
 
-export const reviewsApi = generatedApi
+const reviewsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       createReview: { invalidatesTags: ['Bookings', 'Reviews'] },

@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { chatStrings } from '@/constants/strings/chat';
+import { showErrorToast } from '@/hooks/toasts';
+import { useDeviceServices } from '@/providers/DeviceServicesProvider';
+import type { PhotoSource } from '@/services/device/types';
+import { saveDraft, selectDraft } from '@/stores/chatDraftsSlice';
+import { useAppDispatch, useAppSelector } from '@/stores/hooks';
+import { queueMessage, queuePhoto } from '@/stores/sendQueueActions';
+
+const MAX_MESSAGE_LENGTH = 2000;
+const MAX_PHOTOS_PER_PICK = 5;
+
+/** The text is local state, so that a keystroke renders the composer and nothing else. */
+export function useComposer(conversationId: string) {
+  const dispatch = useAppDispatch();
+  const device = useDeviceServices();
+  const draft = useAppSelector((state) => selectDraft(state, conversationId));
+  const [text, setText] = useState(draft);
+  const body = text.trim();
+  // The server counts code points, whereas `length` and `maxLength` count an emoji twice.
+  const excessCount = [...body].length - MAX_MESSAGE_LENGTH;
+  const canSend = body !== '' && excessCount <= 0;
+
+  const keepDraft = useEffectEvent(() => dispatch(saveDraft(conversationId, text)));
+  useEffect(() => {
+    // The system may end the app at any time after it leaves the foreground.
+    const subscription = AppState.addEventListener('change', () => keepDraft());
+    return () => {
+      subscription.remove();
+      keepDraft();
+    };
+  }, []);
+
+  function sendText() {
+    if (!canSend) return;
+    dispatch(queueMessage(conversationId, body));
+    dispatch(saveDraft(conversationId, ''));
+    setText('');
+  }
+
+  async function sendPhotos(source: PhotoSource) {
+    try {
+      const photos = await device.photos.pickPhotos({ source, limit: MAX_PHOTOS_PER_PICK });
+      for (const photo of photos) await dispatch(queuePhoto(conversationId, photo));
+    } catch (error) {
+      showErrorToast(error, chatStrings.photoNotAdded);
+    }
+  }
+
+  const errorMessage = excessCount > 0 ? chatStrings.tooLong(excessCount) : undefined;
+  return { text, setText, canSend, errorMessage, sendText, sendPhotos };
+}

@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { AppState, Linking } from 'react-native';
+
+import { showErrorToast } from '@/hooks/toasts';
+import {
+  useCreatePayoutAccountLinkMutation,
+  useSyncPayoutAccountMutation,
+} from '@/services/api/earnings';
+
+/** Opens the gateway's page in the browser, and fetches the account when the owner returns. */
+export function usePayoutAccountLink() {
+  const [createLink, { isLoading: isOpening }] = useCreatePayoutAccountLinkMutation();
+  const [syncAccount] = useSyncPayoutAccountMutation();
+  const [hasOpenedLink, setHasOpenedLink] = useState(false);
+
+  useEffect(() => {
+    if (!hasOpenedLink) return;
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void syncAccount();
+    });
+    return () => subscription.remove();
+  }, [hasOpenedLink, syncAccount]);
+
+  async function openLink() {
+    try {
+      const { url } = await createLink().unwrap();
+      await Linking.openURL(url);
+      setHasOpenedLink(true);
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  return { openLink, isOpening, hasOpenedLink };
+}

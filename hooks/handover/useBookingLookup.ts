@@ -1,0 +1,25 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { setFormErrors } from '@/hooks/form/formErrors';
+import { useLazyGetBookingAtTimeQuery } from '@/services/api/handovers';
+import { getToday } from '@/utils/calendarDates';
+import { lookupSchema } from '@/utils/handoverSchemas';
+
+export function useBookingLookup(listingId: string) {
+  const [getBookingAtTime, { currentData, originalArgs }] = useLazyGetBookingAtTimeQuery();
+  const form = useForm({
+    defaultValues: { localDate: getToday(), localTime: '' },
+    resolver: zodResolver(lookupSchema),
+  });
+  const { localDate, localTime } = useWatch({ control: form.control });
+  const isCurrent = originalArgs?.localDate === localDate && originalArgs?.localTime === localTime;
+
+  const submit = form.handleSubmit(async (values) => {
+    const { error } = await getBookingAtTime({ listingId, ...values });
+    if (error) setFormErrors(form, error);
+  });
+
+  /** A result for another time than the one in the fields would name the wrong renter. */
+  return { form, submit, result: isCurrent ? currentData : undefined };
+}
