@@ -23,7 +23,15 @@ const CHECK_IN_TIME = '2027-03-12T15:05:00Z';
 const CHECK_OUT_TIME = '2027-03-15T13:40:00Z';
 
 export function buildHandoverPhoto(imageId: string): HandoverPhoto {
-  return { imageId, url: `/images/${imageId}`, authorRole: 'renter', takenAt: CHECK_IN_TIME };
+  return {
+    id: `photo-${imageId}`,
+    bookingId: 'booking-1',
+    stage: 'checkin',
+    imageId,
+    url: `/images/${imageId}`,
+    authorRole: 'renter',
+    takenAt: CHECK_IN_TIME,
+  };
 }
 
 /** A vehicle's handovers before check-in. */
@@ -102,6 +110,7 @@ export function buildDispute(overrides: Partial<TripDispute> = {}): TripDispute 
 export function buildReview(overrides: Partial<ReviewItem> = {}): ReviewItem {
   return {
     id: 'review-1',
+    bookingId: 'booking-1',
     authorId: 'user-3',
     authorRole: 'renter',
     authorName: 'Amara',

@@ -5,9 +5,9 @@ from uuid import UUID
 
 from roadstead.bookings.access import lock_booking
 from roadstead.bookings.lifecycle import settle_dispute
-from roadstead.bookings.notifications import format_local_time
 from roadstead.bookings.pricing import Settlement, calculate_settlement
 from roadstead.core.context import Context
+from roadstead.core.dates import format_local_time
 from roadstead.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from roadstead.core.money import format_money
 from roadstead.disputes.notifications import notify_decision
@@ -20,8 +20,8 @@ from roadstead.models.user import User
 
 def is_decidable(dispute: Dispute, now: datetime) -> bool:
     """Return whether `dispute` is open, and both statements are in or the deadline has passed."""
-    is_heard = dispute.answered_at is not None or now >= dispute.answer_deadline
-    return dispute.decided_at is None and is_heard
+    is_answer_period_over = dispute.answered_at is not None or now >= dispute.answer_deadline
+    return dispute.decided_at is None and is_answer_period_over
 
 
 def preview_decision(booking: Booking, refund_subtotal: int, deposit_award: int) -> Settlement:

@@ -1,8 +1,9 @@
 from uuid import UUID
 
-from roadstead.bookings.notifications import describe_trip, format_local_time
+from roadstead.bookings.notifications import describe_trip
 from roadstead.bookings.pricing import Settlement
 from roadstead.core.context import Context
+from roadstead.core.dates import format_local_time
 from roadstead.core.money import format_money
 from roadstead.models.booking import Booking
 from roadstead.models.dispute import Dispute, DisputeReason

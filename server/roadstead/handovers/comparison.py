@@ -44,6 +44,9 @@ async def list_photo_pairs(context: Context, booking: Booking) -> list[HandoverP
         stage_photos = pair.check_in if photo.stage == InspectionStage.CHECK_IN else pair.check_out
         stage_photos.append(
             HandoverPhoto(
+                id=photo.id,
+                booking_id=photo.booking_id,
+                stage=photo.stage,
                 image_id=photo.image_id,
                 url=build_image_url(photo.image_id),
                 author_role=booking.get_role(photo.author_id),

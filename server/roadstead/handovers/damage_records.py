@@ -18,7 +18,7 @@ from roadstead.handovers.schemas import (
     ListingDamageRecord,
     TripDamageRecord,
 )
-from roadstead.images.service import build_image_url, claim_images
+from roadstead.images.service import build_optional_image_url, claim_images
 from roadstead.listings.service import get_owned_listing
 from roadstead.models.booking import Booking
 from roadstead.models.damage_record import DamageRecord
@@ -102,7 +102,7 @@ def build_listing_record(record: DamageRecord) -> ListingDamageRecord:
         angle=record.angle,
         note=record.note,
         image_id=record.image_id,
-        photo_url=build_image_url(record.image_id) if record.image_id else None,
+        photo_url=build_optional_image_url(record.image_id),
         created_at=record.created_at,
         repaired_at=record.repaired_at,
     )

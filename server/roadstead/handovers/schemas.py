@@ -44,6 +44,9 @@ class HandoverInput(HandoverPhotosInput):
 
 
 class HandoverPhoto(ApiModel):
+    id: UUID
+    booking_id: UUID
+    stage: InspectionStage
     image_id: UUID
     url: str
     author_role: Role

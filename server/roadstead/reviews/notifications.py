@@ -1,5 +1,6 @@
-from roadstead.bookings.notifications import describe_trip, format_local_time
+from roadstead.bookings.notifications import describe_trip
 from roadstead.core.context import Context
+from roadstead.core.dates import format_local_time
 from roadstead.models.booking import Booking
 from roadstead.models.notification import NotificationCategory
 from roadstead.models.review import Review

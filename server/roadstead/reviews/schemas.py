@@ -17,6 +17,7 @@ class ReviewInput(ApiModel):
 
 class ReviewItem(ApiModel):
     id: UUID
+    booking_id: UUID
     author_id: UUID
     author_role: Role
     author_name: str

@@ -18,6 +18,7 @@ from roadstead.models.user import Role, User
 from roadstead.reviews.notifications import notify_hidden_review, notify_published_review
 from roadstead.reviews.schemas import ReviewInput
 from roadstead.users.reputation import record_rating
+from roadstead.users.service import get_user
 
 
 async def list_booking_reviews(context: Context, booking: Booking) -> list[Review]:
@@ -34,30 +35,34 @@ async def submit_review(
     if any(review.author_id == author.id for review in earlier_reviews):
         raise ConflictError("already_reviewed", "You have already reviewed this trip.")
 
-    target_user_id = booking.get_other_party_id(author.id)
+    target = await get_user(context, booking.get_other_party_id(author.id))
     review = Review(
         booking_id=booking.id,
         listing_id=booking.listing_id,
         author_id=author.id,
-        target_user_id=target_user_id,
-        target_role=booking.get_role(target_user_id),
+        target_user_id=target.id,
+        target_role=booking.get_role(target.id),
         stars=content.stars,
-        text=mask_contacts(content.text),
+        # Closure erases the text of reviews about an account, and may already have finished.
+        text="" if target.closed_at else mask_contacts(content.text),
         created_at=context.now,
         publish_deadline=get_review_deadline(booking),
     )
     context.session.add(review)
     if earlier_reviews:
-        await publish_reviews(context, booking, [*earlier_reviews, review])
+        await publish_reviews(context, booking)
     else:
         await notify_hidden_review(context, booking, review)
     await publish_booking_change(context, booking)
     return booking
 
 
-async def publish_reviews(context: Context, booking: Booking, reviews: list[Review]) -> None:
+async def publish_reviews(context: Context, booking: Booking) -> None:
+    """Publish those reviews of the locked `booking` that are still hidden."""
+    reviews = await list_booking_reviews(context, booking)
+    hidden_reviews = [review for review in reviews if review.published_at is None]
     # In user id order: two users who rent from each other would otherwise deadlock.
-    for review in sorted(reviews, key=lambda review: review.target_user_id):
+    for review in sorted(hidden_reviews, key=lambda review: review.target_user_id):
         review.published_at = context.now
         if review.target_role == Role.OWNER:
             await record_listing_rating(context, review.listing_id, review.stars)
@@ -67,7 +72,5 @@ async def publish_reviews(context: Context, booking: Booking, reviews: list[Revi
 
 async def publish_hidden_reviews(context: Context, booking_id: UUID) -> None:
     booking = await lock_booking(context, booking_id)
-    reviews = await list_booking_reviews(context, booking)
-    if hidden_reviews := [review for review in reviews if review.published_at is None]:
-        await publish_reviews(context, booking, hidden_reviews)
-        await publish_booking_change(context, booking)
+    await publish_reviews(context, booking)
+    await publish_booking_change(context, booking)

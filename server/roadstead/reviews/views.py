@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, and_, func, select
 from roadstead.bookings.deadlines import get_review_deadline
 from roadstead.core.context import Context
 from roadstead.core.pagination import PageParameters, fetch_page_by_time
+from roadstead.images.service import build_optional_image_url
 from roadstead.models.booking import Booking
 from roadstead.models.listing import Listing
 from roadstead.models.review import Review
@@ -37,10 +38,11 @@ def build_review_item(review: Review, author: User) -> ReviewItem:
     author_role = Role.RENTER if review.target_role == Role.OWNER else Role.OWNER
     return ReviewItem(
         id=review.id,
+        booking_id=review.booking_id,
         author_id=author.id,
         author_role=author_role,
         author_name=author.first_name,
-        author_avatar_url=build_public_user(author, author_role).avatar_url,
+        author_avatar_url=build_optional_image_url(author.avatar_image_id),
         target_user_id=review.target_user_id,
         stars=review.stars,
         text=review.text,
@@ -69,10 +71,9 @@ async def summarize_listing_reviews(context: Context, listing: Listing) -> Listi
     latest = await list_published_reviews(
         context, predicate, PageParameters(limit=SUMMARY_REVIEW_COUNT)
     )
-    rating_count = listing.rating_count
     return ListingReviewSummary(
-        rating_avg=round(listing.rating_sum / rating_count, 2) if rating_count else None,
-        rating_count=rating_count,
+        rating_avg=listing.rating_avg,
+        rating_count=listing.rating_count,
         star_counts=[counts_by_stars.get(stars, 0) for stars in range(1, 6)],
         latest_reviews=latest.items,
     )

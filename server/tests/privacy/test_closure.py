@@ -20,6 +20,7 @@ from tests.factories.handovers import (
     check_out,
     create_completed_booking,
     create_disputed_booking,
+    create_starting_booking,
     decide_case,
     post_review,
     report_problem,
@@ -249,3 +250,18 @@ async def test_closure_erases_the_links_of_calendar_subscriptions(server):
     await close_account(server, owner)
 
     assert await server.fetch_all(select(CalendarFeed.url)) == []
+
+
+async def test_review_written_after_the_closure_keeps_only_its_stars(server):
+    renter = await create_renter(server, **IDENTITY)
+    booking = await create_starting_booking(server, renter=renter)
+    await renter.client.post("/me/deletion")
+    await check_in(server, booking)
+    await move_clock_to(server, booking.due_back_at)
+    await check_out(server, booking)
+    await server.advance_clock(days=11)
+
+    response = await post_review(booking, booking.owner, stars=4, text="Thank you, Zebulon")
+
+    review = response.json()["ownReview"]
+    assert (review["stars"], review["text"]) == (4, "")

@@ -171,3 +171,14 @@ async def test_public_profile_has_no_surname_or_contact_data(booking):
 
     assert response.json()["asRenter"]["firstName"] == "Sofia"
     assert not any(text in response.text for text in ("Lopez", "5550100", "example.com"))
+
+
+async def test_review_that_the_job_published_first_is_counted_once(server, booking):
+    await post_review(booking, booking.renter)
+    await server.advance_clock(seconds=REVIEW_WINDOW_SECONDS)
+    # The second review's request began just before the deadline, and waited for the job's lock.
+    server.clock.advance(timedelta(seconds=-1))
+
+    (await post_review(booking, booking.owner)).raise_for_status()
+
+    assert (await get_summary(booking))["ratingCount"] == 1
