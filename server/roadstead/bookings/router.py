@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from fastapi.responses import HTMLResponse, JSONResponse
+from fastapi.responses import HTMLResponse, JSONResponse, Response
 
 from roadstead.auth.dependencies import CurrentUser, ProfiledUser, SessionUser
 from roadstead.bookings import weather
@@ -192,9 +192,15 @@ async def get_receipt(context: RequestContext, user: SessionUser, booking_id: UU
     return await build_receipt(context, user, booking_id)
 
 
-@booking_router.get("/bookings/{booking_id}/receipt.html", response_class=HTMLResponse)
-async def download_receipt(context: RequestContext, user: SessionUser, booking_id: UUID) -> str:
-    return render_receipt(await build_receipt(context, user, booking_id))
+@booking_router.get(
+    "/bookings/{booking_id}/receipt.html",
+    response_class=Response,
+    responses={200: {"content": {"text/html": {}}}},
+)
+async def download_receipt(
+    context: RequestContext, user: SessionUser, booking_id: UUID
+) -> Response:
+    return HTMLResponse(render_receipt(await build_receipt(context, user, booking_id)))
 
 
 router.include_router(booking_router)

@@ -12,9 +12,15 @@ DROP_PROBABILITY = 0.03
 STARTUP_TIMEOUT_SECONDS = 120
 
 
+async def wait_until_serving(port, user):
+    """A receiver would otherwise time out while the sender's process is still starting."""
+    client = await open_socket(port, user.token, open_timeout=STARTUP_TIMEOUT_SECONDS)
+    await client.connection.close()
+
+
 async def send_with_drops(chat, port, generator):
     """Drop the connection at random between a send and its ack, and replay as the app does."""
-    client = await open_socket(port, chat.renter.token, open_timeout=STARTUP_TIMEOUT_SECONDS)
+    client = await open_socket(port, chat.renter.token)
     for index in range(MESSAGES_PER_CONVERSATION):
         frame = build_send_frame(chat.id, f"Message {index}")
         while generator.random() < DROP_PROBABILITY:
@@ -37,7 +43,7 @@ async def receive_with_drops(chat, port, generator):
     """Return the bodies in order of arrival. Each connection starts with a catch-up."""
     messages = []
     while len(messages) < MESSAGES_PER_CONVERSATION:
-        client = await open_socket(port, chat.owner.token, open_timeout=STARTUP_TIMEOUT_SECONDS)
+        client = await open_socket(port, chat.owner.token)
         messages += await fetch_later_messages(chat, len(messages))
         caught_up_sequence = len(messages)
         while len(messages) < MESSAGES_PER_CONVERSATION and generator.random() > DROP_PROBABILITY:
@@ -58,6 +64,8 @@ async def test_2000_messages_arrive_once_and_in_order_despite_dropped_connection
         run_api_process(settings) as second_port,
         asyncio.TaskGroup() as tasks,
     ):
+        for port in (first_port, second_port):
+            await wait_until_serving(port, chats[0].owner)
         for index, chat in enumerate(chats):
             ports = (first_port, second_port) if index % 2 else (second_port, first_port)
             tasks.create_task(send_with_drops(chat, ports[0], random.Random(index)))
