@@ -3,7 +3,7 @@ export const lightColors = {
   surface: '#FFFFFF',
   divider: '#E9ECEF',
   fieldBorder: '#818D9A',
-  chipBorder: '#CDD3DA',
+  optionBorder: '#CDD3DA',
   skeleton: '#E2E6EA',
   avatar: '#1A2B4C',
   /** Translucent backing for controls on a photo, and the backdrop of a sheet. */
@@ -55,7 +55,7 @@ export const darkColors: ThemeColors = {
   surface: '#17334A',
   divider: '#2A465E',
   fieldBorder: '#7F93A6',
-  chipBorder: '#46627B',
+  optionBorder: '#46627B',
   skeleton: '#26445D',
   avatar: '#0A1D2E',
   overlay: 'rgba(4, 13, 21, 0.66)',

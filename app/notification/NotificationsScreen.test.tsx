@@ -37,7 +37,7 @@ test('marks all notifications as read', async () => {
 test('leads from the empty state to the settings', async () => {
   const { navigate } = await renderScreen(NotificationsScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Choose what you hear about' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Choose notifications' }));
 
   expect(navigate).toHaveBeenCalledWith('NotificationSettings');
 });

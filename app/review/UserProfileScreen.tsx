@@ -76,11 +76,13 @@ function Profile({ profile, initialRole }: { profile: UserProfile; initialRole: 
           <Text role="heading" variant="heading" color="onHeader" numberOfLines={1}>
             {user.firstName}
           </Text>
-          <Text variant="small" color="accent">
-            {describeStatus(profile)}
-          </Text>
+          <Row wrap style={styles.status}>
+            <Text variant="small" color="accent">
+              {describeStatus(profile)}
+            </Text>
+            {user.superOwner && <SuperOwnerBadge />}
+          </Row>
         </Column>
-        {user.superOwner && <SuperOwnerBadge />}
       </Row>
       {profile.isOwner && (
         <SegmentedControl options={ROLE_OPTIONS} value={role} onChange={setRole} />
@@ -110,4 +112,7 @@ function Profile({ profile, initialRole }: { profile: UserProfile; initialRole: 
   );
 }
 
-const styles = StyleSheet.create({ identity: { paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  identity: { paddingBottom: spacing.xs },
+  status: { rowGap: spacing.xs },
+});

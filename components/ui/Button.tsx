@@ -112,7 +112,7 @@ const useStyles = createThemedStyles((colors) => ({
   text: { minHeight: MIN_TOUCH_TARGET },
   destructive: { minHeight: MIN_TOUCH_TARGET },
   danger: { backgroundColor: colors.error },
-  fill: { flex: 1 },
+  fill: { flex: 1, paddingHorizontal: spacing.xs },
   disabled: { opacity: 0.45 },
   disabledFill: { backgroundColor: colors.neutralFill },
 }));

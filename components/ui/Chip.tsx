@@ -72,7 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     borderWidth: 1,
-    borderColor: colors.chipBorder,
+    borderColor: colors.optionBorder,
     borderRadius: radius.full,
     backgroundColor: colors.surface,
   },

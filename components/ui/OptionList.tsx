@@ -74,7 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: 14,
     borderWidth: 2,
-    borderColor: colors.divider,
+    borderColor: colors.optionBorder,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },

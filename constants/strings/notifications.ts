@@ -4,7 +4,7 @@ export const notificationStrings = {
   markAllRead: 'Mark all as read',
   emptyTitle: 'Nothing new',
   emptyMessage: 'Requests, answers and news about your trips will appear here.',
-  chooseNotifications: 'Choose what you hear about',
+  chooseNotifications: 'Choose notifications',
 
   settingsTitle: 'Notification settings',
   settingsIntroduction: 'Everything appears under the bell. Choose where else we tell you.',
