@@ -27,10 +27,6 @@ from roadstead.payments.dependencies import GATEWAY_REQUEST_LIMIT
 router = APIRouter(tags=["Earnings"])
 
 
-class CsvResponse(Response):
-    media_type = "text/csv"
-
-
 @router.get("/earnings")
 async def get_earnings(context: RequestContext, user: SessionUser) -> EarningsOverview:
     return await overview.build_overview(context, user)
@@ -49,15 +45,18 @@ async def list_earning_months(context: RequestContext, user: SessionUser) -> Mon
     return MonthlyEarningList(items=await overview.list_monthly_earnings(context, user.id))
 
 
-@router.get("/earnings/statement", response_class=CsvResponse)
+@router.get(
+    "/earnings/statement", response_class=Response, responses={200: {"content": {"text/csv": {}}}}
+)
 async def get_statement(
     context: RequestContext, user: SessionUser, parameters: Annotated[StatementParameters, Query()]
-) -> CsvResponse:
+) -> Response:
     headers = {
         "Content-Disposition": f'attachment; filename="{statements.build_file_name(parameters)}"',
         "Cache-Control": "no-store",
     }
-    return CsvResponse(await statements.build_statement(context, user.id, parameters), 200, headers)
+    content = await statements.build_statement(context, user.id, parameters)
+    return Response(content, headers=headers, media_type="text/csv")
 
 
 @router.get("/payouts")
