@@ -1202,7 +1202,7 @@ export type GetReceiptApiResponse = /** status 200 Successful Response */ Receip
 export type GetReceiptApiArg = {
   bookingId: string;
 };
-export type DownloadReceiptApiResponse = unknown;
+export type DownloadReceiptApiResponse = /** status 200 Successful Response */ string;
 export type DownloadReceiptApiArg = {
   bookingId: string;
 };
@@ -1339,7 +1339,7 @@ export type ListTripEarningsApiArg = {
 };
 export type ListEarningMonthsApiResponse = /** status 200 Successful Response */ MonthlyEarningList;
 export type ListEarningMonthsApiArg = void;
-export type GetStatementApiResponse = unknown;
+export type GetStatementApiResponse = /** status 200 Successful Response */ string;
 export type GetStatementApiArg = {
   year: number;
   /** Omit it for the whole year. */
