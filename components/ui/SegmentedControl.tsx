@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { CountBadge } from './Badge';
@@ -25,8 +26,9 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const unselectedColor = tone === 'header' ? 'onHeader' : 'text';
-  // Four equal segments would truncate their labels on a 320-point screen.
-  const sizing = options.length > 3 ? styles.proportional : styles.equal;
+  // More equal segments than this would crowd or truncate their labels.
+  const maxEqualCount = useWindowSize().isNarrow ? 2 : 3;
+  const sizing = options.length > maxEqualCount ? styles.proportional : styles.equal;
 
   return (
     <View role="tablist" aria-label={label} style={[styles.track, styles[tone]]}>
