@@ -37,7 +37,11 @@ export function PhotosStep({ wizard, listing }: WizardStepProps) {
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const { photos, imageIds } = uploads;
   const canAddPhotos = photos.length < MAX_PHOTO_COUNT;
-  const uploadAction = { label: strings.addPhotos, onPress: () => uploads.pickPhotos('library') };
+  const uploadAction = {
+    label: strings.addPhotos,
+    loading: uploads.isPicking,
+    onPress: () => uploads.pickPhotos('library'),
+  };
 
   useEffect(() => {
     if (imageIds.join() === form.getValues('photoIds').join()) return;
@@ -54,12 +58,7 @@ export function PhotosStep({ wizard, listing }: WizardStepProps) {
   return (
     <WizardForm controls={controls} hasPendingWork={uploads.isUploading || uploads.hasFailed}>
       {photos.length === 0 ? (
-        <UploadArea
-          loading={uploads.isPicking}
-          {...uploadAction}
-          hint={strings.addPhotosHint}
-          style={styles.firstUpload}
-        />
+        <UploadArea {...uploadAction} hint={strings.addPhotosHint} style={styles.firstUpload} />
       ) : (
         <PhotoGrid>
           {photos.map((photo, index) => (
