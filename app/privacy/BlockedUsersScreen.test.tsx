@@ -7,7 +7,17 @@ import { BlockedUsersScreen } from './BlockedUsersScreen';
 
 test('removes an unblocked member from the list', async () => {
   apiStandIn.state.privacy.blockedUsers = [
-    { id: 'user-2', firstName: 'Ivan', avatarUrl: null, ratingAvg: null, ratingCount: 0, tripCount: 0, licenceStatus: 'approved', superOwner: false, answerRate: null },
+    {
+      id: 'user-2',
+      firstName: 'Ivan',
+      avatarUrl: null,
+      ratingAvg: null,
+      ratingCount: 0,
+      tripCount: 0,
+      licenceStatus: 'approved',
+      superOwner: false,
+      answerRate: null,
+    },
   ];
   await renderScreen(BlockedUsersScreen);
 

@@ -1,8 +1,22 @@
-import { Avatar, BackHeader, Button, Card, Column, EmptyState, PagedList, Row, Screen, Text } from '@/components/ui';
+import {
+  Avatar,
+  BackHeader,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  PagedList,
+  Row,
+  Screen,
+  Text,
+} from '@/components/ui';
 import { blockStrings as strings } from '@/constants/strings/privacy';
 import { showErrorToast } from '@/hooks/toasts';
 import type { PublicUser } from '@/services/api/generated';
-import { useListBlockedUserPagesInfiniteQuery, useUnblockUserMutation } from '@/services/api/privacy';
+import {
+  useListBlockedUserPagesInfiniteQuery,
+  useUnblockUserMutation,
+} from '@/services/api/privacy';
 
 export function BlockedUsersScreen() {
   const query = useListBlockedUserPagesInfiniteQuery();
@@ -11,7 +25,13 @@ export function BlockedUsersScreen() {
       <PagedList
         query={query}
         renderItem={(user) => <BlockedUserCard user={user} />}
-        empty={<EmptyState icon="account-cancel-outline" title={strings.emptyTitle} message={strings.emptyMessage} />}
+        empty={
+          <EmptyState
+            icon="account-cancel-outline"
+            title={strings.emptyTitle}
+            message={strings.emptyMessage}
+          />
+        }
       />
     </Screen>
   );
@@ -24,9 +44,18 @@ function BlockedUserCard({ user }: { user: PublicUser }) {
       <Row gap="md">
         <Avatar name={user.firstName} url={user.avatarUrl} />
         <Column fill>
-          <Text variant="cardTitle" numberOfLines={2}>{user.firstName}</Text>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {user.firstName}
+          </Text>
         </Column>
-        <Button size="small" variant="outline" label={strings.unblock} accessibilityLabel={strings.unblockLabel(user.firstName)} loading={isLoading} onPress={() => unblockUser({ userId: user.id }).unwrap().catch(showErrorToast)} />
+        <Button
+          size="small"
+          variant="outline"
+          label={strings.unblock}
+          accessibilityLabel={strings.unblockLabel(user.firstName)}
+          loading={isLoading}
+          onPress={() => unblockUser({ userId: user.id }).unwrap().catch(showErrorToast)}
+        />
       </Row>
     </Card>
   );
