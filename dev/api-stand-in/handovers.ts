@@ -22,7 +22,7 @@ import { defineRoute } from './routes';
 const CHECK_IN_TIME = '2027-03-12T15:05:00Z';
 const CHECK_OUT_TIME = '2027-03-15T13:40:00Z';
 
-export function buildHandoverPhoto(imageId: string): HandoverPhoto {
+function buildHandoverPhoto(imageId: string): HandoverPhoto {
   return {
     id: `photo-${imageId}`,
     bookingId: 'booking-1',
