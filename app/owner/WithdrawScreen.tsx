@@ -1,5 +1,4 @@
 import type { RootScreenProps } from '@/app/navigation/types';
-import { EarningsSkeleton } from '@/components/earnings/EarningsSkeleton';
 import { NoEarningsState } from '@/components/earnings/NoEarningsState';
 import { WithdrawalForm } from '@/components/earnings/WithdrawalForm';
 import { BackHeader, QueryView, Screen, ScrollBody } from '@/components/ui';
@@ -17,7 +16,7 @@ export function WithdrawScreen({ route }: RootScreenProps<'Withdraw'>) {
   }
   return (
     <Screen header={header} offlineMessage={earningsStrings.offline}>
-      <QueryView query={query} skeleton={<EarningsSkeleton />}>
+      <QueryView query={query}>
         {() => (
           <ScrollBody>
             <NoEarningsState />

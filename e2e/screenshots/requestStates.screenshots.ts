@@ -48,7 +48,11 @@ test('the renter’s screens of a listing', async ({ createUser, openApp, getSer
   const date = await getServerDate(10);
   const booking = await createUnpaidBooking(renter, listingId, date, date);
   await captureScreenRequests(await openApp(renter, '/profile'), [
-    ['explore/dates-listing', `/dates?listingId=${listingId}`, `/listings/${listingId}`],
+    [
+      'explore/dates-listing',
+      `/dates?listingId=${listingId}`,
+      `/listings/${listingId}/unavailability`,
+    ],
     [
       'handovers/listing-reviews',
       `/listings/${listingId}/reviews`,
