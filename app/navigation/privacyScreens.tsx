@@ -25,6 +25,6 @@ export const privacyScreens = (
     <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
     <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
     <Stack.Screen name="DownloadData" component={DownloadDataScreen} />
-    <Stack.Screen name="Report" component={ReportScreen} />
+    <Stack.Screen name="Report" component={ReportScreen} initialParams={{}} />
   </Stack.Group>
 );
