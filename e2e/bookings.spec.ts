@@ -57,7 +57,26 @@ test(
   },
 );
 
-test('Acceptance check 11: Checkout is disabled offline, under a banner', async ({
+test('Acceptance check 11: Checkout opens offline with a banner and a disabled button', async ({
+  createUser,
+  openApp,
+  dates: [startDate, endDate],
+}) => {
+  const { renter, listingId } = await createParties(createUser);
+  const page = await openApp(
+    renter,
+    `/listings/${listingId}?startDate=${startDate}&endDate=${endDate}`,
+  );
+  await page.getByText('$165 total').waitFor();
+  await setOffline(page, true);
+
+  await pressButton(page, 'Request to book');
+
+  await expect(page.getByText('You’re offline. Reconnect to book.')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Request to book/ })).toBeDisabled();
+});
+
+test('an open Checkout is disabled when the connection drops', async ({
   createUser,
   openApp,
   dates,

@@ -77,3 +77,12 @@ test('never calls a declined deposit held', async () => {
   expect(screen.getByText('Your card declined the deposit')).toBeOnTheScreen();
   expect(screen.queryByText(/held/)).toBeNull();
 });
+
+test('keeps the review reachable during a dispute', async () => {
+  const booking = buildBooking({ state: 'disputed', allowedActions: ['review'] });
+  const { navigate } = await renderTrip(booking);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Write a review' }));
+
+  expect(navigate).toHaveBeenCalledWith('WriteReview', { bookingId: booking.id });
+});

@@ -40,6 +40,13 @@ export function TripMenu({ booking }: { booking: BookingDetail }) {
           onPress={() => navigation.navigate('Receipt', { bookingId })}
         />
       )}
+      {allowedActions.includes('review') && booking.state === 'disputed' && (
+        <MenuRow
+          icon="star-outline"
+          label={strings.review}
+          onPress={() => navigation.navigate('WriteReview', { bookingId })}
+        />
+      )}
       {allowedActions.includes('propose_weather_cancellation') && (
         <WeatherProposalRow booking={booking} />
       )}

@@ -48,5 +48,9 @@ export function usePrimaryTripAction(booking: BookingDetail | undefined) {
       onPress: openCardForm,
     },
   ] as const;
-  return candidates.find(({ action }) => booking.allowedActions.includes(action));
+  // During a dispute the review is in the menu, so that it does not outrank the answer.
+  const urgentActions = booking.allowedActions.filter(
+    (action) => action !== 'review' || booking.state !== 'disputed',
+  );
+  return candidates.find(({ action }) => urgentActions.includes(action));
 }

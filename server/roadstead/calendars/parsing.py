@@ -82,7 +82,8 @@ def merge_ranges(ranges: Iterable[DateRange]) -> list[DateRange]:
 def parse_calendar(content: bytes, time_zone: str, today: date) -> ParsedCalendar:
     # Empties the library's cache of VTIMEZONE definitions, which holds other owners' calendars.
     icalendar.use_zoneinfo()
-    content = content.removeprefix(codecs.BOM_UTF8).strip()
+    lines = content.removeprefix(codecs.BOM_UTF8).strip().splitlines()
+    content = b"\r\n".join(line.rstrip() for line in lines)
     if not content.upper().startswith(b"BEGIN:VCALENDAR"):
         raise CalendarError("That isn’t an iCal calendar. Look for one that ends in .ics.")
     try:

@@ -31,8 +31,17 @@ def parse_events(*events):
         "\r\n" + JUNE_STAY,
         re.sub(r"(?m)^[A-Z]+", lambda name: name.group().lower(), JUNE_STAY),
         JUNE_STAY.encode("latin-1"),
+        JUNE_STAY.replace("\r\n", "  \r\n"),
     ],
-    ids=["crlf", "lf", "byte-order mark", "leading blank line", "lower case", "latin-1"],
+    ids=[
+        "crlf",
+        "lf",
+        "byte-order mark",
+        "leading blank line",
+        "lower case",
+        "latin-1",
+        "trailing spaces",
+    ],
 )
 def test_all_day_event_ends_the_day_before_dtend(content):
     assert parse_ranges(content) == [("2027-06-24", "2027-06-27")]
