@@ -30,7 +30,8 @@ def build_filter_predicate(*conditions: ColumnElement[bool]) -> ColumnElement[bo
     So one prepared statement serves every combination of filters, and a boat, which has no
     transmission, passes that filter.
     """
-    return func.coalesce(and_(*conditions), true(), type_=Boolean)
+    # PostgreSQL evaluates the cheapest conjunct first, so separate ones reject a listing early.
+    return and_(*(func.coalesce(condition, true(), type_=Boolean) for condition in conditions))
 
 
 MATCHES_ATTRIBUTES = build_filter_predicate(
