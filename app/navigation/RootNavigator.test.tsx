@@ -2,12 +2,16 @@ import { act, fireEvent, renderAsync, screen, userEvent } from '@testing-library
 import { Linking } from 'react-native';
 
 import { AppProviders } from '@/app/AppProviders';
+import { buildMe, STAND_IN_TOKEN } from '@/dev/api-stand-in/account';
 import { buildConversation } from '@/dev/api-stand-in/chat';
 import { generatedApi } from '@/services/api/generated';
+import { signOut, startSession } from '@/stores/sessionActions';
+import type { AppStore } from '@/stores/store';
 import { apiStandIn } from '@/test/apiStandIn';
 import { createTestDevice } from '@/test/createTestDevice';
 import { createTestStore, type TestStoreOptions } from '@/test/createTestStore';
 import '@/test/configureRendering';
+import { pressButton } from '@/test/pressButton';
 
 import { RootNavigator } from './RootNavigator';
 
@@ -114,4 +118,89 @@ test('a notification for another chat shows that chat with an empty composer', a
   );
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+});
+
+describe('a link that is opened while signed out', () => {
+  async function renderWelcome(initialUrl: string | null) {
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(initialUrl);
+    const context = await renderApp({ user: null });
+    await findHeading('Sign in or join');
+    return context;
+  }
+
+  function openUrl(url: string) {
+    act(() => jest.mocked(Linking.addEventListener).mock.lastCall?.[1]({ url }));
+  }
+
+  async function signIn(store: AppStore, user = buildMe()) {
+    apiStandIn.state.account.me = user;
+    await act(() => store.dispatch(startSession({ token: STAND_IN_TOKEN, user })));
+  }
+
+  test('opens after sign-in if it launched the app', async () => {
+    const { store } = await renderWelcome('roadstead://licences');
+
+    await signIn(store);
+
+    expect(await findHeading('Licences')).toBeOnTheScreen();
+  });
+
+  test('opens after sign-in if the app was running', async () => {
+    const { store } = await renderWelcome(null);
+    openUrl('roadstead://licences');
+
+    await signIn(store);
+
+    expect(await findHeading('Licences')).toBeOnTheScreen();
+  });
+
+  test('opens after sign-in if it came from a notification', async () => {
+    const { store, device } = await renderWelcome(null);
+    act(() => jest.mocked(device.localNotifications.onPress).mock.lastCall?.[0]('licences'));
+
+    await signIn(store);
+
+    expect(await findHeading('Licences')).toBeOnTheScreen();
+  });
+
+  test('opens after Profile Setup', async () => {
+    const { store } = await renderWelcome('roadstead://licences');
+    await signIn(store, buildMe({ profileComplete: false }));
+    await findHeading('Set up your profile');
+
+    apiStandIn.state.account.me = buildMe();
+    act(() => void store.dispatch(generatedApi.util.invalidateTags(['Me'])));
+
+    expect(await findHeading('Licences')).toBeOnTheScreen();
+  });
+
+  test('has the tabs to go back to', async () => {
+    const { store } = await renderWelcome(null);
+    openUrl('roadstead://licences');
+    await signIn(store);
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Explore')).toBeOnTheScreen();
+  });
+
+  test('has Welcome to go back to if it needs no session', async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValue('roadstead://legal/terms');
+    await renderApp({ user: null });
+
+    await pressButton('Back');
+
+    expect(await findHeading('Sign in or join')).toBeOnTheScreen();
+  });
+
+  test('does not open again at the next sign-in', async () => {
+    const { store } = await renderWelcome('roadstead://licences');
+    await signIn(store);
+    await findHeading('Licences');
+    await act(() => store.dispatch(signOut()));
+
+    await signIn(store);
+
+    expect(await screen.findByLabelText('Explore')).toBeOnTheScreen();
+  });
 });

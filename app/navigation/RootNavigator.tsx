@@ -5,6 +5,7 @@ import { toast } from 'sonner-native';
 import { AccountLoadingScreen } from '@/app/auth/AccountLoadingScreen';
 import { OfflineTrips } from '@/components/app/OfflineTrips';
 import { ChatConnection } from '@/components/chat/ChatConnection';
+import { NotificationLinkHandler } from '@/components/notification/NotificationLinkHandler';
 import { NotificationReceiver } from '@/components/notification/NotificationReceiver';
 import { appStrings } from '@/constants/strings/app';
 import { useConnectivityMonitor } from '@/hooks/useConnectivityMonitor';
@@ -27,6 +28,7 @@ import { listingScreens } from './listingScreens';
 import { notificationScreens } from './notificationScreens';
 import { privacyScreens } from './privacyScreens';
 import { Stack } from './stack';
+import { insertFirstRoute } from './stackRouter';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -54,8 +56,10 @@ function renderScreens(user: Me | undefined) {
   );
 }
 
-function explainSuspension() {
-  toast.error(appStrings.unavailableWhileSuspended);
+function getUnhandledActionHandler(user: Me | undefined): (() => void) | undefined {
+  if (user?.suspended) return () => toast.error(appStrings.unavailableWhileSuspended);
+  // Until the profile is complete, an unhandled link is no error, because it opens afterwards.
+  return user?.profileComplete ? undefined : () => undefined;
 }
 
 export function RootNavigator() {
@@ -75,12 +79,17 @@ export function RootNavigator() {
       linking={linking}
       theme={theme}
       documentTitle={{ enabled: false }}
-      onUnhandledAction={user?.suspended ? explainSuspension : undefined}
+      onUnhandledAction={getUnhandledActionHandler(user)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        UNSTABLE_router={insertFirstRoute}
+        screenOptions={{ headerShown: false }}
+      >
         {renderScreens(user)}
         <Stack.Group navigationKey={user?.id}>{legalScreens}</Stack.Group>
       </Stack.Navigator>
+      <NotificationLinkHandler />
       {user?.profileComplete && (
         <>
           <ChatConnection />

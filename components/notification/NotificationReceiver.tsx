@@ -1,16 +1,14 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useOpenLink } from '@/hooks/useOpenLink';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { useAppDispatch } from '@/stores/hooks';
 import { receivePush, registerPushToken } from '@/stores/notificationActions';
 
-/** Registers for push, shows what arrives and opens what is pressed. Mount it once per session. */
+/** Registers for push and shows what arrives. Mount it once per session. */
 export function NotificationReceiver() {
   const { localNotifications, push } = useDeviceServices();
   const dispatch = useAppDispatch();
-  const openLink = useOpenLink();
 
   useEffect(() => {
     const register = () => dispatch(registerPushToken());
@@ -27,8 +25,6 @@ export function NotificationReceiver() {
     () => push.onReceive((notification) => void dispatch(receivePush(notification))),
     [dispatch, push],
   );
-
-  useEffect(() => localNotifications.onPress(openLink), [localNotifications, openLink]);
 
   return null;
 }
