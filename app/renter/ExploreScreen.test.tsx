@@ -22,8 +22,10 @@ const boat = buildPublicListing({
 });
 
 function MarkerList({ markers }: MapViewProps) {
-  return markers?.map(({ id, label, onPress }) => (
-    <Pressable key={id} role="button" aria-label={label} onPress={onPress} />
+  return markers?.map(({ id, label, content, onPress }) => (
+    <Pressable key={id} role="button" aria-label={label} onPress={onPress}>
+      {content}
+    </Pressable>
   ));
 }
 
@@ -159,6 +161,30 @@ describe('map', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Vehicle, $50 a day' }));
 
     expect(await screen.findByText(SEDAN)).toBeOnTheScreen();
+  });
+
+  describe('with two pins at one point', () => {
+    beforeEach(async () => {
+      const pin = { ...point, kind: 'vehicle', currency: 'USD' } as const;
+      apiStandIn.state.explore.markers.pins = [
+        { ...pin, listingId: 'listing-2', dailyPrice: 7000 },
+        { ...pin, listingId: 'listing-1', dailyPrice: 5000 },
+      ];
+      await renderExplore();
+      await pressButton('Map');
+    });
+
+    test('the second one is a dot without its price', async () => {
+      expect(
+        await screen.findByRole('button', { name: 'Vehicle, $50 a day' }),
+      ).not.toHaveTextContent('$50');
+    });
+
+    test('a pressed dot shows its price', async () => {
+      await pressButton('Vehicle, $50 a day');
+
+      expect(screen.getByRole('button', { name: 'Vehicle, $50 a day' })).toHaveTextContent('$50');
+    });
   });
 
   test('a cluster that zooming cannot split shows all of its listings', async () => {

@@ -5,17 +5,12 @@ import { Notice } from '@/components/ui';
 import { spacing } from '@/constants/spacing';
 import { commonStrings } from '@/constants/strings/common';
 import { exploreStrings } from '@/constants/strings/explore';
-import { listingFactStrings } from '@/constants/strings/listingDetail';
 import { useListingMap } from '@/hooks/explore/useListingMap';
-import type { MapCluster, MapPin } from '@/services/api/generated';
-import type { MapMarker } from '@/services/device/map';
-import { LISTING_KIND_ICONS } from '@/utils/listingFacts';
 import type { MapRegion } from '@/utils/mapRegion';
-import { formatPrice } from '@/utils/money';
 import type { SearchCriteria } from '@/utils/searchCriteria';
 
+import { buildListingMarkers } from './listingMarkers';
 import { MapListingCards } from './MapListingCards';
-import { MarkerPill } from './MarkerPill';
 
 interface ListingMapProps {
   criteria: SearchCriteria;
@@ -25,43 +20,14 @@ interface ListingMapProps {
 export function ListingMap({ criteria, initialRegion }: ListingMapProps) {
   const map = useListingMap(criteria, initialRegion);
 
-  function buildPinMarker(pin: MapPin): MapMarker {
-    const price = formatPrice(pin.dailyPrice, pin.currency);
-    const isSelected = pin.listingId === map.selectedMarkerId;
-    return {
-      id: pin.listingId,
-      lat: pin.lat,
-      lng: pin.lng,
-      label: exploreStrings.pinLabel(listingFactStrings.kinds[pin.kind], price),
-      content: (
-        <MarkerPill text={price} icon={LISTING_KIND_ICONS[pin.kind]} isSelected={isSelected} />
-      ),
-      isSelected,
-      onPress: () => map.selectPin(pin),
-    };
-  }
-
-  function buildClusterMarker(cluster: MapCluster): MapMarker {
-    const count = `${cluster.count}${cluster.hasMore ? '+' : ''}`;
-    const isSelected = cluster.id === map.selectedMarkerId;
-    return {
-      id: cluster.id,
-      lat: cluster.lat,
-      lng: cluster.lng,
-      label: exploreStrings.clusterLabel(count),
-      content: <MarkerPill text={count} isSelected={isSelected} />,
-      isSelected,
-      onPress: () => map.selectCluster(cluster),
-    };
-  }
-
   return (
     <>
       <Map
         label={exploreStrings.mapLabel}
         {...map.camera}
-        markers={[...map.clusters.map(buildClusterMarker), ...map.pins.map(buildPinMarker)]}
+        markers={buildListingMarkers(map)}
         onRegionChange={map.setVisibleRegion}
+        onLayout={({ nativeEvent }) => map.setSize(nativeEvent.layout)}
         style={styles.map}
       />
       {map.retry && (

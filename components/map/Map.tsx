@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Column, Icon, Text } from '@/components/ui';
 import { spacing } from '@/constants/spacing';
@@ -8,11 +8,9 @@ import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 import type { MapViewProps } from '@/services/device/map';
 
-interface MapProps extends Omit<MapViewProps, 'fallback'> {
-  style?: StyleProp<ViewStyle>;
-}
+type MapProps = Omit<MapViewProps, 'fallback'> & Pick<ViewProps, 'style' | 'onLayout'>;
 
-export function Map({ style, ...props }: MapProps) {
+export function Map({ style, onLayout, ...props }: MapProps) {
   const styles = useStyles();
   const { MapView } = useDeviceServices();
   const isOffline = useIsOffline();
@@ -26,7 +24,7 @@ export function Map({ style, ...props }: MapProps) {
   );
 
   return (
-    <View style={[styles.frame, style]}>
+    <View onLayout={onLayout} style={[styles.frame, style]}>
       {/* Remounting on a change of connectivity makes the map check its tiles again. */}
       <MapView key={String(isOffline)} fallback={fallback} {...props} />
     </View>

@@ -5,10 +5,11 @@ import { Column, Icon, IconButton, Touchable } from '@/components/ui';
 import { spacing } from '@/constants/spacing';
 import type { MapViewProps } from '@/services/device/map';
 import type { MapRegion } from '@/utils/mapRegion';
+import type { Size } from '@/utils/markerOverlap';
 
 import { Coastlines } from './Coastlines';
 import { useDrag } from './useDrag';
-import { fitRegion, movePoint, projectPoint, zoomRegion, type Offset, type Size } from './viewport';
+import { fitRegion, movePoint, projectPoint, zoomRegion, type Offset } from './viewport';
 
 const PIN_SIZE = 44;
 const MARKER_BOX_SIZE = 160;
@@ -88,9 +89,9 @@ function MeasuredMap({
         <Positioned
           key={marker.id}
           position={projectPoint(marker, region, size)}
-          isRaised={marker.isSelected}
+          zIndex={marker.zIndex}
         >
-          <Touchable aria-label={marker.label} hitSlop={spacing.sm} onPress={marker.onPress}>
+          <Touchable aria-label={marker.label} onPress={marker.onPress}>
             {marker.content}
           </Touchable>
         </Positioned>
@@ -126,13 +127,11 @@ function MeasuredMap({
 
 function Positioned({
   position,
-  isRaised,
+  zIndex,
   children,
-}: PropsWithChildren<{ position: Offset; isRaised?: boolean }>) {
+}: PropsWithChildren<{ position: Offset; zIndex?: number }>) {
   return (
-    <View
-      style={[styles.markerBox, { left: position.x, top: position.y, zIndex: isRaised ? 1 : 0 }]}
-    >
+    <View style={[styles.markerBox, { left: position.x, top: position.y, zIndex }]}>
       {children}
     </View>
   );

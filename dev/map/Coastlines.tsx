@@ -5,10 +5,11 @@ import { mapAreaColors } from '@/constants/colors';
 import { useTheme } from '@/providers/ThemeProvider';
 import type { MapViewProps } from '@/services/device/map';
 import { KM_PER_DEGREE, type MapRegion } from '@/utils/mapRegion';
+import type { Size } from '@/utils/markerOverlap';
 
 import miami from './coastlines/miami.json';
 import split from './coastlines/split.json';
-import { projectPoint, type Size } from './viewport';
+import { projectPoint } from './viewport';
 
 const LIGHT_PALETTE = { land: '#F3EFE4', water: '#BFDDF0', shore: '#B5C3CB' };
 const DARK_PALETTE = { land: '#2E3B46', water: '#123D5C', shore: '#52687A' };

@@ -1,9 +1,5 @@
 import { getLongitudeScale, type MapPoint, type MapRegion } from '@/utils/mapRegion';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/utils/markerOverlap';
 
 export interface Offset {
   x: number;

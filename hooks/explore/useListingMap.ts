@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { MapCluster, MapPin } from '@/services/api/generated';
 import {
@@ -8,11 +9,14 @@ import {
   useSearchListingsQuery,
 } from '@/services/api/search';
 import { createRegionAroundBounds, formatRegionBounds, type MapRegion } from '@/utils/mapRegion';
+import type { Size } from '@/utils/markerOverlap';
 import { buildSearchParameters, type SearchCriteria } from '@/utils/searchCriteria';
 
 export function useListingMap(criteria: SearchCriteria, initialRegion: MapRegion) {
   const [camera, setCamera] = useState({ region: initialRegion, regionRevision: 0 });
   const [visibleRegion, setVisibleRegion] = useState(initialRegion);
+  // The window's size serves until the map is laid out.
+  const [size, setSize] = useState<Size>(useWindowDimensions());
   const [selectedMarkerId, setSelectedMarkerId] = useState<string>();
   const parameters = buildSearchParameters(criteria);
   const markerQuery = useGetMapMarkersQuery({
@@ -44,7 +48,10 @@ export function useListingMap(criteria: SearchCriteria, initialRegion: MapRegion
 
   return {
     camera,
+    visibleRegion,
     setVisibleRegion,
+    size,
+    setSize,
     pins,
     clusters,
     selectedMarkerId,
@@ -54,3 +61,5 @@ export function useListingMap(criteria: SearchCriteria, initialRegion: MapRegion
     retry: [markerQuery, pinQuery, clusterQuery].find((query) => query.isError)?.refetch,
   };
 }
+
+export type ListingMapState = ReturnType<typeof useListingMap>;

@@ -92,7 +92,7 @@ function TiledMap({
             key={marker.id}
             coordinate={toLatLng(marker)}
             anchor={CENTER_ANCHOR}
-            zIndex={marker.isSelected ? 1 : 0}
+            zIndex={marker.zIndex}
             accessibilityLabel={marker.label}
             onPress={marker.onPress}
           >

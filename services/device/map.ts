@@ -8,8 +8,8 @@ export interface MapMarker extends MapPoint {
   label: string;
   /** Drawn centred on the point. */
   content: ReactElement;
-  /** Draws the marker above the others. */
-  isSelected?: boolean;
+  /** A marker is drawn above those with a lower value. */
+  zIndex?: number;
   onPress?: () => void;
 }
 
