@@ -1,3 +1,4 @@
+import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { Toaster } from 'sonner-native';
 
 import { Icon } from '@/components/ui';
@@ -5,12 +6,15 @@ import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
 import { useTheme } from '@/providers/ThemeProvider';
 
+const ANIMATION = { enter: FadeInUp, exit: FadeOutUp };
+
 export function AppToaster() {
   const { colors, isDark } = useTheme();
   return (
     <Toaster
       position="top-center"
       theme={isDark ? 'dark' : 'light'}
+      animation={ANIMATION}
       visibleToasts={2}
       icons={{
         success: <Icon name="check-circle" color="success" />,

@@ -16,9 +16,8 @@ export const AS_OWNER: OpenOptions = { role: 'owner' };
 // Chromium itself logs every failed request, including those that a test provokes on purpose.
 const NETWORK_FAILURE_PATTERN = /Failed to load resource|WebSocket (connection to|is closed)/;
 
-// Logged in the browser only: for the bottom sheet's props, and for the toasts' custom animation.
-const LIBRARY_NOTICE_PATTERN =
-  /props\.pointerEvents is deprecated|Couldn't load entering\/exiting animation/;
+// react-native-web logs this in development mode, for a prop that libraries pass to it.
+const LIBRARY_NOTICE_PATTERN = /props\.pointerEvents is deprecated/;
 
 /** Appends the console errors, warnings and uncaught exceptions of `context` to `problems`. */
 export function collectConsoleProblems(context: BrowserContext, problems: string[]): void {
