@@ -3,6 +3,21 @@ textarea {
   field-sizing: content;
 }
 
+/* A phone draws no outline around a focused field, and selects no text during a drag. */
+input[dir],
+textarea {
+  outline: none;
+}
+
+div:has(> [role='slider']) {
+  user-select: none;
+}
+
+/* react-native-web applies `thumbColor` only while a switch is off. */
+div:has(+ [role='switch']) {
+  background-color: #fff !important;
+}
+
 /* In a wide window the app keeps a phone's width. The transform contains its sheets too. */
 @media (min-width: 600px) {
   html {

@@ -79,7 +79,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: 7,
     paddingBottom: 7,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

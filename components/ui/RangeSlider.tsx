@@ -143,7 +143,6 @@ const useStyles = createThemedStyles((colors) => ({
     height: MIN_TOUCH_TARGET,
     justifyContent: 'center',
     marginHorizontal: THUMB_SIZE / 2,
-    userSelect: 'none',
   },
   track: { height: 4, borderRadius: radius.full, backgroundColor: colors.skeleton },
   range: { position: 'absolute', backgroundColor: colors.accent },

@@ -15,8 +15,6 @@ interface SwitchProps {
 
 export function Switch({ label, value, onChange, disabled }: SwitchProps) {
   const { colors } = useTheme();
-  // react-native-web reads the thumb colour of the on state from a prop of its own.
-  const thumbColors = { thumbColor: colors.onHeader, activeThumbColor: colors.onHeader };
   return (
     <NativeSwitch
       aria-label={label}
@@ -25,7 +23,7 @@ export function Switch({ label, value, onChange, disabled }: SwitchProps) {
       disabled={disabled}
       trackColor={{ false: colors.fieldBorder, true: colors.accentIcon }}
       ios_backgroundColor={colors.fieldBorder}
-      {...thumbColors}
+      thumbColor={colors.onHeader}
     />
   );
 }

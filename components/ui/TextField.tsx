@@ -96,9 +96,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.md,
     fontSize: 16,
     color: colors.text,
-    // The surrounding box draws the focus ring.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 120, textAlignVertical: 'top' },
 }));
