@@ -1,22 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
+import { BookingListScreen } from '@/components/booking/BookingListScreen';
 import { RequestCard } from '@/components/booking/RequestCard';
 import { TripCard } from '@/components/booking/TripCard';
-import { NotificationBell } from '@/components/notification/NotificationBell';
-import { EmptyState, PagedList, Screen, SegmentedControl, TabHeader } from '@/components/ui';
-import { requestsStrings as strings, tripsStrings } from '@/constants/strings/trips';
+import { EmptyState } from '@/components/ui';
+import { requestsStrings as strings } from '@/constants/strings/trips';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import {
-  useGetBookingCountsQuery,
-  useListBookingPagesInfiniteQuery,
-} from '@/services/api/bookings';
-import type { BookingCounts, BookingSegment, BookingSummary } from '@/services/api/generated';
-
-const SEGMENT_OPTIONS = (['pending', 'upcoming', 'active', 'past'] as const).map((value) => ({
-  value,
-  label: tripsStrings.segments[value],
-}));
+import { useGetBookingCountsQuery } from '@/services/api/bookings';
+import type { BookingCounts, BookingSummary } from '@/services/api/generated';
 
 function getSubtitle(counts: BookingCounts | undefined): string {
   if (!counts) return strings.defaultSubtitle;
@@ -31,43 +22,26 @@ function renderBooking(booking: BookingSummary) {
 export function RequestsScreen() {
   const navigation = useNavigation();
   const { suspended } = useCurrentUser();
-  const [segment, setSegment] = useState<BookingSegment>('pending');
   const { data: counts } = useGetBookingCountsQuery({ role: 'owner' });
-  const query = useListBookingPagesInfiniteQuery({ role: 'owner', segment });
   const viewListings = {
     label: strings.viewListings,
     onPress: () => navigation.navigate('Tabs', { screen: 'MyListings' }),
   };
 
   return (
-    <Screen
-      header={
-        <TabHeader
-          title={strings.title}
-          subtitle={getSubtitle(counts)}
-          right={<NotificationBell />}
-        >
-          <SegmentedControl
-            label={tripsStrings.segmentsLabel}
-            options={SEGMENT_OPTIONS}
-            value={segment}
-            onChange={setSegment}
-          />
-        </TabHeader>
-      }
-    >
-      <PagedList
-        key={segment}
-        query={query}
-        renderItem={renderBooking}
-        empty={
-          <EmptyState
-            {...strings.empty[segment]}
-            icon="calendar-check-outline"
-            action={suspended ? undefined : viewListings}
-          />
-        }
-      />
-    </Screen>
+    <BookingListScreen
+      userRole="owner"
+      title={strings.title}
+      subtitle={getSubtitle(counts)}
+      segments={['pending', 'upcoming', 'active', 'past']}
+      renderBooking={renderBooking}
+      renderEmptyState={(segment) => (
+        <EmptyState
+          {...strings.empty[segment]}
+          icon="calendar-check-outline"
+          action={suspended ? undefined : viewListings}
+        />
+      )}
+    />
   );
 }

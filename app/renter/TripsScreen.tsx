@@ -1,22 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
+import { BookingListScreen } from '@/components/booking/BookingListScreen';
 import { FeaturedTripCard } from '@/components/booking/FeaturedTripCard';
 import { TripCard } from '@/components/booking/TripCard';
-import { NotificationBell } from '@/components/notification/NotificationBell';
-import { EmptyState, PagedList, Screen, SegmentedControl, TabHeader } from '@/components/ui';
+import { EmptyState } from '@/components/ui';
 import { tripsStrings as strings } from '@/constants/strings/trips';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import {
-  useGetBookingCountsQuery,
-  useListBookingPagesInfiniteQuery,
-} from '@/services/api/bookings';
+import { useGetBookingCountsQuery } from '@/services/api/bookings';
 import type { BookingCounts, BookingSummary } from '@/services/api/generated';
 import { formatDuration } from '@/utils/instants';
 import { pluralize } from '@/utils/text';
-
-const SEGMENTS = ['upcoming', 'active', 'past'] as const;
 
 function getSubtitle(counts: BookingCounts | undefined, now: number): string {
   if (counts?.nextStartsAt) {
@@ -43,50 +37,30 @@ export function TripsScreen() {
   const navigation = useNavigation();
   const { suspended } = useCurrentUser();
   const now = useCurrentTime();
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('upcoming');
   const { data: counts } = useGetBookingCountsQuery({ role: 'renter' });
-  const query = useListBookingPagesInfiniteQuery({ role: 'renter', segment });
   const explore = {
     label: strings.explore,
     onPress: () => navigation.navigate('Tabs', { screen: 'Explore' }),
   };
 
   return (
-    <Screen
-      header={
-        <TabHeader
-          title={strings.title}
-          subtitle={getSubtitle(counts, now)}
-          right={<NotificationBell />}
-        >
-          <SegmentedControl
-            label={strings.segmentsLabel}
-            options={SEGMENTS.map((value) => ({
-              value,
-              label: strings.segments[value],
-              count: value === 'active' ? counts?.active : 0,
-            }))}
-            value={segment}
-            onChange={setSegment}
-          />
-        </TabHeader>
-      }
-    >
-      <PagedList
-        key={segment}
-        query={query}
-        renderItem={renderTrip}
-        empty={
-          <EmptyState
-            icon="sail-boat"
-            title={
-              counts && hasAnyTrip(counts) ? strings.emptyTitles[segment] : strings.neverBookedTitle
-            }
-            message={strings.emptyMessage}
-            action={suspended ? undefined : explore}
-          />
-        }
-      />
-    </Screen>
+    <BookingListScreen
+      userRole="renter"
+      title={strings.title}
+      subtitle={getSubtitle(counts, now)}
+      segments={['upcoming', 'active', 'past']}
+      badgeCounts={{ active: counts?.active }}
+      renderBooking={renderTrip}
+      renderEmptyState={(segment) => (
+        <EmptyState
+          icon="sail-boat"
+          title={
+            counts && hasAnyTrip(counts) ? strings.emptyTitles[segment] : strings.neverBookedTitle
+          }
+          message={strings.emptyMessage}
+          action={suspended ? undefined : explore}
+        />
+      )}
+    />
   );
 }
