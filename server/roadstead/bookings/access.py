@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, or_, select
 
 from roadstead.bookings.actions import build_not_found_error
 from roadstead.bookings.deadlines import REPORT_WINDOW, get_report_deadline
@@ -13,6 +13,12 @@ from roadstead.models.booking import Booking, BookingState, DepositState
 
 # The states in which a booking's dates are taken and its trip is not settled.
 COMMITTED_STATES = (BookingState.CONFIRMED, BookingState.ACTIVE, BookingState.DISPUTED)
+LOCK_BOOKING = (
+    select(Booking)
+    .where(Booking.id == bindparam("booking_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 async def get_booking(context: Context, booking_id: UUID) -> Booking:
@@ -34,8 +40,7 @@ async def lock_booking(context: Context, booking_id: UUID) -> Booking:
     """Lock the booking's listing, then lock and reload the booking."""
     booking = await get_booking(context, booking_id)
     await lock_listing(context, booking.listing_id)
-    await context.session.refresh(booking, with_for_update={"key_share": True})
-    return booking
+    return (await context.session.scalars(LOCK_BOOKING, {"booking_id": booking_id})).one()
 
 
 async def lock_booking_for_party(context: Context, user_id: UUID, booking_id: UUID) -> Booking:

@@ -21,6 +21,9 @@ from roadstead.models.user import User
 from roadstead.payments.service import capture_hold
 from roadstead.users.service import get_user
 
+# With same-day turnaround, sharing a date is not always a conflict.
+HAS_CONFLICT = build_conflict_predicate(Booking.start_date, Booking.end_date)
+
 
 async def close_listing_requests(
     context: Context, listing: Listing, event: Event, *conditions: ColumnElement[bool]
@@ -58,8 +61,7 @@ async def confirm_booking(
         Event.LOSE_DATES,
         Booking.start_date <= booking.end_date,
         Booking.end_date >= booking.start_date,
-        # With same-day turnaround, sharing a date is not always a conflict.
-        build_conflict_predicate(Booking.start_date, Booking.end_date),
+        HAS_CONFLICT,
     )
 
 

@@ -4,13 +4,21 @@ from datetime import date, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, literal, select, update
+from sqlalchemy import Date, Time, bindparam, delete, select, update
 
 from roadstead.core.context import Context
 from roadstead.listings.availability import build_availability_error, build_conflict_predicate
 from roadstead.models.booking import Booking
 from roadstead.models.listing import Listing
 from roadstead.models.unavailability import Unavailability, UnavailabilityReason
+
+SELECT_HAS_CONFLICT = select(
+    build_conflict_predicate(
+        bindparam("trip_start_date", type_=Date),
+        bindparam("trip_end_date", type_=Date),
+        bindparam("trip_handover_time", type_=Time),
+    )
+).where(Listing.id == bindparam("listing_id"))
 
 
 async def require_no_conflict(
@@ -21,10 +29,13 @@ async def require_no_conflict(
     handover_time: time | None = None,
 ) -> None:
     """`handover_time` defaults to the listing's."""
-    has_conflict = build_conflict_predicate(
-        literal(start_date), literal(end_date), literal(handover_time or listing.handover_time)
-    )
-    if await context.session.scalar(select(has_conflict).where(Listing.id == listing.id)):
+    parameters = {
+        "listing_id": listing.id,
+        "trip_start_date": start_date,
+        "trip_end_date": end_date,
+        "trip_handover_time": handover_time or listing.handover_time,
+    }
+    if await context.session.scalar(SELECT_HAS_CONFLICT, parameters):
         raise build_availability_error("dates_unavailable", listing)
 
 

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_, update
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, or_, select, update
 
 from roadstead.core.context import Context
 from roadstead.core.errors import ConflictError, NotFoundError
@@ -11,6 +11,13 @@ from roadstead.models.listing import ERASED_LISTING_TITLE, Listing, ListingState
 from roadstead.models.user import User
 from roadstead.realtime.schemas import ListingChanged
 from roadstead.realtime.service import publish_event
+
+LOCK_LISTING = (
+    select(Listing)
+    .where(Listing.id == bindparam("listing_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def build_not_found_error() -> NotFoundError:
@@ -23,11 +30,11 @@ def is_owned_by(listing: Listing, user_id: UUID | None) -> bool:
 
 async def lock_listing(context: Context, listing_id: UUID) -> Listing:
     """Lock and reload the row, even of a deleted listing. Lock it before any booking or user."""
-    listing = await context.session.get(
-        Listing, listing_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    listing = await context.session.scalar(LOCK_LISTING, {"listing_id": listing_id})
     if listing is None:
         raise build_not_found_error()
+    # The identity map holds rows weakly. This reference spares the caller a second query.
+    context.session.info[listing_id] = listing
     return listing
 
 

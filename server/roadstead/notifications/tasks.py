@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, func, select
+from sqlalchemy import Select, SQLColumnExpression, bindparam, func, select
 
 from roadstead.core.context import Context
 from roadstead.core.mail import build_mail
@@ -22,15 +22,13 @@ class SendNotificationPush(OutboxPayload):
     notification_id: UUID
 
 
-async def find_delivery(
-    context: Context,
-    notification_id: UUID,
-    address_column: SQLColumnExpression[str | None],
-    channel_column: SQLColumnExpression[bool],
-) -> tuple[Notification | None, str | None]:
-    """Return the notification and its user's address, unless the user turned the channel off."""
-    result = await context.session.execute(
-        select(Notification, address_column)
+def build_delivery_statement(
+    address_column: SQLColumnExpression[str | None], channel_column: SQLColumnExpression[bool]
+) -> Select[str | None, str, str, str]:
+    """Select the address, title, body and link, unless the user turned the channel off."""
+    return (
+        select(address_column, Notification.title, Notification.body, Notification.link)
+        .select_from(Notification)
         .join(User, User.id == Notification.user_id)
         .outerjoin(
             NotificationPreference,
@@ -38,32 +36,35 @@ async def find_delivery(
             & (NotificationPreference.category == Notification.category),
         )
         .where(
-            Notification.id == notification_id,
-            Notification.created_at > context.now - MAX_DELIVERY_DELAY,
+            Notification.id == bindparam("notification_id"),
+            Notification.created_at > bindparam("created_after"),
+            address_column.is_not(None),
             func.coalesce(channel_column, True),
         )
     )
-    notification, address = result.first() or (None, None)
-    return notification, address
+
+
+SELECT_MAIL = build_delivery_statement(User.email, NotificationPreference.email)
+SELECT_PUSH = build_delivery_statement(User.push_token, NotificationPreference.push)
+
+
+def build_delivery_parameters(context: Context, notification_id: UUID) -> dict[str, object]:
+    return {"notification_id": notification_id, "created_after": context.now - MAX_DELIVERY_DELAY}
 
 
 async def send_mail(context: Context, payload: SendNotificationMail, _idempotency_key: str) -> None:
-    notification, email = await find_delivery(
-        context, payload.notification_id, User.email, NotificationPreference.email
-    )
-    if notification and email:
-        url = f"{context.settings.public_url}/open/{notification.link}"
-        mail = build_mail(email, notification.title, notification.body, url=url)
-        await context.adapters.mail.send_mail(mail)
+    parameters = build_delivery_parameters(context, payload.notification_id)
+    if row := (await context.session.execute(SELECT_MAIL, parameters)).first():
+        url = f"{context.settings.public_url}/open/{row.link}"
+        await context.adapters.mail.send_mail(build_mail(row.email, row.title, row.body, url=url))
 
 
 async def send_push(context: Context, payload: SendNotificationPush, _idempotency_key: str) -> None:
-    notification, token = await find_delivery(
-        context, payload.notification_id, User.push_token, NotificationPreference.push
-    )
-    if notification and token and context.adapters.push:
-        link = APP_URL_PREFIX + notification.link
-        await context.adapters.push.send_push(token, notification.title, notification.body, link)
+    parameters = build_delivery_parameters(context, payload.notification_id)
+    row = (await context.session.execute(SELECT_PUSH, parameters)).first()
+    if row and context.adapters.push:
+        link = APP_URL_PREFIX + row.link
+        await context.adapters.push.send_push(row.push_token, row.title, row.body, link)
 
 
 OUTBOX_HANDLERS = [

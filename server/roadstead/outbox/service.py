@@ -8,7 +8,7 @@ from pydantic import BaseModel
 
 from roadstead.core.context import Context
 from roadstead.models.outbox import OutboxTask
-from roadstead.outbox.runner import run_task
+from roadstead.outbox.runner import TaskReference, run_task
 
 
 class OutboxPayload(BaseModel):
@@ -36,6 +36,16 @@ class OutboxHandler:
         self.run = run
 
 
+def run_after_commit(context: Context, task: OutboxTask) -> None:
+    """Start the first task of each ordering key only, because a task runs its successors."""
+    started_keys: set[UUID] = context.session.info.setdefault("started_ordering_keys", set())
+    if task.ordering_key in started_keys:
+        return
+    if task.ordering_key:
+        started_keys.add(task.ordering_key)
+    context.call_after_commit(partial(run_task, context.runtime, TaskReference(task.id, task.name)))
+
+
 async def enqueue_task(
     context: Context,
     payload: OutboxPayload,
@@ -54,7 +64,7 @@ async def enqueue_task(
     )
     context.session.add(task)
     if run_at is None:
-        context.call_after_commit(partial(run_task, context.runtime, task))
+        run_after_commit(context, task)
 
 
 async def retry_task(context: Context, task_id: UUID) -> None:
@@ -62,4 +72,4 @@ async def retry_task(context: Context, task_id: UUID) -> None:
     task = await context.session.get(OutboxTask, task_id, with_for_update=True)
     if task:
         task.run_at = context.now
-        context.call_after_commit(partial(run_task, context.runtime, task))
+        run_after_commit(context, task)

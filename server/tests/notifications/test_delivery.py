@@ -1,7 +1,9 @@
 import pytest
 from sqlalchemy import select
 
+from roadstead.models.notification import NotificationCategory
 from roadstead.models.outbox import OutboxTask
+from roadstead.notifications.service import NotificationContent, create_notification
 from tests.factories.notifications import notify_user
 from tests.factories.users import create_user
 
@@ -62,3 +64,21 @@ async def test_mail_link_keeps_its_query(server):
     response = await server.client.get("/open/listings/42?startDate=2027-03-10")
 
     assert response.headers["Location"] == "roadstead://listings/42?startDate=2027-03-10"
+
+
+@pytest.mark.parametrize(
+    ("columns", "expected_names"),
+    [
+        ({"push_token": None}, ["SendNotificationMail"]),
+        ({"email": None, "push_token": "device-1"}, ["SendNotificationPush"]),
+    ],
+)
+async def test_channel_without_an_address_gets_no_task(server, columns, expected_names):
+    user = await create_user(server, **columns)
+    content = NotificationContent(NotificationCategory.ACCOUNT, "Title", "Body", "profile")
+
+    async with server.runtime.begin() as context:
+        await create_notification(context, user.id, content)
+        names = list(await context.session.scalars(select(OutboxTask.name)))
+
+    assert names == expected_names

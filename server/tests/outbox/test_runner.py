@@ -1,11 +1,16 @@
 import asyncio
+from contextlib import asynccontextmanager
 from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select, update
 
+from roadstead.models.outbox import OutboxTask
+from roadstead.models.user import User
 from roadstead.outbox.runner import calculate_retry_delay, run_due_tasks
 from roadstead.outbox.service import OutboxHandler, OutboxPayload, enqueue_task
+from tests.factories.users import create_user
 
 
 class CallService(OutboxPayload):
@@ -18,9 +23,11 @@ class Service:
         self.idempotency_keys = []
         self.failing_labels = set()
         self.delay_seconds = 0
+        self.started = asyncio.Event()
 
     async def handle(self, context, payload, idempotency_key):
         self.idempotency_keys.append(idempotency_key)
+        self.started.set()
         await asyncio.sleep(self.delay_seconds)
         if payload.label in self.failing_labels:
             raise ConnectionError
@@ -103,6 +110,54 @@ async def test_concurrent_runners_run_a_task_once(server, service):
     await asyncio.gather(*(run_due_tasks(server.runtime) for _ in range(4)))
 
     assert service.completed_labels == ["first"]
+
+
+async def test_tasks_with_one_ordering_key_all_run_after_the_commit(server, service):
+    await enqueue_calls(server, "first", "second", "third", ordering_key=uuid4())
+
+    assert service.completed_labels == ["first", "second", "third"]
+
+
+@asynccontextmanager
+async def stall_task(server, service, **options):
+    """Run the block while the handler of the task "first" waits, then cancel its runner."""
+    service.delay_seconds = 60
+    runner = asyncio.create_task(enqueue_calls(server, "first", **options))
+    await service.started.wait()
+    service.delay_seconds = 0
+    yield
+    runner.cancel()
+    await asyncio.wait([runner])
+
+
+async def test_task_waits_for_a_running_predecessor(server, service):
+    ordering_key = uuid4()
+
+    async with stall_task(server, service, ordering_key=ordering_key):
+        await enqueue_calls(server, "second", ordering_key=ordering_key)
+
+    assert service.completed_labels == []
+
+
+async def test_interrupted_task_stays_in_the_outbox(server, service):
+    async with stall_task(server, service):
+        pass
+
+    assert await server.fetch_all(select(OutboxTask.payload)) == [{"label": "first"}]
+
+
+async def test_writes_of_a_failed_task_are_rolled_back(server, monkeypatch):
+    await create_user(server, full_name="Sofia Lopez")
+
+    async def rename_and_fail(context, *_arguments):
+        await context.session.execute(update(User).values(full_name="Changed"))
+        raise ConnectionError
+
+    monkeypatch.setitem(server.runtime.task_runners, "CallService", rename_and_fail)
+
+    await enqueue_calls(server, "first")
+
+    assert await server.fetch_one(select(User.full_name)) == "Sofia Lopez"
 
 
 @pytest.mark.parametrize(("attempt_count", "expected_seconds"), [(1, 30), (3, 120), (500, 3600)])
