@@ -14,13 +14,13 @@ export const chatDraftsSlice = createSlice({
     },
   },
   selectors: {
-    selectDraft: (drafts, conversationId: string) => drafts[conversationId] ?? '',
+    selectChatDraft: (drafts, conversationId: string) => drafts[conversationId] ?? '',
   },
 });
 
-export const { selectDraft } = chatDraftsSlice.selectors;
+export const { selectChatDraft } = chatDraftsSlice.selectors;
 
-export function saveDraft(conversationId: string, text: string): AppThunk {
+export function saveChatDraft(conversationId: string, text: string): AppThunk {
   return (dispatch, getState) => {
     // Signing out unmounts the composer after the store has been cleared.
     if (selectUserId(getState()) === null) return;

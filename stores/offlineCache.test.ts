@@ -6,7 +6,8 @@ import { buildMessage } from '@/dev/api-stand-in/chat';
 import { chatApi } from '@/services/api/chat';
 import { createTestStore } from '@/test/createTestStore';
 
-import { saveDraft } from './chatDraftsSlice';
+import { saveChatDraft } from './chatDraftsSlice';
+import { draftValuesChanged } from './formDraftsSlice';
 import { queueMessage } from './sendQueueActions';
 import { selectSendQueue } from './sendQueueSlice';
 import { expireSession, signOut, startSession } from './sessionActions';
@@ -76,14 +77,26 @@ test('keeps a queued message across a restart', async () => {
   expect(selectSendQueue(restartedStore.getState())).toMatchObject([{ body: 'Running late' }]);
 });
 
+test('keeps a form draft across a restart', async () => {
+  const { store, persistor } = await startApp();
+  store.dispatch(draftValuesChanged({ draftId: 'review/booking-1', valuesJson: '{"stars":4}' }));
+
+  const restartedStore = await restartApp(persistor);
+
+  expect(restartedStore.getState().formDrafts).toEqual({
+    'review/booking-1': { valuesJson: '{"stars":4}', photos: [] },
+  });
+});
+
 test('leaves no chat, queued message or draft on disk after sign-out', async () => {
   const { store, persistor } = await startApp();
   cacheHistories(store, 1, 1, 'Secret history');
   store.dispatch(queueMessage('conversation-1', 'Secret message'));
+  store.dispatch(draftValuesChanged({ draftId: 'review/booking-1', valuesJson: '"Secret"' }));
   await persistor.flush();
 
   await store.dispatch(signOut());
-  store.dispatch(saveDraft('conversation-1', 'Secret draft'));
+  store.dispatch(saveChatDraft('conversation-1', 'Secret draft'));
   await persistor.flush();
 
   expect(await AsyncStorage.getItem('persist:root')).not.toContain('Secret');

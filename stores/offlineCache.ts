@@ -53,6 +53,7 @@ const LIMITS_BY_ENDPOINT: Record<string, EndpointLimit> = {
   listBookingPages: { entryCount: 7, trimData: keepPages(1) },
   getBookingCounts: { entryCount: 2 },
   getBooking: { entryCount: 50 },
+  getHandovers: { entryCount: 2 },
   getEarnings: { entryCount: 1 },
   listTripEarnings: { entryCount: 1 },
   getSuperOwnerProgress: { entryCount: 1 },

@@ -6,15 +6,28 @@ import type { AppStore } from './store';
 /** Rehydrates `store` and saves its changes until the returned function is called. */
 export function startPersistence(store: AppStore, onRehydrated: () => void): () => void {
   const persistor = persistStore(store, null, onRehydrated);
+  // The microtask includes the changes that the current event still makes, such as a saved draft.
+  const scheduleFlush = () => void Promise.resolve().then(persistor.flush);
 
-  // redux-persist writes on a timer, which does not run in the background, where the system may
-  // end the app. The microtask lets the other listeners of this event save their drafts first.
+  // A queued message, a sign-in and a sign-out must not wait for the throttled write.
+  let previousState = store.getState();
+  const unsubscribe = store.subscribe(() => {
+    const state = store.getState();
+    if (state.sendQueue !== previousState.sendQueue || state.account !== previousState.account) {
+      scheduleFlush();
+    }
+    previousState = state;
+  });
+
+  // The timer does not run in the background, and iOS's app switcher ends an inactive app.
   const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'background') void Promise.resolve().then(persistor.flush);
+    if (appState !== 'active') scheduleFlush();
   });
 
   return () => {
+    unsubscribe();
     subscription.remove();
+    void persistor.flush();
     persistor.pause();
   };
 }

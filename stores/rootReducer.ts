@@ -4,7 +4,9 @@ import { generatedApi } from '@/services/api/generated';
 
 import { accountSlice } from './accountSlice';
 import { chatDraftsSlice } from './chatDraftsSlice';
+import { clockSlice } from './clockSlice';
 import { connectivitySlice } from './connectivitySlice';
+import { formDraftsSlice } from './formDraftsSlice';
 import { searchSlice } from './searchSlice';
 import { sendQueueSlice } from './sendQueueSlice';
 import { sessionSlice } from './sessionSlice';
@@ -13,7 +15,9 @@ const combinedReducer = combineSlices(
   generatedApi,
   accountSlice,
   chatDraftsSlice,
+  formDraftsSlice,
   sendQueueSlice,
+  clockSlice,
   connectivitySlice,
   searchSlice,
   sessionSlice,
@@ -25,6 +29,7 @@ export const PERSISTED_SLICES: (keyof RootState)[] = [
   'account',
   'api',
   'chatDrafts',
+  'formDrafts',
   'sendQueue',
   'search',
 ];
@@ -35,8 +40,8 @@ export const userDataCleared = createAction('userDataCleared');
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   if (state && userDataCleared.match(action)) {
     // The API cache is reset by its own action, which also cancels its subscriptions.
-    const { api, connectivity, session } = state;
-    return combinedReducer({ api, connectivity, session }, action);
+    const { api, clock, connectivity, session } = state;
+    return combinedReducer({ api, clock, connectivity, session }, action);
   }
   return combinedReducer(state, action);
 }

@@ -6,6 +6,7 @@ import type { ChatSocket } from '@/services/chat/ChatSocket';
 import type { LocalFile } from '@/services/device/types';
 
 import { receiveMessage } from './chatCacheActions';
+import { getServerTime } from './clockSlice';
 import {
   messageDequeued,
   messageQueued,
@@ -21,9 +22,15 @@ import type { AppThunk } from './store';
 const MAX_UPLOAD_ATTEMPTS = 5;
 const REFUSED_UPLOAD_STATUSES = [403, 413, 422];
 
-export function queueMessage(conversationId: string, body: string, photo: LocalFile | null = null) {
-  const queuedAt = new Date().toISOString();
-  return messageQueued({ clientId: randomUUID(), conversationId, body, photo, queuedAt });
+export function queueMessage(
+  conversationId: string,
+  body: string,
+  photo: LocalFile | null = null,
+): AppThunk {
+  return (dispatch, getState) => {
+    const queuedAt = getServerTime(getState()).toISOString();
+    dispatch(messageQueued({ clientId: randomUUID(), conversationId, body, photo, queuedAt }));
+  };
 }
 
 export function queuePhoto(conversationId: string, photo: LocalFile): AppThunk<Promise<void>> {
@@ -35,7 +42,8 @@ export function queuePhoto(conversationId: string, photo: LocalFile): AppThunk<P
 export function retryMessage(clientId: string): AppThunk {
   return (dispatch, getState) => {
     const message = selectQueuedMessage(getState(), clientId);
-    if (message) dispatch(messageQueued({ ...message, queuedAt: new Date().toISOString() }));
+    const queuedAt = getServerTime(getState()).toISOString();
+    if (message) dispatch(messageQueued({ ...message, queuedAt }));
   };
 }
 

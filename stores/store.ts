@@ -6,6 +6,7 @@ import { generatedApi } from '@/services/api/generated';
 import type { ApiDependencies } from '@/services/api/baseQuery';
 import { createHttpClient } from '@/services/api/httpClient';
 
+import { synchronizeClock } from './clockSlice';
 import { selectIsNetworkConnected, serverReachabilityChanged } from './connectivitySlice';
 import { offlineCacheTransform } from './offlineCache';
 import { PERSISTED_SLICES, rootReducer, type RootState } from './rootReducer';
@@ -14,11 +15,15 @@ import { selectToken } from './sessionSlice';
 
 export type { RootState };
 
+const PERSIST_INTERVAL_MS = 1000;
+
 const persistConfig: PersistConfig<RootState> = {
   key: 'root',
   storage: AsyncStorage,
   whitelist: PERSISTED_SLICES,
   transforms: [offlineCacheTransform],
+  // Serialising the offline cache is slow. `startPersistence` writes urgent changes at once.
+  throttle: PERSIST_INTERVAL_MS,
   // By default a slow read counts as empty storage, which the next write would then overwrite.
   timeout: 0,
 };
@@ -29,6 +34,7 @@ export function createAppStore({ apiUrl, device }: Omit<ApiDependencies, 'httpCl
     getToken: (): string | null => selectToken(store.getState()),
     isNetworkConnected: (): boolean => selectIsNetworkConnected(store.getState()),
     onUnauthorized: (): void => void store.dispatch(expireSession()),
+    onServerTime: (serverTimeMs): void => store.dispatch(synchronizeClock(serverTimeMs)),
     onReachabilityChange(isReachable): void {
       if (isReachable !== store.getState().connectivity.isServerReachable) {
         store.dispatch(serverReachabilityChanged(isReachable));

@@ -1,6 +1,6 @@
 import { NavigationContainer, type NavigationAction } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { renderAsync, renderHookAsync } from '@testing-library/react-native';
+import { renderAsync, renderHookAsync, screen } from '@testing-library/react-native';
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 
 import { AppProviders } from '@/app/AppProviders';
@@ -61,15 +61,22 @@ export async function renderScreen<Props>(
   options: RenderOptions = {},
 ) {
   const { Providers, context } = await createWrapper(options);
-  await renderAsync(
+  const element = (
     <Stack.Screen
       name="Subject"
       component={Screen as ComponentType}
       initialParams={options.params}
-    />,
-    { wrapper: Providers },
+    />
   );
-  return context;
+  await renderAsync(element, { wrapper: Providers });
+
+  /** Loses the state of every component and keeps the store, as a restart of the app does. */
+  async function remount(): Promise<void> {
+    await screen.unmountAsync();
+    await renderAsync(element, { wrapper: Providers });
+  }
+
+  return { ...context, remount };
 }
 
 export async function renderWithProviders(element: ReactElement, options: RenderOptions = {}) {

@@ -16,10 +16,6 @@ export function toCalendarDate(localDate: Date): string {
   return formatISO(localDate, { representation: 'date' });
 }
 
-export function getToday(): string {
-  return toCalendarDate(new Date());
-}
-
 /** Returns midnight of `date` on the device, as a date picker expects it. */
 export function toLocalDate(date: string): Date {
   return parseISO(date);

@@ -88,7 +88,7 @@ function CaseCards({ booking, dispute }: DisputeProps) {
 }
 
 function AnswerForm({ booking, dispute }: DisputeProps) {
-  const { form, photos, submit } = useAnswerForm(booking.id);
+  const { form, photos, submit, discardDraft } = useAnswerForm(booking.id);
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const footer = (
     <SubmitFooter
@@ -113,6 +113,7 @@ function AnswerForm({ booking, dispute }: DisputeProps) {
       </FormBody>
       <DiscardChangesGuard
         hasChanges={(isDirty || photos.photos.length > 0) && !isSubmitSuccessful}
+        onDiscard={discardDraft}
       />
     </Screen>
   );

@@ -134,3 +134,43 @@ test('says so when the handover is not open', async () => {
 
   expect(await screen.findByText('Check-in isn’t open')).toBeOnTheScreen();
 });
+
+describe('after a restart', () => {
+  test('sends the photos that had not uploaded, with their angles', async () => {
+    const restoreUploads = apiStandIn.fail('POST /images', 500);
+    const { remount } = await renderScreen(HandoverScreen, CHECK_IN);
+    await takePhotos(4);
+    await screen.findByRole('button', { name: 'Retry Right side photo' });
+    restoreUploads();
+
+    await remount();
+    await pressButton('Confirm check-in');
+
+    expect(await waitForBody('POST /bookings/:id/check-in')).toMatchObject({
+      imageIds: ['image-1', 'image-2', 'image-3', 'image-4'],
+      angles: ['front', 'left', 'rear', 'right'],
+    });
+  });
+
+  test('shows the noted damage', async () => {
+    const { remount } = await renderScreen(HandoverScreen, CHECK_IN);
+    await pressButton('Note damage');
+    await pressButton('Take photo');
+    await fireEventAsync.changeText(await screen.findByLabelText('What is it?'), 'Dent');
+
+    await remount();
+
+    expect(await screen.findByLabelText('What is it?')).toHaveDisplayValue('Dent');
+  });
+});
+
+test('keeps no draft of a confirmed handover', async () => {
+  const { store, navigate } = await renderScreen(HandoverScreen, CHECK_IN);
+  await takePhotos(4);
+  await fireEventAsync.changeText(screen.getByLabelText('Odometer'), '48210');
+
+  await pressButton('Confirm check-in');
+  await waitFor(() => expect(navigate).toHaveBeenCalled());
+
+  expect(store.getState().formDrafts).toEqual({});
+});

@@ -45,7 +45,8 @@ function HandoverForm({ booking, stage, handovers }: HandoverFormProps) {
   const device = useDeviceServices();
   const { angles, damageRecords, minPhotoCount, pairs } = handovers;
   const handover = useHandoverForm(booking.id, stage, handovers);
-  const { form, photos, hasPhotos, isAddition } = handover;
+  const { form, photos, isAddition } = handover;
+  const hasPhotos = !photos.isEmpty;
   const camera = useHandoverCamera({ angles, photos, onDamagePhoto: handover.addDamage });
   const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const name = booking.otherParty.firstName;
@@ -81,7 +82,7 @@ function HandoverForm({ booking, stage, handovers }: HandoverFormProps) {
           label={isAddition ? handoverStrings.confirmAddition : handoverStrings.confirm[stage]}
           error={handover.error}
           isSubmitting={isSubmitting}
-          isUploading={handover.isUploading}
+          isUploading={photos.isUploading}
           onSubmit={handover.submit}
         />
       ) : (
@@ -139,7 +140,10 @@ function HandoverForm({ booking, stage, handovers }: HandoverFormProps) {
           overlayPairs={stage === 'checkout' ? pairs : []}
         />
       )}
-      <DiscardChangesGuard hasChanges={(hasPhotos || isDirty) && !isSubmitSuccessful} />
+      <DiscardChangesGuard
+        hasChanges={(hasPhotos || isDirty) && !isSubmitSuccessful}
+        onDiscard={handover.discardDraft}
+      />
     </Screen>
   );
 }

@@ -48,7 +48,7 @@ export function ReportProblemScreen({ route }: RootScreenProps<'ReportProblem'>)
 
 function ReportForm({ booking }: { booking: BookingDetail }) {
   const navigation = useNavigation<RootScreenProps<'ReportProblem'>['navigation']>();
-  const { form, photos, submit } = useReportForm(booking);
+  const { form, photos, submit, discardDraft } = useReportForm(booking);
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const { currency, role } = booking;
   const hasInput = isDirty || photos.photos.length > 0;
@@ -117,7 +117,7 @@ function ReportForm({ booking }: { booking: BookingDetail }) {
           message={reportStrings.consequence(booking.otherParty.firstName)}
         />
       </FormBody>
-      <DiscardChangesGuard hasChanges={hasInput && !isSubmitSuccessful} />
+      <DiscardChangesGuard hasChanges={hasInput && !isSubmitSuccessful} onDiscard={discardDraft} />
     </Screen>
   );
 }

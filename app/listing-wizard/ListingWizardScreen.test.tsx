@@ -140,3 +140,53 @@ test('a change that needs no review saves without a warning', async () => {
 
   expect(await screen.findByText(/4 seats/)).toBeOnTheScreen();
 });
+
+describe('after a restart', () => {
+  async function typeUnsavedTitle() {
+    const restoreUpdates = apiStandIn.fail('PATCH /listings/:id', 500);
+    const context = await renderWizard({});
+    await pressButton(/^Details/);
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Family SUV');
+    return { ...context, restoreUpdates };
+  }
+
+  test('the wizard opens at the text that was not saved', async () => {
+    const { remount } = await typeUnsavedTitle();
+
+    await remount();
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Family SUV');
+  });
+
+  test('a draft saves the restored text without a button press', async () => {
+    const { remount, restoreUpdates } = await typeUnsavedTitle();
+
+    await remount();
+    restoreUpdates();
+
+    await waitFor(() => expect(apiStandIn.state.listings.listings[0]?.title).toBe('Family SUV'));
+  });
+
+  test('a photo that had not uploaded is added to the listing', async () => {
+    const restoreUploads = apiStandIn.fail('POST /images', 500);
+    const { remount } = await renderWizard({ photoIds: ['a'] }, 'photos');
+    await pressButton('Add photos');
+    await screen.findByText('Upload failed');
+    restoreUploads();
+
+    await remount();
+
+    await waitFor(() => expect(listUpdates().at(-1)).toEqual({ photoIds: ['a', 'image-1'] }));
+  });
+
+  test('a photo that was saved is not added again', async () => {
+    const { remount } = await renderWizard({ photoIds: ['a'] }, 'photos');
+    await pressButton('Add photos');
+    await screen.findByRole('button', { name: 'Photo 2' });
+    await waitFor(() => expect(apiStandIn.getRequests('GET /me/listings/:id')).toHaveLength(2));
+
+    await remount();
+
+    expect(await screen.findAllByRole('button', { name: /^Photo \d$/ })).toHaveLength(2);
+  });
+});

@@ -32,6 +32,7 @@ export function PhotosStep({ wizard, listing }: WizardStepProps) {
   const uploads = usePhotoUploads({
     purpose: 'listing',
     maxCount: MAX_PHOTO_COUNT,
+    draftId: wizard.formDraftId,
     initialPhotos: listing.photoIds.map((id, index) => ({ id, url: listing.photos[index] ?? '' })),
   });
   const [selectedKey, setSelectedKey] = useState<string | null>(null);

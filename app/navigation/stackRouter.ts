@@ -1,12 +1,9 @@
-import type {
-  Router,
-  NavigationAction,
-  ParamListBase,
-  StackNavigationState,
-} from '@react-navigation/native';
+import type { Router, NavigationAction, StackNavigationState } from '@react-navigation/native';
+
+import type { RootParamList } from './types';
 
 type StackRouter<Action extends NavigationAction> = Router<
-  StackNavigationState<ParamListBase>,
+  StackNavigationState<RootParamList>,
   Action
 >;
 

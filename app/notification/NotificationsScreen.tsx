@@ -15,6 +15,7 @@ import {
 } from '@/components/ui';
 import { notificationStrings } from '@/constants/strings/notifications';
 import { showErrorToast } from '@/hooks/toasts';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import type { NotificationItem } from '@/services/api/generated';
 import {
@@ -26,6 +27,7 @@ import { formatRelativeDay } from '@/utils/instants';
 
 export function NotificationsScreen({ navigation }: RootScreenProps<'Notifications'>) {
   const openLink = useOpenLink();
+  const now = useCurrentTime();
   const query = useListNotificationPagesInfiniteQuery();
   const unreadCount = useCountUnreadNotificationsQuery().data?.count ?? 0;
   const [markRead] = useMarkNotificationsReadMutation();
@@ -48,7 +50,7 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
         {startsDay && (
           <Row justify="between">
             <Text role="heading" variant="cardTitle">
-              {formatRelativeDay(notification.createdAt, new Date())}
+              {formatRelativeDay(notification.createdAt, now)}
             </Text>
             {index === 0 && unreadCount > 0 && (
               <TextLink label={notificationStrings.markAllRead} onPress={markAllRead} />

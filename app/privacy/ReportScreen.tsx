@@ -23,7 +23,7 @@ const REASON_OPTIONS = REPORT_REASONS.map((value) => ({ value, label: strings.re
 
 export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>) {
   const { userId } = route.params;
-  const { form, submit } = useAbuseReport(route.params);
+  const { form, submit, discardDraft } = useAbuseReport(route.params);
   const { errors, dirtyFields, isSubmitting, isSubmitSuccessful } = form.formState;
 
   useSubmitSuccess(isSubmitSuccessful, strings.sent, navigation.goBack);
@@ -75,7 +75,10 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>) {
         />
         <Notice icon="phone-alert-outline" message={strings.emergency} />
       </FormBody>
-      <DiscardChangesGuard hasChanges={Boolean(dirtyFields.details) && !isSubmitSuccessful} />
+      <DiscardChangesGuard
+        hasChanges={Boolean(dirtyFields.details) && !isSubmitSuccessful}
+        onDiscard={discardDraft}
+      />
     </Screen>
   );
 }

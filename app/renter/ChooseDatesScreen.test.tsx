@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiStandIn } from '@/test/apiStandIn';
 import { renderScreen } from '@/test/renderScreen';
-import { addCalendarDays, formatFullDate, getToday } from '@/utils/calendarDates';
+import { addCalendarDays, formatFullDate, toCalendarDate } from '@/utils/calendarDates';
 
 import { ChooseDatesScreen } from './ChooseDatesScreen';
 
@@ -63,7 +63,7 @@ describe('for a listing', () => {
 });
 
 describe('for a search', () => {
-  const tomorrow = addCalendarDays(getToday(), 1);
+  const tomorrow = addCalendarDays(toCalendarDate(new Date()), 1);
 
   test('a single day is a one-day trip', async () => {
     const { store } = await renderScreen(ChooseDatesScreen);

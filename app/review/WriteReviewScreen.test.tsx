@@ -40,3 +40,12 @@ test('sends a review without text', async () => {
     text: '',
   });
 });
+
+test('keeps the chosen stars across a restart', async () => {
+  const { remount } = await renderScreen(WriteReviewScreen, { params });
+  await userEvent.press(await screen.findByRole('radio', { name: '4 stars' }));
+
+  await remount();
+
+  expect(await screen.findByRole('radio', { name: '4 stars', checked: true })).toBeOnTheScreen();
+});

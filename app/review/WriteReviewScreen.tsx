@@ -39,7 +39,7 @@ export function WriteReviewScreen({ route }: RootScreenProps<'WriteReview'>) {
 
 function ReviewForm({ booking, reviews }: { booking: BookingDetail; reviews: TripReviews }) {
   const navigation = useNavigation<RootScreenProps<'WriteReview'>['navigation']>();
-  const { form, submit } = useReviewForm(booking.id);
+  const { form, submit, discardDraft } = useReviewForm(booking.id);
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const name = booking.otherParty.firstName;
 
@@ -116,7 +116,7 @@ function ReviewForm({ booking, reviews }: { booking: BookingDetail; reviews: Tri
           message={publication}
         />
       </FormBody>
-      <DiscardChangesGuard hasChanges={isDirty && !isSubmitSuccessful} />
+      <DiscardChangesGuard hasChanges={isDirty && !isSubmitSuccessful} onDiscard={discardDraft} />
     </Screen>
   );
 }

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { RangeCalendar } from '@/components/ui';
 import { dateStrings } from '@/constants/strings/explore';
 import { useSearchCriteria } from '@/hooks/explore/useSearchCriteria';
+import { useToday } from '@/hooks/useToday';
 import { toApiError } from '@/services/api/errors';
 import { useSearchListingsQuery } from '@/services/api/search';
-import { getToday } from '@/utils/calendarDates';
 import { addCalendarMonths } from '@/utils/calendarMonths';
 import {
   EMPTY_SELECTION,
@@ -30,7 +30,7 @@ export function SearchDatePicker({ onSubmit }: { onSubmit: (dates: DateRange | n
   );
   const error = trial.isError ? toApiError(trial.error) : null;
   const refusal = error?.status === 422 ? error.message : null;
-  const today = getToday();
+  const today = useToday();
 
   function getHint(): string {
     if (selection.startDate === null) return dateStrings.chooseStart;

@@ -2,9 +2,10 @@ import { useState, type ComponentProps } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Column, FieldButton } from '@/components/ui';
+import { useToday } from '@/hooks/useToday';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import type { DateTimePickerProps } from '@/services/device/types';
-import { formatLongDate, formatTimeOfDay, getToday } from '@/utils/calendarDates';
+import { formatLongDate, formatTimeOfDay } from '@/utils/calendarDates';
 
 interface DateTimeFieldProps
   extends
@@ -15,12 +16,8 @@ interface DateTimeFieldProps
 }
 
 const MODES = {
-  date: {
-    icon: 'calendar-outline',
-    format: formatLongDate,
-    getDefault: getToday,
-  },
-  time: { icon: 'clock-outline', format: formatTimeOfDay, getDefault: () => '12:00' },
+  date: { icon: 'calendar-outline', format: formatLongDate },
+  time: { icon: 'clock-outline', format: formatTimeOfDay },
 } as const;
 
 /** A field that opens the system's date or time picker. */
@@ -34,8 +31,10 @@ export function DateTimeField({
   const { DateTimePicker } = useDeviceServices();
   const [isOpen, setIsOpen] = useState(false);
   const { label, mode, value } = pickerProps;
-  const { icon, format, getDefault } = MODES[mode];
-  const shownValue = value || (initialValue ?? getDefault());
+  const { icon, format } = MODES[mode];
+  const today = useToday();
+  const defaultValue = mode === 'date' ? today : '12:00';
+  const shownValue = value || (initialValue ?? defaultValue);
 
   function togglePicker() {
     Keyboard.dismiss();

@@ -12,7 +12,7 @@ interface AnglePhotoGridProps {
 }
 
 export function AnglePhotoGrid({ angles, photos, onSelect }: AnglePhotoGridProps) {
-  const hasPhotos = photos.photos.length > 0;
+  const hasPhotos = photos.anglePhotos.length > 0;
 
   function renderPhoto({ key, angle, uri, status, progress }: AnglePhoto) {
     const { label } = angleStrings[angle];

@@ -8,8 +8,8 @@ import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
 import { commonStrings } from '@/constants/strings/common';
 import { angleStrings, cameraStrings } from '@/constants/strings/handovers';
-import type { CameraSubject, HandoverCameraState } from '@/hooks/handover/useHandoverCamera';
-import type { HandoverPhotos } from '@/hooks/handover/useHandoverPhotos';
+import type { HandoverCameraState } from '@/hooks/handover/useHandoverCamera';
+import type { HandoverPhotos, PhotoSubject } from '@/hooks/handover/useHandoverPhotos';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 import type { HandoverPhotoPair, PhotoAngle } from '@/services/api/generated';
@@ -21,7 +21,7 @@ import { CameraControls } from './CameraControls';
 const DAMAGE_STRINGS = { label: cameraStrings.damageTitle, hint: cameraStrings.damageHint };
 
 interface HandoverCameraProps {
-  subject: CameraSubject;
+  subject: PhotoSubject;
   camera: HandoverCameraState;
   angles: PhotoAngle[];
   photos: HandoverPhotos;

@@ -40,7 +40,7 @@ export function NewDamageCard({ handover, stage, angles, onAdd }: NewDamageCardP
           angles={[...angles, 'other']}
         />
       ))}
-      {handover.canAddDamage && (
+      {handover.photos.canAddDamagePhoto && (
         <Button
           variant="outline"
           size="small"
@@ -59,8 +59,8 @@ interface DamageFieldsProps extends Pick<NewDamageCardProps, 'handover' | 'angle
 }
 
 function DamageFields({ handover, index, photoKey, angles }: DamageFieldsProps) {
-  const { form, damagePhotos, removeDamage } = handover;
-  const photo = damagePhotos.photos.find(({ key }) => key === photoKey);
+  const { form, photos, removeDamage } = handover;
+  const photo = photos.damagePhotos.find(({ key }) => key === photoKey);
   if (!photo) return null;
 
   return (
@@ -70,7 +70,7 @@ function DamageFields({ handover, index, photoKey, angles }: DamageFieldsProps) 
         label={damageStrings.photoLabel(index + 1)}
         status={photo.status}
         progress={photo.progress}
-        onRetry={() => damagePhotos.retryPhoto(photoKey)}
+        onRetry={() => photos.retryPhoto(photoKey)}
         onRemove={() => removeDamage(photoKey)}
         style={styles.photo}
       />

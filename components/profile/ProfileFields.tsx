@@ -1,18 +1,17 @@
-import { subYears } from 'date-fns/subYears';
-import { useState } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormTextField } from '@/components/ui';
 import { profileFormStrings, signInStrings } from '@/constants/strings/account';
+import { useToday } from '@/hooks/useToday';
 import type { ProfileValues } from '@/utils/accountSchemas';
-import { toCalendarDate } from '@/utils/calendarDates';
+import { addCalendarMonths } from '@/utils/calendarMonths';
 
 /** The birth date picker opens this many years back, which saves most users a long scroll. */
 const TYPICAL_AGE_YEARS = 30;
 
 export function ProfileFields({ form }: { form: UseFormReturn<ProfileValues> }) {
-  const [today] = useState(() => new Date());
+  const today = useToday();
   return (
     <>
       <FormTextField
@@ -48,8 +47,8 @@ export function ProfileFields({ form }: { form: UseFormReturn<ProfileValues> }) 
             placeholder={profileFormStrings.birthDatePlaceholder}
             hint={profileFormStrings.birthDateHint}
             value={field.value}
-            initialValue={toCalendarDate(subYears(today, TYPICAL_AGE_YEARS))}
-            maximumDate={toCalendarDate(today)}
+            initialValue={addCalendarMonths(today, -12 * TYPICAL_AGE_YEARS)}
+            maximumDate={today}
             error={fieldState.error?.message}
             onChange={field.onChange}
           />

@@ -64,6 +64,8 @@ function sendJson(response: ServerResponse, status: number, body: unknown): void
 /** An HTTP server over an in-memory store, with the API's JSON and errors and none of its rules. */
 export class ApiStandIn {
   url = '';
+  /** Replaces the real time in the `Date` header. */
+  currentTime: Date | null = null;
   private areas = createAreas();
   private overrides: Route[] = [];
   private requests: StandInRequest[] = [];
@@ -86,6 +88,7 @@ export class ApiStandIn {
 
   reset(): void {
     this.areas = createAreas();
+    this.currentTime = null;
     this.overrides = [];
     this.requests = [];
   }
@@ -129,6 +132,7 @@ export class ApiStandIn {
   }
 
   private async respond(message: IncomingMessage, response: ServerResponse): Promise<void> {
+    response.setHeader('Date', (this.currentTime ?? new Date()).toUTCString());
     try {
       const request = await readRequest(message);
       this.requests.push(request);

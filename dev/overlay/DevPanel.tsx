@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { toast } from 'sonner-native';
 
 import { Chip, Column, Row, SwitchRow, Text } from '@/components/ui';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { baseApi } from '@/services/api/baseApi';
 import { useAppDispatch } from '@/stores/hooks';
 import { signOut, startSession } from '@/stores/sessionActions';
@@ -9,7 +10,7 @@ import { formatWeekdayDateTime } from '@/utils/instants';
 
 import { emitTestPush } from '../device/notifications';
 import { setFlag, type DevFlag } from '../settings';
-import { advanceServerClock, createSession, findLastCode, getServerTime } from './devApi';
+import { advanceServerClock, createSession, findLastCode } from './devApi';
 import { useFlag } from './useFlag';
 
 const TEST_LOGINS = ['renter@example.com', 'renter2@example.com', 'owner@example.com'];
@@ -28,11 +29,10 @@ function reportError(error: unknown): void {
 export function DevPanel({ onClose, onHide }: { onClose: () => void; onHide: () => void }) {
   const dispatch = useAppDispatch();
   const [lastCode, setLastCode] = useState<string | null>(null);
-  const [serverTime, setServerTime] = useState<string | null>(null);
+  const currentTime = useCurrentTime();
 
   useEffect(() => {
     findLastCode().then(setLastCode, reportError);
-    getServerTime().then(setServerTime, reportError);
   }, []);
 
   async function signInAs(email: string) {
@@ -44,7 +44,7 @@ export function DevPanel({ onClose, onHide }: { onClose: () => void; onHide: () 
 
   async function advanceClock(seconds: number) {
     await advanceServerClock(seconds);
-    setServerTime(await getServerTime());
+    // Refetches the open queries, whose responses set the app's clock.
     dispatch(baseApi.internalActions.onFocus());
   }
 
@@ -64,9 +64,7 @@ export function DevPanel({ onClose, onHide }: { onClose: () => void; onHide: () 
       <Text variant="smallStrong" selectable>
         Last code: {lastCode ?? 'none yet'}
       </Text>
-      <Text variant="smallStrong">
-        Server clock: {serverTime && formatWeekdayDateTime(serverTime)}
-      </Text>
+      <Text variant="smallStrong">Clock: {formatWeekdayDateTime(currentTime)}</Text>
       <Row wrap gap="xs">
         {Object.entries(CLOCK_STEPS).map(([label, seconds]) => (
           <Chip

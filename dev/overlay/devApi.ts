@@ -22,10 +22,6 @@ export async function findLastCode(): Promise<string | null> {
   return message ? `${/\b\d{6}\b/.exec(message.body)?.[0]} for ${message.to}` : null;
 }
 
-export async function getServerTime(): Promise<string> {
-  return (await callDevRoute<{ currentTime: string }>('/clock')).currentTime;
-}
-
 export async function advanceServerClock(advanceSeconds: number): Promise<void> {
   await callDevRoute('/clock', { advanceSeconds });
 }

@@ -5,7 +5,7 @@ import { chatStrings } from '@/constants/strings/chat';
 import { showErrorToast } from '@/hooks/toasts';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import type { PhotoSource } from '@/services/device/types';
-import { saveDraft, selectDraft } from '@/stores/chatDraftsSlice';
+import { saveChatDraft, selectChatDraft } from '@/stores/chatDraftsSlice';
 import { useAppDispatch, useAppSelector } from '@/stores/hooks';
 import { queueMessage, queuePhoto } from '@/stores/sendQueueActions';
 
@@ -16,14 +16,14 @@ const MAX_PHOTOS_PER_PICK = 5;
 export function useComposer(conversationId: string) {
   const dispatch = useAppDispatch();
   const device = useDeviceServices();
-  const draft = useAppSelector((state) => selectDraft(state, conversationId));
+  const draft = useAppSelector((state) => selectChatDraft(state, conversationId));
   const [text, setText] = useState(draft);
   const body = text.trim();
   // The server counts code points, whereas `length` and `maxLength` count an emoji twice.
   const excessCount = [...body].length - MAX_MESSAGE_LENGTH;
   const canSend = body !== '' && excessCount <= 0;
 
-  const keepDraft = useEffectEvent(() => dispatch(saveDraft(conversationId, text)));
+  const keepDraft = useEffectEvent(() => dispatch(saveChatDraft(conversationId, text)));
   useEffect(() => {
     // The system may end the app at any time after it leaves the foreground.
     const subscription = AppState.addEventListener('change', () => keepDraft());
@@ -36,7 +36,7 @@ export function useComposer(conversationId: string) {
   function sendText() {
     if (!canSend) return;
     dispatch(queueMessage(conversationId, body));
-    dispatch(saveDraft(conversationId, ''));
+    dispatch(saveChatDraft(conversationId, ''));
     setText('');
   }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { deviceStrings } from '@/constants/strings/device';
 import { showErrorToast } from '@/hooks/toasts';
@@ -8,11 +8,16 @@ import { getErrorMessage } from '@/services/api/errors';
 import type { ImagePurpose, UploadedImage } from '@/services/api/generated';
 import { useUploadPhotoMutation } from '@/services/api/images';
 import type { LocalFile, PhotoSource } from '@/services/device/types';
+import { addDraftPhoto, removeDraftPhoto } from '@/stores/formDraftActions';
+import { draftPhotoChanged, selectFormDraft, type DraftPhoto } from '@/stores/formDraftsSlice';
+import { useAppStore } from '@/stores/hooks';
 
 export interface PhotoUpload {
   key: string;
   /** A local URI, or the server-relative URL of an initial photo. */
   uri: string;
+  /** The value that the photo was added with, such as its angle. */
+  tag?: string;
   status: 'uploading' | 'uploaded' | 'failed';
   /** From 0 to 1. */
   progress: number;
@@ -25,6 +30,8 @@ interface PhotoUploadOptions {
   /** With a `maxCount` of 1, a new photo replaces the current one. */
   maxCount: number;
   initialPhotos?: UploadedImage[];
+  /** Keeps the added photos in this form draft, from which they are restored after a restart. */
+  draftId?: string;
   /** Runs after each upload. If it rejects, the photo fails and can be retried. */
   saveImage?: (imageId: string) => Promise<unknown>;
 }
@@ -35,16 +42,30 @@ function toUploadedPhoto({ id, url }: UploadedImage): PhotoUpload {
   return { key: id, uri: url, status: 'uploaded', progress: 1, imageId: id, errorMessage: null };
 }
 
+function toUploadingPhoto({ key, file, tag }: DraftPhoto): PhotoUpload {
+  return { ...UPLOADING, key, uri: file.uri, tag };
+}
+
 /** An ordered list of photos, each of which uploads, fails and is retried on its own. */
 export function usePhotoUploads({
   purpose,
   maxCount,
   initialPhotos = [],
+  draftId,
   saveImage,
 }: PhotoUploadOptions) {
   const device = useDeviceServices();
   const [uploadPhoto] = useUploadPhotoMutation();
-  const [photos, setPhotos] = useState(() => initialPhotos.map(toUploadedPhoto));
+  const store = useAppStore();
+  const [draftPhotos] = useState(
+    () => (draftId && selectFormDraft(store.getState(), draftId)?.photos) || [],
+  );
+  const isInitialPhoto = ({ imageId }: DraftPhoto) =>
+    initialPhotos.some(({ id }) => id === imageId);
+  const [photos, setPhotos] = useState(() => [
+    ...initialPhotos.map(toUploadedPhoto),
+    ...draftPhotos.filter((photo) => !isInitialPhoto(photo)).map(toUploadingPhoto),
+  ]);
   // Resizing twenty photos takes a phone many seconds after its picker has closed.
   const [isPicking, setIsPicking] = useState(false);
   const filesByKey = useRef(new Map<string, LocalFile>());
@@ -66,6 +87,8 @@ export function usePhotoUploads({
       const onProgress = (progress: number) => updatePhoto(key, { progress });
       const image = await uploadPhoto({ file, purpose, onProgress }).unwrap();
       if (filesByKey.current.has(key)) await saveImage?.(image.id);
+      if (draftId)
+        store.dispatch(draftPhotoChanged({ draftId, key, changes: { imageId: image.id } }));
       updatePhoto(key, { status: 'uploaded', progress: 1, imageId: image.id });
     } catch (error) {
       updatePhoto(key, { status: 'failed', errorMessage: getErrorMessage(error) });
@@ -77,13 +100,28 @@ export function usePhotoUploads({
     uploadQueue.current = uploadQueue.current.then(() => upload(key));
   }
 
+  function removeFromDraft(key: string): void {
+    if (draftId) store.dispatch(removeDraftPhoto(draftId, key));
+  }
+
+  function startUpload({ key, file }: DraftPhoto): void {
+    filesByKey.current.set(key, file);
+    enqueueUpload(key);
+  }
+
+  // An uploaded photo is uploaded again, because the server deletes an unused image after a day.
+  const resumeUpload = useEffectEvent((photo: DraftPhoto) =>
+    isInitialPhoto(photo) ? removeFromDraft(photo.key) : startUpload(photo),
+  );
+  useEffect(() => draftPhotos.forEach((photo) => resumeUpload(photo)), [draftPhotos]);
+
   /** Returns the keys of the added photos. Files beyond `maxCount` are dropped. */
-  function addPhotos(files: LocalFile[]): string[] {
+  function addPhotos(files: LocalFile[], tag?: string): string[] {
     const added = files.slice(0, remainingCount).map((file): PhotoUpload => {
-      const key = randomUUID();
-      filesByKey.current.set(key, file);
-      enqueueUpload(key);
-      return { ...UPLOADING, key, uri: file.uri };
+      const photo = { key: randomUUID(), file, tag };
+      if (draftId) void store.dispatch(addDraftPhoto(draftId, photo));
+      startUpload(photo);
+      return toUploadingPhoto(photo);
     });
     setPhotos((current) => (isSinglePhoto && added.length > 0 ? added : [...current, ...added]));
     return added.map((photo) => photo.key);
@@ -107,6 +145,7 @@ export function usePhotoUploads({
 
   function removePhoto(key: string): void {
     filesByKey.current.delete(key);
+    removeFromDraft(key);
     setPhotos((current) => current.filter((photo) => photo.key !== key));
   }
 

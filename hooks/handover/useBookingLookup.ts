@@ -2,14 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { setFormErrors } from '@/hooks/form/formErrors';
+import { useToday } from '@/hooks/useToday';
 import { useLazyGetBookingAtTimeQuery } from '@/services/api/handovers';
-import { getToday } from '@/utils/calendarDates';
 import { lookupSchema } from '@/utils/handoverSchemas';
 
 export function useBookingLookup(listingId: string) {
   const [getBookingAtTime, { currentData, originalArgs }] = useLazyGetBookingAtTimeQuery();
+  const today = useToday();
   const form = useForm({
-    defaultValues: { localDate: getToday(), localTime: '' },
+    defaultValues: { localDate: today, localTime: '' },
     resolver: zodResolver(lookupSchema),
   });
   const { localDate, localTime } = useWatch({ control: form.control });

@@ -4,9 +4,7 @@ import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import type { PhotoAngle } from '@/services/api/generated';
 import type { LocalFile } from '@/services/device/types';
 
-import type { HandoverPhotos } from './useHandoverPhotos';
-
-export type CameraSubject = PhotoAngle | 'damage';
+import type { HandoverPhotos, PhotoSubject } from './useHandoverPhotos';
 
 interface HandoverCameraOptions {
   angles: PhotoAngle[];
@@ -17,10 +15,10 @@ interface HandoverCameraOptions {
 /** Leads the camera through the angles that have no photo yet. `subject` is null while it is closed. */
 export function useHandoverCamera({ angles, photos, onDamagePhoto }: HandoverCameraOptions) {
   const device = useDeviceServices();
-  const [subject, setSubject] = useState<CameraSubject | null>(null);
+  const [subject, setSubject] = useState<PhotoSubject | null>(null);
   const [isDenied, setIsDenied] = useState(false);
 
-  async function open(firstSubject: CameraSubject): Promise<void> {
+  async function open(firstSubject: PhotoSubject): Promise<void> {
     const isGranted = await device.camera.requestPermission();
     setIsDenied(!isGranted);
     if (isGranted) setSubject(firstSubject);

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 
 import { damageStrings, handoverStrings } from '@/constants/strings/handovers';
 import { setFormErrors } from '@/hooks/form/formErrors';
-import { usePhotoUploads } from '@/hooks/form/usePhotoUploads';
+import { useFormDraft } from '@/hooks/form/useFormDraft';
 import type {
   HandoverComparison,
   HandoverPhotosInput,
@@ -23,7 +23,6 @@ import { createHandoverSchema } from '@/utils/handoverSchemas';
 
 import { useHandoverPhotos } from './useHandoverPhotos';
 
-const MAX_DAMAGE_COUNT = 10;
 const MILE_REGION_CODES = ['US', 'GB'];
 const handoverSchema = createHandoverSchema<PhotoAngle, MeterUnit>();
 
@@ -43,8 +42,9 @@ export function useHandoverForm(
   const [checkIn] = useCheckInMutation();
   const [checkOut] = useCheckOutMutation();
   const [addHandoverPhotos, addition] = useAddHandoverPhotosMutation();
-  const photos = useHandoverPhotos();
-  const damagePhotos = usePhotoUploads({ purpose: 'inspection', maxCount: MAX_DAMAGE_COUNT });
+  const draftId = `handover/${bookingId}/${stage}`;
+  const photos = useHandoverPhotos(draftId);
+  const { anglePhotos, damagePhotos } = photos;
   const form = useForm({
     defaultValues: {
       fuelPercent: null,
@@ -55,31 +55,32 @@ export function useHandoverForm(
     resolver: zodResolver(handoverSchema),
   });
   const damages = useFieldArray({ control: form.control, name: 'notedDamages' });
+  const discardDraft = useFormDraft(draftId, form);
   // The other party may confirm first. The photos taken so far are then added to theirs.
   const isAddition = handovers.openStage === stage;
 
   function addDamage(file: LocalFile): void {
-    const [photoKey] = damagePhotos.addPhotos([file]);
+    const photoKey = photos.addPhoto('damage', file);
     if (photoKey) damages.append({ photoKey, angle: null, note: '' }, { shouldFocus: false });
   }
 
   function removeDamage(photoKey: string): void {
-    damagePhotos.removePhoto(photoKey);
+    photos.removePhoto(photoKey);
     damages.remove(damages.fields.findIndex((damage) => damage.photoKey === photoKey));
   }
 
   function findPhotoError(): string | undefined {
-    if (photos.hasFailed || damagePhotos.hasFailed) return handoverStrings.uploadFailed;
-    if (isAddition || photos.photos.length >= handovers.minPhotoCount) return undefined;
-    return handoverStrings.tooFewPhotos(handovers.minPhotoCount, photos.photos.length);
+    if (photos.hasFailed) return handoverStrings.uploadFailed;
+    if (isAddition || anglePhotos.length >= handovers.minPhotoCount) return undefined;
+    return handoverStrings.tooFewPhotos(handovers.minPhotoCount, anglePhotos.length);
   }
 
   function buildPhotosInput({ notedDamages }: HandoverValues): HandoverPhotosInput {
     return {
-      imageIds: photos.imageIds,
-      angles: photos.photos.map((photo) => photo.angle),
+      imageIds: anglePhotos.flatMap((photo) => photo.imageId ?? []),
+      angles: anglePhotos.map((photo) => photo.angle),
       damages: notedDamages.flatMap(({ photoKey, angle, note }) => {
-        const imageId = damagePhotos.photos.find((photo) => photo.key === photoKey)?.imageId;
+        const imageId = damagePhotos.find((photo) => photo.key === photoKey)?.imageId;
         return imageId ? { imageId, angle, note } : [];
       }),
     };
@@ -104,22 +105,20 @@ export function useHandoverForm(
     if (findPhotoError()) return form.setError('root', { type: 'photos' });
     const { error } = await sendHandover(values);
     if (error) setFormErrors(form, error);
+    else discardDraft();
   });
 
   return {
     form,
     photos,
-    damagePhotos,
     damages: damages.fields,
-    canAddDamage: damages.fields.length < MAX_DAMAGE_COUNT,
     addDamage,
     removeDamage,
     isAddition,
     error: findFormError(),
-    hasPhotos: photos.photos.length + damagePhotos.photos.length > 0,
-    isUploading: photos.isUploading || damagePhotos.isUploading,
     successMessage: addition.isSuccess ? handoverStrings.added : handoverStrings.confirmed[stage],
     submit,
+    discardDraft,
   };
 }
 

@@ -7,8 +7,16 @@ import {
   useCreateListingMutation,
   useUpdateListingMutation,
 } from '@/services/api/listings';
-import { useAppDispatch } from '@/stores/hooks';
-import { findResumeStep, getAdjacentStep, type WizardStep } from '@/utils/wizardSteps';
+import { discardFormDraft } from '@/stores/formDraftActions';
+import { selectFormDraft } from '@/stores/formDraftsSlice';
+import { useAppStore } from '@/stores/hooks';
+import type { RootState } from '@/stores/store';
+import {
+  findResumeStep,
+  getAdjacentStep,
+  WIZARD_STEPS,
+  type WizardStep,
+} from '@/utils/wizardSteps';
 
 export interface WizardOptions {
   /** Null until the first step has created the draft. */
@@ -17,22 +25,35 @@ export interface WizardOptions {
   onCreate: (listingId: string) => void;
 }
 
-function getInitialStep(listing: OwnedListing | null, requestedStep?: WizardStep): WizardStep {
+function buildFormDraftId(listing: OwnedListing | null, step: WizardStep): string {
+  return `listing/${listing?.id ?? 'new'}/${step}`;
+}
+
+function getInitialStep(
+  state: RootState,
+  listing: OwnedListing | null,
+  requestedStep?: WizardStep,
+): WizardStep {
   if (!listing) return 'type';
   if (requestedStep) return requestedStep;
+  const interruptedStep = WIZARD_STEPS.find((step) =>
+    selectFormDraft(state, buildFormDraftId(listing, step)),
+  );
+  if (interruptedStep) return interruptedStep;
   return listing.state === 'draft' ? findResumeStep(listing.missingFields) : 'summary';
 }
 
 /** Movement between the steps, and the one way in which they save. */
 export function useListingWizard({ listing, requestedStep, onCreate }: WizardOptions) {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const [createListing] = useCreateListingMutation();
   const [updateListing] = useUpdateListingMutation();
-  const [step, setStep] = useState(() => getInitialStep(listing, requestedStep));
+  const [step, setStep] = useState(() => getInitialStep(getState(), listing, requestedStep));
   const [isOpenedFromSummary, setIsOpenedFromSummary] = useState(false);
   const lastSave = useRef<Promise<unknown>>(Promise.resolve());
 
+  const formDraftId = buildFormDraftId(listing, step);
   const isDraft = !listing || listing.state === 'draft';
   const returnsToSummary = step !== 'summary' && (isOpenedFromSummary || !isDraft);
   const precedingStep = isDraft ? getAdjacentStep(step, -1) : undefined;
@@ -66,6 +87,15 @@ export function useListingWizard({ listing, requestedStep, onCreate }: WizardOpt
     setStep(target);
   }
 
+  function discardStepDraft(): void {
+    dispatch(discardFormDraft(formDraftId));
+  }
+
+  function openNextStep(): void {
+    discardStepDraft();
+    openStep(returnsToSummary ? 'summary' : (getAdjacentStep(step, 1) ?? 'summary'));
+  }
+
   return {
     listing,
     step,
@@ -76,8 +106,9 @@ export function useListingWizard({ listing, requestedStep, onCreate }: WizardOpt
     returnsToSummary,
     saveChanges,
     openStep,
-    openNextStep: () =>
-      openStep(returnsToSummary ? 'summary' : (getAdjacentStep(step, 1) ?? 'summary')),
+    openNextStep,
+    formDraftId,
+    discardStepDraft,
     closeWizard: () => navigation.navigate('Tabs', { screen: 'MyListings' }, { pop: true }),
   };
 }

@@ -25,8 +25,11 @@ export function useWizardBackGuard({ wizard, hasUnsavedChanges, autosave }: Back
     hasUnsavedChanges || previousStep !== undefined,
     async ({ data: { action } }) => {
       const isStepBack = previousStep !== undefined && BACK_ACTION_TYPES.includes(action.type);
-      const leaveStep = () =>
-        isStepBack ? wizard.openStep(previousStep) : navigation.dispatch(action);
+      function leaveStep() {
+        wizard.discardStepDraft();
+        if (isStepBack) wizard.openStep(previousStep);
+        else navigation.dispatch(action);
+      }
       if (!hasUnsavedChanges || (await autosave?.())) leaveStep();
       else setPendingExit({ leaveStep });
     },

@@ -13,6 +13,9 @@ import type { ZodType } from 'zod';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
 import { setFormErrors } from '@/hooks/form/formErrors';
 import type { ListingChanges, OwnedListing } from '@/services/api/generated';
+import { parseDraftValues } from '@/stores/formDraftActions';
+import { draftValuesChanged } from '@/stores/formDraftsSlice';
+import { useAppStore } from '@/stores/hooks';
 import { getStepOfField } from '@/utils/wizardSteps';
 
 import type { ListingWizard } from './useListingWizard';
@@ -32,17 +35,30 @@ function needsReview(listing: OwnedListing | null, changes: ListingChanges): boo
 export function useWizardStep<Values extends FieldValues, Changes extends ListingChanges>(
   wizard: ListingWizard,
   schema: ZodType<Changes, Values>,
-  defaultValues: DefaultValues<NoInfer<Values>>,
+  savedValues: DefaultValues<NoInfer<Values>>,
 ) {
+  const { dispatch, getState } = useAppStore();
+  const draftId = wizard.formDraftId;
+  const [defaultValues] = useState(() => ({
+    ...savedValues,
+    ...parseDraftValues<Values>(getState(), draftId),
+  }));
   const form = useForm<Values, unknown, Changes>({ resolver: zodResolver(schema), defaultValues });
   const valuesJson = JSON.stringify(useWatch({ control: form.control }));
-  const [savedJson, setSavedJson] = useState(valuesJson);
+  const [savedJson, setSavedJson] = useState(() => JSON.stringify(savedValues));
   // The values for which "Next" reported missing fields. With them, a second press skips ahead.
   const [incompleteJson, setIncompleteJson] = useState<string | null>(null);
   const [isReviewWarningOpen, setIsReviewWarningOpen] = useState(false);
 
   const hasUnsavedChanges = wizard.listing !== null && valuesJson !== savedJson;
   const isSkipOffered = valuesJson === incompleteJson;
+
+  // Values that the server does not have yet stay on the phone, in case the app is closed.
+  useEffect(() => {
+    dispatch(
+      draftValuesChanged({ draftId, valuesJson: hasUnsavedChanges ? valuesJson : undefined }),
+    );
+  }, [dispatch, draftId, hasUnsavedChanges, valuesJson]);
 
   /** Returns whether the values were saved. A failure is reported by the next button press. */
   async function autosave(): Promise<boolean> {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { reportStrings as strings } from '@/constants/strings/privacy';
 import { setFormErrors } from '@/hooks/form/formErrors';
+import { useFormDraft } from '@/hooks/form/useFormDraft';
 import type { ReportReason, ReportRequest } from '@/services/api/generated';
 import { useReportAbuseMutation } from '@/services/api/privacy';
 
@@ -24,11 +25,13 @@ const reportSchema = z.object({
 export function useAbuseReport(subject: Pick<ReportRequest, 'userId' | 'listingId'>) {
   const [reportAbuse] = useReportAbuseMutation();
   const form = useForm({ resolver: zodResolver(reportSchema), defaultValues: { details: '' } });
+  const discardDraft = useFormDraft(`abuse-report/${subject.listingId ?? subject.userId}`, form);
 
   const submit = form.handleSubmit(async (values) => {
     const { error } = await reportAbuse({ reportRequest: { ...subject, ...values } });
     if (error) setFormErrors(form, error);
+    else discardDraft();
   });
 
-  return { form, submit };
+  return { form, submit, discardDraft };
 }

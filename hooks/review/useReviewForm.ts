@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { setFormErrors } from '@/hooks/form/formErrors';
+import { useFormDraft } from '@/hooks/form/useFormDraft';
 import { useCreateReviewMutation } from '@/services/api/reviews';
 import { reviewSchema } from '@/utils/handoverSchemas';
 
@@ -11,11 +12,13 @@ export function useReviewForm(bookingId: string) {
     defaultValues: { stars: null, text: '' },
     resolver: zodResolver(reviewSchema),
   });
+  const discardDraft = useFormDraft(`review/${bookingId}`, form);
 
   const submit = form.handleSubmit(async (reviewInput) => {
     const { error } = await createReview({ bookingId, reviewInput });
     if (error) setFormErrors(form, error);
+    else discardDraft();
   });
 
-  return { form, submit };
+  return { form, submit, discardDraft };
 }

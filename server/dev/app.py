@@ -10,6 +10,7 @@ from pydantic import SecretStr
 from dev.admin_routes import router as admin_router
 from dev.clock import MovableClock
 from dev.database import SERVER_DIRECTORY, get_database_name, get_database_url
+from dev.date_header import DateHeaderMiddleware
 from dev.gateway import StandInGateway
 from dev.gateway_routes import router as gateway_router
 from dev.messages import RecordingSender
@@ -70,11 +71,12 @@ def create_dev_app() -> FastAPI:
     app.include_router(gateway_router)
     app.include_router(network_router)
     app.add_middleware(BearerSubprotocolMiddleware)
+    app.add_middleware(DateHeaderMiddleware, clock=clock)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=PREVIEW_ORIGINS,
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=["Content-Disposition", "Retry-After"],
+        expose_headers=["Content-Disposition", "Date", "Retry-After"],
     )
     return app

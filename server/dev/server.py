@@ -27,4 +27,4 @@ def serve(reset: bool) -> None:
         raise SystemExit(str(error)) from None
     print(f"API:         http://localhost:{API_PORT}")
     print(f"Back office: http://localhost:{API_PORT}/admin", flush=True)
-    run_server(create_dev_app(), API_HOST, API_PORT)
+    run_server(create_dev_app(), API_HOST, API_PORT, date_header=False)

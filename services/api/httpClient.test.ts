@@ -9,6 +9,7 @@ function createClient(overrides: Partial<Parameters<typeof createHttpClient>[0]>
     getToken: () => STAND_IN_TOKEN,
     isNetworkConnected: () => true,
     onUnauthorized: jest.fn(),
+    onServerTime: jest.fn(),
     onReachabilityChange: jest.fn(),
     ...overrides,
   };

@@ -10,6 +10,8 @@ interface HttpClientOptions {
   isNetworkConnected: () => boolean;
   onUnauthorized: () => void;
   onReachabilityChange: (isReachable: boolean) => void;
+  /** Receives the `Date` header of each successful response, in milliseconds. */
+  onServerTime: (serverTimeMs: number) => void;
 }
 
 export function buildAuthorizationHeader(token: string): string {
@@ -46,6 +48,8 @@ export function createHttpClient(options: HttpClientOptions): AxiosInstance {
   client.interceptors.response.use(
     (response) => {
       options.onReachabilityChange(true);
+      const serverTimeMs = Date.parse(response.headers.date);
+      if (!Number.isNaN(serverTimeMs)) options.onServerTime(serverTimeMs);
       return response;
     },
     (error: unknown) => {

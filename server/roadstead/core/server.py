@@ -8,11 +8,15 @@ MAX_FRAME_BYTES = 65_536
 SHUTDOWN_TIMEOUT_SECONDS = 20
 
 
-def build_server_config(app: ASGIApp, host: str, port: int) -> uvicorn.Config:
+def build_server_config(
+    app: ASGIApp, host: str, port: int, *, date_header: bool = True
+) -> uvicorn.Config:
     return uvicorn.Config(
         app,
         host=host,
         port=port,
+        # The phone app corrects its clock by this header. False leaves writing it to `app`.
+        date_header=date_header,
         log_level="warning",
         # The access log holds client addresses, search terms and calendar feed secrets.
         access_log=False,
@@ -23,8 +27,8 @@ def build_server_config(app: ASGIApp, host: str, port: int) -> uvicorn.Config:
     )
 
 
-def run_server(app: ASGIApp, host: str, port: int) -> None:
+def run_server(app: ASGIApp, host: str, port: int, *, date_header: bool = True) -> None:
     # A full collection of the objects made at import would stall every request for 100 ms.
     gc.freeze()
     with contextlib.suppress(KeyboardInterrupt):
-        uvicorn.Server(build_server_config(app, host, port)).run()
+        uvicorn.Server(build_server_config(app, host, port, date_header=date_header)).run()
