@@ -1,10 +1,8 @@
 from datetime import datetime, timedelta
 
 import pytest
-from sqlalchemy import update
 
 from dev.gateway import Fault
-from roadstead.models.user import User
 from tests.factories.bookings import (
     create_confirmed_booking,
     create_renter,
@@ -16,8 +14,7 @@ from tests.factories.bookings import (
     request_quote,
 )
 from tests.factories.listings import create_listing
-from tests.factories.users import create_user
-from tests.support.server import START_TIME
+from tests.factories.users import create_user, suspend_user
 
 SECOND = timedelta(seconds=1)
 NOTICE = timedelta(hours=48)
@@ -166,6 +163,6 @@ async def test_refund_with_lost_response_is_paid_once(server):
 
 async def test_suspended_renter_can_cancel(server):
     booking = await create_confirmed_booking(server)
-    await server.execute(update(User).values(suspended_at=START_TIME))
+    await suspend_user(server, booking.renter)
 
     assert (await cancel(booking, booking.renter)).json()["state"] == "cancelled"

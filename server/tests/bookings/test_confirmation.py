@@ -17,7 +17,7 @@ from tests.factories.bookings import (
     post_booking,
 )
 from tests.factories.listings import block_dates, create_listing
-from tests.factories.users import create_user
+from tests.factories.users import create_user, suspend_user
 from tests.support.server import START_TIME
 
 
@@ -268,9 +268,7 @@ async def test_unlisted_listing_accepts_no_request_until_it_is_approved_again(se
 
 async def test_accept_is_refused_once_renter_is_suspended(server):
     booking = await create_requested_booking(server)
-    await server.execute(
-        update(User).where(User.id == booking.renter.id).values(suspended_at=START_TIME)
-    )
+    await suspend_user(server, booking.renter)
 
     response = await booking.accept()
 

@@ -16,7 +16,7 @@ from tests.factories.bookings import (
     post_booking,
 )
 from tests.factories.listings import create_listing
-from tests.factories.users import create_user
+from tests.factories.users import create_user, suspend_user
 from tests.support.server import START_TIME
 
 
@@ -131,7 +131,7 @@ async def test_ineligible_renter_is_refused(server, listing, columns, refusal):
 
 
 async def test_suspended_owner_takes_no_bookings(server, owner, listing):
-    await server.execute(update(User).where(User.id == owner.id).values(suspended_at=START_TIME))
+    await suspend_user(server, owner)
 
     response = await post_booking(await create_user(server), listing)
 

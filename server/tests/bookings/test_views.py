@@ -1,14 +1,12 @@
 import pytest
-from sqlalchemy import update
 
-from roadstead.models.user import User
 from tests.factories.bookings import (
     create_confirmed_booking,
     create_requested_booking,
     create_unpaid_booking,
     move_clock_to,
 )
-from tests.factories.users import create_user
+from tests.factories.users import create_user, suspend_user
 from tests.support.lifecycle import finish_trip
 
 HIDDEN = (None, None, None)
@@ -145,7 +143,6 @@ async def test_receipt_page_keeps_title_as_text(server):
 
 async def test_suspended_owner_is_offered_only_to_decline(server):
     booking = await create_requested_booking(server)
-    suspension = update(User).values(suspended_at=server.clock.get_current_time())
-    await server.execute(suspension.where(User.id == booking.owner.id))
+    await suspend_user(server, booking.owner)
 
     assert (await booking.fetch(booking.owner))["allowedActions"] == ["decline"]

@@ -3,6 +3,7 @@ from datetime import date, timedelta
 from uuid import UUID, uuid4
 
 from httpx import AsyncClient
+from sqlalchemy import update
 
 from roadstead.auth.sessions import APP_SESSION, SessionKind, create_session
 from roadstead.models.user import LicenceKind, User
@@ -41,3 +42,8 @@ async def create_user(server, *, licences=(LicenceKind.DRIVING,), **columns):
             stored_user = await context.session.get_one(User, user_id)
             await submit_licence(context, stored_user, LicenceKind(kind), UUID(image_id))
     return SignedInUser(user_id, user.email, token, server.create_client(token))
+
+
+async def suspend_user(server, user):
+    suspension = update(User).values(suspended_at=server.clock.get_current_time())
+    await server.execute(suspension.where(User.id == user.id))

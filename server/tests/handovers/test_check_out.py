@@ -1,8 +1,5 @@
 import asyncio
 
-from sqlalchemy import update
-
-from roadstead.models.user import User
 from tests.factories.bookings import move_clock_to
 from tests.factories.handovers import (
     check_in,
@@ -13,6 +10,7 @@ from tests.factories.handovers import (
     get_handovers,
     post_photos,
 )
+from tests.factories.users import suspend_user
 
 
 async def test_check_out_completes_the_booking(server):
@@ -119,8 +117,6 @@ async def test_other_party_can_add_photos_to_the_check_out(server):
 async def test_suspended_renter_can_check_out(server):
     booking = await create_active_booking(server)
     await move_clock_to(server, booking.due_back_at)
-    await server.execute(
-        update(User).where(User.id == booking.renter.id).values(suspended_at=booking.starts_at)
-    )
+    await suspend_user(server, booking.renter)
 
     assert (await check_out(server, booking)).status_code == 200
