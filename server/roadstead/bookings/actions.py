@@ -1,7 +1,7 @@
 """Who may do what to a booking, and when. `allowedActions` and every route read these rules."""
 
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
@@ -13,6 +13,7 @@ from roadstead.bookings.transitions import (
     CONFIRMED,
     DISPUTED,
     REQUESTED,
+    STATE_MESSAGES,
     build_state_error,
 )
 from roadstead.core.errors import ApiError, ConflictError, NotFoundError
@@ -147,6 +148,18 @@ BEFORE_HANDOVER_DEADLINE = Condition(
     "handover_closed",
     "This trip was due back over 24 hours ago.",
 )
+IN_USE = Condition(
+    lambda attempt: bool(attempt.booking.checked_in_at) and not attempt.booking.completed_at,
+    "wrong_state",
+    STATE_MESSAGES[BookingState.DISPUTED],
+)
+# A disputed trip does not complete by itself, and a late return may be what the dispute is about.
+CHECK_OUT_OPEN = replace(
+    BEFORE_HANDOVER_DEADLINE,
+    is_met=lambda attempt: (
+        attempt.booking.state == BookingState.DISPUTED or BEFORE_HANDOVER_DEADLINE.is_met(attempt)
+    ),
+)
 BEGUN = Condition(
     lambda attempt: bool(attempt.booking.checked_in_at) or attempt.now >= attempt.booking.starts_at,
     "trip_not_started",
@@ -191,7 +204,7 @@ RULES = {
     BookingAction.CHECK_IN: Rule(
         EITHER, CONFIRMED, [CHECK_IN_OPEN, BEFORE_HANDOVER_DEADLINE, DEPOSIT_SECURED]
     ),
-    BookingAction.CHECK_OUT: Rule(EITHER, ACTIVE, [BEFORE_HANDOVER_DEADLINE]),
+    BookingAction.CHECK_OUT: Rule(EITHER, ACTIVE | DISPUTED, [IN_USE, CHECK_OUT_OPEN]),
     BookingAction.REPORT: Rule(
         EITHER, CONFIRMED | ACTIVE | COMPLETED, [NEVER_DISPUTED, BEGUN, REPORT_OPEN]
     ),
