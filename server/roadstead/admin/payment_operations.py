@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import BaseModel
 
 from roadstead.admin.records import get_record
+from roadstead.bookings.confirmation import ResumeAcceptance
 from roadstead.bookings.deposit_award import CaptureDeposit
 from roadstead.core.context import Context
 from roadstead.core.sql import inline_constant
@@ -20,6 +21,7 @@ OPERATION_LABELS = {
     RefundPayment.__name__: "Refund",
     ReleaseAuthorization.__name__: "Release of a card hold",
     CaptureDeposit.__name__: "Capture of a deposit",
+    ResumeAcceptance.__name__: "Charge for an accepted request",
     SendPayout.__name__: "Payout",
 }
 IS_FAILED_PAYMENT_TASK = OutboxTask.name.in_(OPERATION_LABELS) & (

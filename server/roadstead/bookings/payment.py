@@ -16,7 +16,7 @@ from roadstead.core.context import Context
 from roadstead.core.errors import PaymentRequiredError
 from roadstead.core.payment_gateway import AuthorizationPurpose, Card, CardDeclinedError
 from roadstead.core.rate_limits import RateLimit, check_rate_limit
-from roadstead.listings.occupancy import require_no_conflict
+from roadstead.listings.occupancy import occupy_dates, require_no_conflict
 from roadstead.listings.service import is_instant_bookable
 from roadstead.models.booking import Booking, EndReason
 from roadstead.models.listing import Listing
@@ -95,6 +95,7 @@ async def pay_request(
     if not await authorize_card(context, booking, card):
         return booking
     if is_instant_bookable(listing, context.now):
+        await occupy_dates(context, listing, booking)
         await confirm_booking(context, booking, listing, Event.BOOK_INSTANTLY)
     else:
         await send_to_owner(context, booking)

@@ -39,12 +39,10 @@ async def require_no_conflict(
         raise build_availability_error("dates_unavailable", listing)
 
 
-async def occupy_dates(
-    context: Context, listing: Listing, booking_id: UUID, start_date: date, end_date: date
-) -> None:
+async def occupy_dates(context: Context, listing: Listing, booking: Booking) -> None:
     """Check conflicts alone: pausing and later settings do not affect an existing request."""
+    start_date, end_date = booking.start_date, booking.end_date
     # The request keeps its handover time, even if the listing's has changed since.
-    booking = await context.session.get_one(Booking, booking_id)
     handover_time = booking.starts_at.astimezone(ZoneInfo(listing.time_zone)).time()
     await require_no_conflict(context, listing, start_date, end_date, handover_time)
     context.session.add(
@@ -53,7 +51,7 @@ async def occupy_dates(
             start_date=start_date,
             end_date=end_date,
             reason=UnavailabilityReason.BOOKING,
-            booking_id=booking_id,
+            booking_id=booking.id,
             handover_time=handover_time,
             frees_end_date=listing.same_day_turnaround and start_date < end_date,
         )

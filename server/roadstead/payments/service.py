@@ -4,11 +4,10 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID, uuid4
 
 import structlog
-from sqlalchemy import delete, insert
 
 from roadstead.core.context import Context
 from roadstead.core.errors import UnavailableError
@@ -20,14 +19,10 @@ from roadstead.core.payment_gateway import (
     PayoutRefusedError,
 )
 from roadstead.models.booking import Booking
-from roadstead.models.outbox import OutboxTask
-from roadstead.outbox.service import enqueue_task
+from roadstead.outbox.service import enqueue_task, enqueue_unless_committed
 from roadstead.payments.tasks import RefundPayment, ReleaseAuthorization
 
 logger = structlog.get_logger()
-
-# Covers the moment between a compensating task's insertion and the lock that its deletion takes.
-COMPENSATION_DELAY = timedelta(seconds=10)
 
 
 @dataclass(frozen=True)
@@ -57,26 +52,6 @@ async def create_payment_method(context: Context, card: Card) -> str:
         return await context.adapters.gateway.create_payment_method(card)
 
 
-async def release_unless_committed(context: Context, payload: ReleaseAuthorization) -> None:
-    """Commit a release task now, and delete it in the current transaction.
-
-    While the transaction is open, the deletion's lock keeps the task from running. A commit
-    removes the task; a rollback or a killed process leaves it to release the authorisation.
-    """
-    task_id = uuid4()
-    async with context.runtime.autocommit_engine.connect() as connection:
-        await connection.execute(
-            insert(OutboxTask).values(
-                id=task_id,
-                name=ReleaseAuthorization.__name__,
-                payload=payload.model_dump(mode="json"),
-                created_at=context.now,
-                run_at=context.adapters.clock.get_current_time() + COMPENSATION_DELAY,
-            )
-        )
-    await context.session.execute(delete(OutboxTask).where(OutboxTask.id == task_id))
-
-
 async def place_hold(
     context: Context,
     booking: Booking,
@@ -86,7 +61,7 @@ async def place_hold(
 ) -> Hold:
     """Authorise `amount`, or raise CardDeclinedError. The hold lasts only if the caller commits."""
     reference = uuid4()
-    await release_unless_committed(
+    await enqueue_unless_committed(
         context, ReleaseAuthorization(booking_id=booking.id, reference=reference)
     )
     request = AuthorizationRequest(

@@ -1,12 +1,15 @@
 import asyncio
 from datetime import date, timedelta
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from dev.gateway import Fault
+from roadstead.bookings.confirmation import accept_request
 from roadstead.listings.moderation import unlist_listing
 from roadstead.models.listing import Listing
+from roadstead.models.outbox import OutboxTask
 from roadstead.models.user import User
+from roadstead.users.service import get_user
 from tests.factories.bookings import (
     create_confirmed_booking,
     create_requested_booking,
@@ -190,6 +193,60 @@ async def test_expiry_refunds_capture_whose_response_was_lost(server):
     await server.advance_clock(hours=24)
 
     assert get_gateway_amounts(server, booking) == {"captured": 16500, "refunded": 16500}
+
+
+async def accept_without_commit(server, booking):
+    """Leave the state of a process that is killed between the capture and the commit."""
+    async with server.runtime.create_session() as session:
+        context = server.runtime.create_context(session)
+        await accept_request(context, await get_user(context, booking.owner.id), booking.id)
+
+
+async def test_interrupted_acceptance_is_confirmed_within_a_minute(server):
+    booking = await create_requested_booking(server)
+    await accept_without_commit(server, booking)
+
+    await server.advance_clock(minutes=1)
+
+    assert (await booking.fetch())["state"] == "confirmed"
+
+
+async def test_interrupted_acceptance_charges_once(server):
+    booking = await create_requested_booking(server)
+    await accept_without_commit(server, booking)
+
+    await server.advance_clock(minutes=1)
+
+    assert get_gateway_amounts(server, booking) == {"captured": 16500}
+
+
+async def test_interrupted_acceptance_is_refunded_if_the_renter_withdraws_first(server):
+    booking = await create_requested_booking(server)
+    await accept_without_commit(server, booking)
+    await booking.renter.client.post(f"{booking.url}/cancel")
+
+    await server.advance_clock(minutes=1)
+
+    assert get_gateway_amounts(server, booking) == {"captured": 16500, "refunded": 16500}
+
+
+async def test_interrupted_acceptance_keeps_one_task_during_a_gateway_outage(server):
+    booking = await create_requested_booking(server)
+    server.gateway.inject_fault("capture", Fault.ERROR, count=2)
+    await booking.accept()
+
+    await server.advance_clock(minutes=1)
+
+    assert await server.fetch_all(select(OutboxTask.name)) == ["ResumeAcceptance"]
+
+
+async def test_acceptance_refused_for_blocked_dates_is_not_repeated(server):
+    booking = await create_requested_booking(server)
+    await block_dates(server, booking.listing, date(2027, 3, 13), date(2027, 3, 13))
+
+    await booking.accept()
+
+    assert await server.fetch_all(select(OutboxTask.name)) == []
 
 
 async def test_only_the_listing_owner_can_accept(server):
