@@ -90,6 +90,41 @@ def test_masks_digits_in_any_script_or_spelling(phone_number):
 
 
 @pytest.mark.parametrize(
+    "phone_number", ["3o5 555 o1oo", "3O5-555-O142", "305 555 0l42", "o77oo9ooI23", "555-oI42"]
+)
+def test_masks_letters_that_stand_for_digits(phone_number):
+    assert mask_contacts(phone_number) == "•••••••"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "BMW 320i 2019, or the 740Li 2021",
+        "Hyundai i30 2019 or Mitsubishi L200 2020",
+        "2019 2.0l 150 hp",
+        "Tanks of 200l 150l 90l",
+        "Del 1º 2º 3º 4º piso",
+        "El 10 o 11 o 12 o 13",
+    ],
+)
+def test_keeps_letters_of_models_volumes_and_ordinals(text):
+    assert mask_contacts(text) == text
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["Ref. 4829173", "My booking number is 4829173.", "policy no: 4829173", "Ticket #4829173"],
+)
+def test_keeps_labelled_seven_digit_reference(text):
+    assert mask_contacts(text) == text
+
+
+@pytest.mark.parametrize("number", ["3055550142", "3055550 142", "555-0142", "23456789"])
+def test_masks_phone_number_labelled_as_reference(number):
+    assert mask_contacts(f"ref {number}") == "ref •••••••"
+
+
+@pytest.mark.parametrize(
     "address",
     [
         "SAM@EXAMPLE.ORG",
@@ -159,7 +194,24 @@ def test_masking_never_lengthens_text(text):
 
 
 @pytest.mark.parametrize(
-    "fragment", ["1", "1 ", "1   -", "a", "a.", "a@", "a at ", "a dot ", " ", "(", "用", "one "]
+    "fragment",
+    [
+        "1",
+        "1 ",
+        "1   -",
+        "a",
+        "a.",
+        "a@",
+        "a at ",
+        "a dot ",
+        " ",
+        "(",
+        "用",
+        "one ",
+        "o",
+        "1o",
+        "ref ",
+    ],
 )
 def test_masking_time_is_linear(fragment):
     """A quadratic pattern needs minutes of CPU time for this length."""

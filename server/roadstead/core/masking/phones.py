@@ -1,4 +1,4 @@
-"""A phone number is a run of at least 7 digits that is no date, time, price or measurement."""
+"""A phone number is a run of at least 7 digits that is no date, price, measurement or reference."""
 
 import re
 from collections.abc import Iterator
@@ -27,6 +27,11 @@ TEN_DIGIT_GROUPS = re.compile(
 )
 SPELLED_RUN = re.compile(rf"(?:\d|{DIGIT_NAME})(?:[ ,-]{{0,3}}(?:\d|{DIGIT_NAME}))*+")
 
+LOOKALIKE_DIGITS = str.maketrans("oil", "011")
+LOOKALIKE_WORD = re.compile(r"(?<![a-z\d])(?=[oil]*+\d)[oil\d]++(?![a-z])")
+# A model (i30, 740li), a volume (50l) or an ordinal (1o).
+ALPHANUMERIC_VALUE = re.compile(r"[il]\d+|\d+[il]{1,2}|\d\d?o")
+
 DAY = r"(?:[12]\d|3[01]|0?[1-9])"
 YEAR = r"(?:19[4-9]\d|20[0-4]\d)"
 HOUR = r"(?:2[0-4]|[01]?\d)"
@@ -43,12 +48,19 @@ UNIT = (
     r"|kilomet(?:re|er)s?|hours?|hrs?|dollars?|euros?|pounds?|pesos?|yen|won|rupees?|rupiah"
     r"|км|руб)\b|[円元원]"
 )
+REFERENCE_LABEL = (
+    r"\b(?:ref|reference|booking|confirmation|order|invoice|receipt|ticket|claim|policy|permit"
+    r"|registration|serial|part)(?: (?:number|no|code|id))?(?: is)?[ .:#]{1,3}"
+)
+# Seven digits only: eight make a complete phone number in many countries.
+REFERENCE = rf"{REFERENCE_LABEL}\d{{7}}(?!{SEPARATOR}\d)"
 
 # These cannot be part of a phone number, so they end a run wherever they stand.
 UNAMBIGUOUS_VALUE = re.compile(
     rf"(?<!\d)(?<!\d[-./]){DATE}(?:-{DATE})?(?![-./]?\d)"
     rf"|(?<!\d){TIME}(?!\d)"
     rf"|{CURRENCY} ?{NUMBER}(?: ?- ?{NUMBER})?(?![-., ]?\d{{3}}|\d)"
+    rf"|{REFERENCE}"
 )
 
 # These also occur inside phone numbers, so they count only as a whole run.
@@ -97,8 +109,15 @@ def is_spelled_phone_number(match: re.Match[str]) -> bool:
     return len(digits) >= MIN_PHONE_DIGIT_COUNT and name_count >= 2
 
 
+def replace_lookalikes(match: re.Match[str]) -> str:
+    """Read "3o5" as "305"."""
+    word = match[0]
+    return word if ALPHANUMERIC_VALUE.fullmatch(word) else word.translate(LOOKALIKE_DIGITS)
+
+
 def find_phone_spans(normalized_text: str) -> Iterator[Span]:
-    text = UNAMBIGUOUS_VALUE.sub(lambda match: "#" * len(match[0]), normalized_text)
+    text = LOOKALIKE_WORD.sub(replace_lookalikes, normalized_text)
+    text = UNAMBIGUOUS_VALUE.sub(lambda match: "#" * len(match[0]), text)
     yield from (match.span() for match in DIGIT_RUN.finditer(text) if is_phone_number(match))
     yield from (match.span() for match in TEN_DIGIT_GROUPS.finditer(text))
     yield from (
