@@ -61,6 +61,9 @@ async def match_users(context: Context, query: str) -> ColumnElement[bool]:
     if not query:
         return true()
     await context.session.execute(PLAN_EACH_EXECUTION)
+    # Most addresses share the trigrams of their domain, so a whole one is looked up by equality.
+    if "@" in query and (ids := await find_ids(context, User.id, User.email == query.lower())):
+        return User.id.in_(ids)
     return or_(
         match_id(User.id, query),
         match_phone(query),

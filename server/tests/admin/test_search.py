@@ -24,6 +24,14 @@ async def test_user_is_found_as_people_type(admin, ivan, query):
     assert ("Ivan Marić" in page, "Ada Admin" in page) == (True, False)
 
 
+async def test_whole_address_finds_only_its_user(server, admin, ivan):
+    await create_user(server, full_name="Sam Sullivan", email="sullivan@example.com")
+
+    page = await admin.read_page("/users", query=" Ivan@Example.com ")
+
+    assert ("Ivan Marić" in page, "Sam Sullivan" in page) == (True, False)
+
+
 async def test_user_is_found_by_the_start_of_the_id(admin, ivan):
     assert "Ivan Marić" in await admin.read_page("/users", query=ivan.id.hex[:8].upper())
 
