@@ -1,15 +1,12 @@
-import re
 import unicodedata
-from functools import lru_cache
 
 from anyascii import anyascii
 
 # Dropped without leaving a space, so that "L'Aquila" equals "Laquila" and "D.C." equals "DC".
 JOINING_PUNCTUATION = "'’‘ʻʼ`."
-SAINT_ABBREVIATION = re.compile(r"^st ")
+MAX_CACHED_CHARACTER_COUNT = 20_000
 
 
-@lru_cache(maxsize=20_000)
 def fold_character(character: str) -> str:
     if unicodedata.combining(character) or character in JOINING_PUNCTUATION:
         return ""
@@ -21,8 +18,20 @@ def fold_character(character: str) -> str:
     return anyascii(character).lower() if is_latin else character
 
 
+class FoldingTable(dict[int, str]):
+    """A table for `str.translate`, which folds each code point on first use."""
+
+    def __missing__(self, code_point: int) -> str:
+        folded = fold_character(chr(code_point))
+        if len(self) < MAX_CACHED_CHARACTER_COUNT:
+            self[code_point] = folded
+        return folded
+
+
+FOLDING_TABLE = FoldingTable()
+
+
 def normalize_name(text: str) -> str:
     """Return lower-case words without accents, one space apart: "Šibenik " becomes "sibenik"."""
-    characters = unicodedata.normalize("NFKD", text.casefold())
-    name = " ".join("".join(map(fold_character, characters)).split())
-    return SAINT_ABBREVIATION.sub("saint ", name)
+    name = " ".join(unicodedata.normalize("NFKD", text.casefold()).translate(FOLDING_TABLE).split())
+    return f"saint {name[3:]}" if name.startswith("st ") else name
