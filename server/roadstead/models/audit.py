@@ -23,6 +23,15 @@ class AuditAction(StrEnum):
     SUPER_OWNER_JOB_RUN = "super_owner_job_run"
 
 
+# The `detail` of these is an administrator's own text, which closing the subject's account erases.
+ACTIONS_WITH_REASON = (
+    AuditAction.LISTING_REJECTED,
+    AuditAction.LISTING_UNLISTED,
+    AuditAction.LICENCE_REJECTED,
+    AuditAction.USER_SUSPENDED,
+)
+
+
 class AuditSubject(StrEnum):
     USER = "user"
     LISTING = "listing"
@@ -30,7 +39,7 @@ class AuditSubject(StrEnum):
 
 
 class AuditEntry(Entity):
-    """What an administrator did. A trigger refuses updates and deletes."""
+    """What an administrator did. A trigger refuses every change but the erasure of `detail`."""
 
     __tablename__ = "audit_entries"
     __table_args__ = (
@@ -42,6 +51,6 @@ class AuditEntry(Entity):
     action: Mapped[AuditAction]
     subject_type: Mapped[AuditSubject | None]
     subject_id: Mapped[UUID | None]
-    # The administrator's reason, or the decided amounts. It outlives the subject's account.
+    # The administrator's reason, or the decided amounts.
     detail: Mapped[str]
     created_at: Mapped[datetime]

@@ -15,12 +15,14 @@ from roadstead.chat.erasure import erase_messages
 from roadstead.core.context import Context
 from roadstead.images.service import delete_images
 from roadstead.listings.service import erase_listings_of_owner
+from roadstead.models.audit import ACTIONS_WITH_REASON, AuditEntry
 from roadstead.models.auth import SignInCode
 from roadstead.models.booking import Booking
 from roadstead.models.damage_record import DamageRecord
 from roadstead.models.dispute import Dispute, DisputePhoto, DisputeStatement
 from roadstead.models.image import Image
 from roadstead.models.inspection import InspectionPhoto
+from roadstead.models.listing import Listing
 from roadstead.models.notification import Notification, NotificationPreference
 from roadstead.models.payout import Payout
 from roadstead.models.report import Report
@@ -69,6 +71,20 @@ async def erase_free_text(context: Context, user_id: UUID, kept_booking_ids: Sel
         await context.session.execute(statement)
 
 
+async def erase_audit_reasons(context: Context, user_id: UUID) -> None:
+    listing_ids = await context.session.scalars(
+        select(Listing.id).where(Listing.owner_id == user_id)
+    )
+    await context.session.execute(
+        update(AuditEntry)
+        .where(
+            AuditEntry.subject_id.in_([user_id, *listing_ids]),
+            AuditEntry.action.in_(ACTIONS_WITH_REASON),
+        )
+        .values(detail="")
+    )
+
+
 async def erase_images(context: Context, user_id: UUID, kept_booking_ids: Select[UUID]) -> None:
     evidence_ids: CompoundSelect[UUID | None] = union_all(
         select(InspectionPhoto.image_id).where(InspectionPhoto.booking_id.in_(kept_booking_ids)),
@@ -100,6 +116,7 @@ async def erase_personal_data(context: Context, user: User) -> None:
         erase_messages,
         erase_saved_listings,
         erase_alerts,
+        erase_audit_reasons,
     ):
         await erase(context, user.id)
     kept_booking_ids = select_unsettled_booking_ids(user.id, context.now)

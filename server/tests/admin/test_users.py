@@ -112,7 +112,14 @@ async def test_audit_log_can_be_limited_to_one_record(admin, member, owner):
     assert ("Spam" in page, "Fraud" in page) == (True, False)
 
 
-@pytest.mark.parametrize("statement", [update(AuditEntry).values(detail=""), delete(AuditEntry)])
+@pytest.mark.parametrize(
+    "statement",
+    [
+        update(AuditEntry).values(detail="Spam"),
+        update(AuditEntry).values(detail="", subject_id=None),
+        delete(AuditEntry),
+    ],
+)
 async def test_audit_log_is_append_only(server, admin, member, statement):
     await admin.submit(f"/users/{member.id}/suspend", reason="Fraud")
 

@@ -47,3 +47,8 @@ async def create_user(server, *, licences=(LicenceKind.DRIVING,), **columns):
 async def suspend_user(server, user):
     suspension = update(User).values(suspended_at=server.clock.get_current_time())
     await server.execute(suspension.where(User.id == user.id))
+
+
+async def close_account(server, user):
+    (await user.client.post("/me/deletion")).raise_for_status()
+    await server.advance_clock(days=30)

@@ -28,17 +28,12 @@ from tests.factories.handovers import (
 from tests.factories.images import create_image
 from tests.factories.listings import create_listing
 from tests.factories.sign_in import request_code, sign_in
-from tests.factories.users import create_user
+from tests.factories.users import close_account, create_user
 
 IDENTITY = {"full_name": "Zebulon Quillfeather", "email": "zq@example.org", "phone": "+13055550177"}
 ADDRESS = "77 Halyard Close"
 FREE_TEXT = "Words of my own"
 PERSONAL_VALUES = ["Zebulon", "Quillfeather", "zq@example.org", "3055550177", ADDRESS, FREE_TEXT]
-
-
-async def close_account(server, user):
-    (await user.client.post("/me/deletion")).raise_for_status()
-    await server.advance_clock(days=30)
 
 
 async def load_user(server, user):
