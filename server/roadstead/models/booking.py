@@ -88,7 +88,13 @@ class Booking(Entity):
         ),
         Index(None, "renter_id", "idempotency_key", unique=True),
         Index(None, "listing_id", "renter_id"),
-        Index(None, "owner_id", "paid_at"),
+        # Holds every column of the super owner figures, so that counting them reads no table row.
+        Index(
+            "ix_bookings_owner_figures",
+            "owner_id",
+            "paid_at",
+            postgresql_include=["confirmed_at", "completed_at", "cancelled_by", "request_outcome"],
+        ),
         create_partial_index("renter_open", "renter_id", "starts_at", "id", where=OPEN),
         create_partial_index("owner_open", "owner_id", "starts_at", "id", where=OPEN),
         create_partial_index("renter_past", "renter_id", "ended_at", "id", where=PAST),
