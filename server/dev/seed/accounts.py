@@ -1,4 +1,3 @@
-import io
 from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
@@ -7,9 +6,9 @@ from anyascii import anyascii
 from PIL import Image, ImageDraw
 
 from dev.seed.context import SeedContext
+from dev.seed.images import add_image, encode_jpeg
 from roadstead.auth.addresses import SignInAddress
 from roadstead.core.context import Context
-from roadstead.images.service import store_image
 from roadstead.models.image import ImagePurpose
 from roadstead.models.user import Role
 from roadstead.users.licences import decide_licence, get_licences
@@ -57,7 +56,7 @@ ACCOUNTS = [
 ]
 
 
-def draw_licence(account: Account, title: str) -> io.BytesIO:
+def draw_licence(account: Account, title: str) -> bytes:
     image = Image.new("RGB", (856, 540), "#E4EEF7")
     canvas = ImageDraw.Draw(image)
     canvas.rectangle((0, 0, 856, 110), fill="#2F6089")
@@ -67,15 +66,11 @@ def draw_licence(account: Account, title: str) -> io.BytesIO:
     canvas.pieslice((65, 330, 245, 530), 180, 360, fill="#818D9A")
     details = f"{anyascii(account.full_name)}\nBorn {account.birth_date:%d %B %Y}\nValid until 2033"
     canvas.multiline_text((310, 190), details, fill="#1A2B4C", font_size=38, spacing=36)
-    file = io.BytesIO()
-    image.save(file, "JPEG")
-    return file
+    return encode_jpeg(image)
 
 
-async def upload_licence(context: Context, user_id: UUID, account: Account, title: str) -> UUID:
-    return (
-        await store_image(context, user_id, draw_licence(account, title), ImagePurpose.LICENCE)
-    ).id
+def add_licence_image(context: Context, user_id: UUID, account: Account, title: str) -> UUID:
+    return add_image(context, user_id, ImagePurpose.LICENCE, draw_licence(account, title))
 
 
 async def create_account(context: Context, account: Account) -> UUID:
@@ -85,10 +80,10 @@ async def create_account(context: Context, account: Account) -> UUID:
         phone=account.phone,
         birth_date=account.birth_date,
         roles=[Role.OWNER] if account.is_owner else [],
-        licence_image_id=await upload_licence(context, user.id, account, "DRIVER LICENCE"),
+        licence_image_id=add_licence_image(context, user.id, account, "DRIVER LICENCE"),
     )
     if account.has_boating_licence:
-        changes.boat_licence_image_id = await upload_licence(
+        changes.boat_licence_image_id = add_licence_image(
             context, user.id, account, "BOATING LICENCE"
         )
     await update_profile(context, user, changes)

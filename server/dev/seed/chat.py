@@ -4,16 +4,16 @@ from pathlib import Path
 from uuid import UUID, uuid4
 
 from dev.seed.context import SeedContext
+from dev.seed.images import PHOTOS_DIRECTORY, add_image
 from roadstead.chat.frame_schemas import SendMessageFrame
 from roadstead.chat.sending import send_message
 from roadstead.chat.service import mark_messages_read, open_listing_conversation, set_archived
 from roadstead.core.context import Context
-from roadstead.images.service import build_image_url, store_image
+from roadstead.images.service import build_image_url
 from roadstead.models.conversation import Conversation
 from roadstead.models.image import ImagePurpose
 from roadstead.models.user import User
 
-PHOTO_DIRECTORY = Path(__file__).with_name("photos")
 REPLY_DELAY = timedelta(minutes=3)
 
 
@@ -80,7 +80,7 @@ SCRIPTS = [
         [
             ("sofia", "Hi Marta! Is it fine for six adults and two children?"),
             ("marta", "Of course. We carry life jackets in every size."),
-            ("marta", PHOTO_DIRECTORY / "white-catamaran" / "2.jpg"),
+            ("marta", PHOTOS_DIRECTORY / "white-catamaran" / "2.jpg"),
             ("sofia", "Great, call me on 305-555-0111"),
             ("sofia", "Could we stop for a swim?"),
             ("marta", "Yes, we can stop at the sandbar."),
@@ -90,14 +90,13 @@ SCRIPTS = [
 ]
 
 
-async def build_frame(
+def build_frame(
     context: Context, conversation_id: UUID, sender: User, content: str | Path
 ) -> SendMessageFrame:
     body, image_url = "", None
     if isinstance(content, Path):
-        with content.open("rb") as file:
-            image = await store_image(context, sender.id, file, ImagePurpose.CHAT)
-        image_url = build_image_url(image.id)
+        image_id = add_image(context, sender.id, ImagePurpose.CHAT, content.read_bytes())
+        image_url = build_image_url(image_id)
     else:
         body = content
     return SendMessageFrame(
@@ -119,7 +118,7 @@ async def play_script(seed: SeedContext, script: Script) -> None:
     for name, content in script.messages:
         async with seed.runtime.begin() as context:
             sender = await context.session.get_one(User, seed.user_ids[name])
-            frame = await build_frame(context, conversation_id, sender, content)
+            frame = build_frame(context, conversation_id, sender, content)
             message = await send_message(context, sender, frame)
             await mark_messages_read(context, sender, conversation_id, message.sequence)
         seed.clock.advance(REPLY_DELAY)

@@ -11,7 +11,7 @@ from sqlalchemy import update
 
 from dev.seed.bookings import book_trip
 from dev.seed.context import SeedContext
-from dev.seed.history_photos import Box, copy_listing_photos, upload_damage_photo
+from dev.seed.images import Box, add_damage_photo, copy_listing_photos
 from roadstead.bookings import jobs as booking_jobs
 from roadstead.bookings.access import get_booking
 from roadstead.bookings.deadlines import REPORT_WINDOW
@@ -80,7 +80,7 @@ async def build_handover(context: Context, booking: Booking, days_used: int) -> 
         unit = MeterUnit.MILES if listing.currency == "USD" else MeterUnit.KILOMETRES
         reading = day_count * 23 + days_used * 71
     return HandoverInput(
-        image_ids=await copy_listing_photos(context, listing, booking.renter_id),
+        image_ids=copy_listing_photos(context, listing, booking.renter_id),
         fuel_percent=100,
         meter_reading=reading,
         meter_unit=unit,
@@ -89,7 +89,7 @@ async def build_handover(context: Context, booking: Booking, days_used: int) -> 
 
 async def build_damage(context: Context, booking: Booking, damage: Damage) -> DamageInput:
     listing = await context.session.get_one(Listing, booking.listing_id)
-    image_id = await upload_damage_photo(context, listing, booking.renter_id, damage.box)
+    image_id = add_damage_photo(context, listing, booking.renter_id, damage.box)
     return DamageInput(image_id=image_id, angle=PhotoAngle.REAR, note=damage.note)
 
 
@@ -147,9 +147,7 @@ async def seed_open_dispute(seed: SeedContext) -> None:
     seed.clock.advance(timedelta(hours=3))
     async with seed.runtime.begin() as context:
         listing = await context.session.get_one(Listing, booking.listing_id)
-        photo_id = await upload_damage_photo(
-            context, listing, booking.owner_id, (560, 370, 980, 650)
-        )
+        photo_id = add_damage_photo(context, listing, booking.owner_id, (560, 370, 980, 650))
         report = ProblemReportInput(
             reason=DisputeReason.DAMAGE,
             text="I found three scratches on the rear bumper when I washed the car. They aren’t in "

@@ -4,8 +4,8 @@ from pathlib import Path
 from uuid import UUID
 
 from dev.seed.context import SeedContext
+from dev.seed.images import PHOTOS_DIRECTORY, add_image
 from roadstead.core.context import Context
-from roadstead.images.service import store_image
 from roadstead.listings.blocks import block_dates
 from roadstead.listings.editing import create_draft
 from roadstead.listings.moderation import approve_listing, reject_listing
@@ -17,7 +17,6 @@ from roadstead.models.listing import ListingState
 from roadstead.models.user import User
 
 DEFINITIONS_PATH = Path(__file__).with_name("listings.toml")
-PHOTOS_DIRECTORY = Path(__file__).with_name("photos")
 # The first and last blocked day, counted from today. They lie beyond the seeded trips.
 BLOCKS = {"white-suv": (48, 52), "navy-motor-yacht": (50, 53), "blue-convertible": (55, 57)}
 
@@ -32,12 +31,9 @@ class ListingDefinition(ListingChanges):
     age_days: int = 380
 
 
-async def upload_photos(context: Context, owner: User, directory: str, count: int) -> list[UUID]:
-    photo_ids = []
-    for path in sorted((PHOTOS_DIRECTORY / directory).glob("*.jpg"))[:count]:
-        with path.open("rb") as file:
-            photo_ids.append((await store_image(context, owner.id, file, ImagePurpose.LISTING)).id)
-    return photo_ids
+def add_photos(context: Context, owner: User, directory: str, count: int) -> list[UUID]:
+    paths = sorted((PHOTOS_DIRECTORY / directory).glob("*.jpg"))[:count]
+    return [add_image(context, owner.id, ImagePurpose.LISTING, path.read_bytes()) for path in paths]
 
 
 async def create_listing(
@@ -45,7 +41,7 @@ async def create_listing(
 ) -> UUID:
     changes = ListingChanges.model_validate(definition.model_dump(exclude_unset=True))
     directory = definition.photo_directory or name
-    changes.photo_ids = await upload_photos(context, owner, directory, definition.photo_count)
+    changes.photo_ids = add_photos(context, owner, directory, definition.photo_count)
     listing = await create_draft(context, owner, changes)
     if definition.state != ListingState.DRAFT:
         await submit_listing(context, owner, listing)

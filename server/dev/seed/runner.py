@@ -1,6 +1,8 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from pathlib import Path
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from dev.app import create_dev_adapters, create_dev_clock, get_state_directory
 from dev.messages import RecordingSender
@@ -19,8 +21,7 @@ from roadstead.core.settings import Settings
 from roadstead.models.user import User
 from roadstead.places.gazetteer import import_gazetteer
 
-SEED_STEPS = (
-    seed_accounts,
+ACTIVITY_STEPS = (
     seed_listings,
     seed_history,
     seed_trips,
@@ -36,13 +37,27 @@ def get_progress_marker(settings: Settings) -> Path:
     return get_state_directory(settings.database_url) / "seeding"
 
 
+@asynccontextmanager
+async def withhold_addresses(seed: SeedContext) -> AsyncIterator[None]:
+    """Leave the accounts without an address during the block, so that it queues no mail."""
+    async with seed.runtime.begin() as context:
+        rows = (await context.session.execute(select(User.id, User.email))).mappings().all()
+        await context.session.execute(update(User).values(email=None))
+    yield
+    async with seed.runtime.begin() as context:
+        await context.session.execute(update(User), [dict(row) for row in rows])
+
+
 async def run_steps(seed: SeedContext) -> None:
     async with seed.runtime.begin() as context:
         await import_gazetteer(context.session)
         await create_admin(context.session, "admin@example.com")
-    for step in SEED_STEPS:
-        await step(seed)
-        seed.clock.reset()
+    await seed_accounts(seed)
+    async with withhold_addresses(seed):
+        for step in ACTIVITY_STEPS:
+            seed.clock.reset()
+            await step(seed)
+    seed.clock.reset()
     await run_due_jobs(seed.runtime)
 
 
