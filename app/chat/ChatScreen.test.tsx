@@ -7,7 +7,7 @@ import * as bubbleModule from '@/components/chat/MessageBubble';
 import { buildConversation, buildMessage } from '@/dev/api-stand-in/chat';
 import { addMessages } from '@/services/api/chat';
 import type { ChatMessage, ConversationSummary } from '@/services/api/generated';
-import { selectDraft } from '@/stores/chatDraftsSlice';
+import { selectChatDraft } from '@/stores/chatDraftsSlice';
 import { networkChanged } from '@/stores/connectivitySlice';
 import { apiStandIn } from '@/test/apiStandIn';
 import { startEchoServer } from '@/test/echoServer';
@@ -199,7 +199,7 @@ test('keeps unsent text as a draft when the chat closes', async () => {
 
   await screen.unmountAsync();
 
-  expect(selectDraft(store.getState(), 'conversation-1')).toBe('Half a thought');
+  expect(selectChatDraft(store.getState(), 'conversation-1')).toBe('Half a thought');
 });
 
 test('renders no message again while the user types', async () => {
@@ -240,6 +240,15 @@ test('replaces the composer with a notice after a block', async () => {
 
   expect(await screen.findByText('You blocked Marta.')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('offers a suspended user no way to block or report', async () => {
+  apiStandIn.state.account.me.suspended = true;
+  await openChat();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Chat options' }));
+
+  expect(screen.queryByRole('button', { name: /^(Block|Report)/ })).toBeNull();
 });
 
 test('opens the trip from the header of a booked chat', async () => {

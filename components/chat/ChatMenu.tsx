@@ -6,6 +6,7 @@ import { Confirmation, IconButton, MenuRow, Sheet } from '@/components/ui';
 import { chatStrings } from '@/constants/strings/chat';
 import { useArchiveConversation } from '@/hooks/chat/useArchiveConversation';
 import { useConfirmation } from '@/hooks/form/useConfirmation';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { ConversationSummary } from '@/services/api/generated';
 import { useBlockUserMutation } from '@/services/api/privacy';
 
@@ -33,6 +34,7 @@ interface ChatMenuSheetProps {
 
 function ChatMenuSheet({ conversation, onClose }: ChatMenuSheetProps) {
   const navigation = useNavigation();
+  const { suspended } = useCurrentUser();
   const toggleArchived = useArchiveConversation();
   const { id: userId, firstName } = conversation.otherUser;
   const [blockUser] = useBlockUserMutation();
@@ -71,7 +73,7 @@ function ChatMenuSheet({ conversation, onClose }: ChatMenuSheetProps) {
             {...getArchiveAction(conversation.isArchived)}
             onPress={() => closeAndRun(() => toggleArchived(conversation))}
           />
-          {conversation.restriction !== 'blocked_by_you' && (
+          {!suspended && conversation.restriction !== 'blocked_by_you' && (
             <MenuRow
               hasChevron={false}
               isDestructive
@@ -80,13 +82,15 @@ function ChatMenuSheet({ conversation, onClose }: ChatMenuSheetProps) {
               onPress={block.open}
             />
           )}
-          <MenuRow
-            hasChevron={false}
-            isDestructive
-            icon="flag-outline"
-            label={chatStrings.report(firstName)}
-            onPress={() => closeAndRun(() => navigation.navigate('Report', { userId }))}
-          />
+          {!suspended && (
+            <MenuRow
+              hasChevron={false}
+              isDestructive
+              icon="flag-outline"
+              label={chatStrings.report(firstName)}
+              onPress={() => closeAndRun(() => navigation.navigate('Report', { userId }))}
+            />
+          )}
         </View>
       )}
     </Sheet>
