@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'com.roadstead.app';
 const HEADER_NAVY = '#0E2538';
 const CAMERA_PURPOSE =
-  'Roadstead uses the camera to photograph your licence, your listings and their condition at check-in and check-out.';
+  'Roadstead uses the camera for photos of your licence, your listings, check-ins and check-outs, and for photos in messages.';
 
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
@@ -29,8 +29,11 @@ const config: ExpoConfig = {
     // stays, because the photo picker's camera needs it before Android 10.
     blockedPermissions: [
       'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
       'android.permission.FOREGROUND_SERVICE',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
