@@ -7,7 +7,11 @@ const handoversApi = generatedApi
       checkIn: { invalidatesTags: ['Bookings'] },
       checkOut: { invalidatesTags: ['Bookings', 'Earnings', 'Handovers'] },
       // The server announces the other party's photos as a change of the booking.
-      getHandovers: { providesTags: ['Bookings', 'Handovers'] },
+      getHandovers: {
+        providesTags: ['Bookings', 'Handovers'],
+        // A handover that a restart interrupted must still open without a signal.
+        keepUnusedDataFor: Infinity,
+      },
     },
   })
   .injectEndpoints({

@@ -36,6 +36,15 @@ test('keeps a durable copy after the cached original is deleted', async () => {
   expect(await new File(copy.uri).text()).toBe('pixels');
 });
 
+test('uploads a durable file whose directory an update of the app has moved', async () => {
+  const copy = await fileService.copyToDurableStorage(createCachedPhoto());
+  const storedUri = copy.uri.replace(/.*(?=\/queued-uploads)/, 'file:///previous-container');
+
+  const part = await fileService.createUploadPart({ ...copy, uri: storedUri });
+
+  expect(part).toMatchObject({ uri: copy.uri });
+});
+
 test('tolerates deleting a durable file twice', async () => {
   const copy = await fileService.copyToDurableStorage(createCachedPhoto());
 

@@ -6,14 +6,22 @@ import { shareAsync } from 'expo-sharing';
 import { pickDocument } from './pickDocument';
 import type { FileService } from './types';
 
+const DURABLE_DIRECTORY_NAME = 'queued-uploads';
+
 function getDurableDirectory(): Directory {
-  return new Directory(Paths.document, 'queued-uploads');
+  return new Directory(Paths.document, DURABLE_DIRECTORY_NAME);
+}
+
+/** iOS moves the app's directories at an update, so a durable file is found again by its name. */
+function resolveUri(storedUri: string): string {
+  const [, fileName] = storedUri.split(`/${DURABLE_DIRECTORY_NAME}/`);
+  return fileName ? new File(getDurableDirectory(), fileName).uri : storedUri;
 }
 
 export const fileService: FileService = {
   // React Native's FormData streams such an object from disk; the DOM typings know only Blob.
   createUploadPart: async ({ uri, name, mimeType }) =>
-    ({ uri, name, type: mimeType }) as unknown as Blob,
+    ({ uri: resolveUri(uri), name, type: mimeType }) as unknown as Blob,
 
   async copyToDurableStorage(file) {
     const directory = getDurableDirectory();
@@ -24,7 +32,7 @@ export const fileService: FileService = {
   },
 
   async deleteDurableFile({ uri }) {
-    const file = new File(uri);
+    const file = new File(resolveUri(uri));
     if (file.exists) file.delete();
   },
 
