@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { baseApi } from '@/services/api/baseApi';
@@ -18,7 +17,7 @@ function probeServer(): AppThunk {
   };
 }
 
-/** Tracks connectivity, and refetches open queries on reconnection and on return to the app. */
+/** Tracks connectivity, and refetches open queries on reconnection. */
 export function useConnectivityMonitor(): void {
   const { network } = useDeviceServices();
   const dispatch = useAppDispatch();
@@ -38,12 +37,4 @@ export function useConnectivityMonitor(): void {
       dispatch(baseApi.internalActions.onOnline());
     };
   }, [dispatch, isOffline]);
-
-  useEffect(() => {
-    const { onFocus, onFocusLost } = baseApi.internalActions;
-    const subscription = AppState.addEventListener('change', (appState) => {
-      dispatch(appState === 'active' ? onFocus() : onFocusLost());
-    });
-    return () => subscription.remove();
-  }, [dispatch]);
 }

@@ -3,10 +3,12 @@ import { Linking } from 'react-native';
 
 import { AppProviders } from '@/app/AppProviders';
 import { buildMe, STAND_IN_TOKEN } from '@/dev/api-stand-in/account';
+import { buildBooking } from '@/dev/api-stand-in/bookings';
 import { buildConversation } from '@/dev/api-stand-in/chat';
 import { generatedApi } from '@/services/api/generated';
 import { signOut, startSession } from '@/stores/sessionActions';
 import type { AppStore } from '@/stores/store';
+import { pressAndroidBack, testOnAndroid } from '@/test/androidBack';
 import { apiStandIn } from '@/test/apiStandIn';
 import { createTestDevice } from '@/test/createTestDevice';
 import { createTestStore, type TestStoreOptions } from '@/test/createTestStore';
@@ -68,6 +70,15 @@ test('leaves a suspended user no way to explore', async () => {
   expect(listTabLabels()).toEqual(['Trips', 'Inbox', 'Profile']);
 });
 
+testOnAndroid('the back button returns to the first tab of the role', async () => {
+  await renderApp();
+  await findHeading('Sofia Lopez');
+
+  await pressAndroidBack();
+
+  expect(screen.getByLabelText('Explore')).toBeSelected();
+});
+
 test('returns to Welcome after a 401', async () => {
   const { store } = await renderApp();
   await findHeading('Sofia Lopez');
@@ -118,6 +129,18 @@ test('a notification for another chat shows that chat with an empty composer', a
   );
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('leaving a form with Discard deletes its draft', async () => {
+  apiStandIn.state.bookings.booking = buildBooking({ allowedActions: ['review'] });
+  jest.mocked(Linking.getInitialURL).mockResolvedValue('roadstead://trips/booking-1/review');
+  const { store } = await renderApp();
+  await userEvent.press(await screen.findByRole('radio', { name: '4 stars' }));
+
+  await pressButton('Back');
+  await pressButton(/^Discard/);
+
+  expect(store.getState().formDrafts).toEqual({});
 });
 
 describe('a link that is opened while signed out', () => {

@@ -9,6 +9,7 @@ import { NotificationLinkHandler } from '@/components/notification/NotificationL
 import { NotificationReceiver } from '@/components/notification/NotificationReceiver';
 import { appStrings } from '@/constants/strings/app';
 import { useConnectivityMonitor } from '@/hooks/useConnectivityMonitor';
+import { useRefetchOnForeground } from '@/hooks/useRefetchOnForeground';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { useGetMeQuery } from '@/services/api/account';
 import type { Me } from '@/services/api/generated';
@@ -64,6 +65,7 @@ function getUnhandledActionHandler(user: Me | undefined): (() => void) | undefin
 
 export function RootNavigator() {
   useConnectivityMonitor();
+  useRefetchOnForeground();
   const { localNotifications } = useDeviceServices();
   const linking = useMemo(() => createLinking(localNotifications), [localNotifications]);
   const theme = useNavigationTheme();

@@ -78,6 +78,8 @@ export function TabNavigator() {
       )}
       screenOptions={{
         headerShown: false,
+        // The badge has a fixed size. The labels are our own, and scale by themselves.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottomInset },
         tabBarBadgeStyle: styles.badge,

@@ -8,7 +8,7 @@ import { ProfileScreen } from '@/app/profile/ProfileScreen';
 import { ExploreScreen } from '@/app/renter/ExploreScreen';
 import { TripsScreen } from '@/app/renter/TripsScreen';
 import type { IconName } from '@/components/ui';
-import type { Role } from '@/stores/accountSlice';
+import type { Role } from '@/services/api/generated';
 
 import type { TabParamList } from './types';
 

@@ -5,6 +5,7 @@ import { toast } from 'sonner-native';
 import { buildPublicListing, MIAMI } from '@/dev/api-stand-in/explore';
 import type { MapViewProps } from '@/services/device/map';
 import { datesChanged, placeChanged } from '@/stores/searchSlice';
+import { pressAndroidBack, testOnAndroid } from '@/test/androidBack';
 import { apiStandIn } from '@/test/apiStandIn';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
@@ -150,6 +151,15 @@ describe('saving', () => {
 
 describe('map', () => {
   const point = { lat: 25.77, lng: -80.2 };
+
+  testOnAndroid('the back button returns to the list', async () => {
+    await renderExplore();
+    await pressButton('Map');
+
+    await pressAndroidBack();
+
+    expect(await screen.findByText(/available near Miami/)).toBeOnTheScreen();
+  });
 
   test('a pin shows the card of its listing', async () => {
     apiStandIn.state.explore.markers.pins = [

@@ -9,6 +9,7 @@ import { ListingResultCard } from '@/components/listing/ListingResultCard';
 import { FloatingButton, ListSkeleton, PagedList, Screen } from '@/components/ui';
 import { exploreStrings } from '@/constants/strings/explore';
 import { useSearchCriteria } from '@/hooks/explore/useSearchCriteria';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSearchListingPagesInfiniteQuery } from '@/services/api/search';
 import { createRegion, WORLD_REGION } from '@/utils/mapRegion';
 import { buildSearchParameters } from '@/utils/searchCriteria';
@@ -18,6 +19,7 @@ const MAP_SPAN_KM = 24;
 export function ExploreScreen() {
   const criteria = useSearchCriteria();
   const [isMapShown, setIsMapShown] = useState(false);
+  useAndroidBack(isMapShown, () => setIsMapShown(false));
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const parameters = { ...buildSearchParameters(criteria), sort: criteria.sort };
   const query = useSearchListingPagesInfiniteQuery(parameters);
