@@ -20,6 +20,15 @@ test('Acceptance check 1: a birth date 17 years ago is refused with an age error
   await expect(page.getByRole('tab', { name: 'Explore' })).toBeHidden();
 });
 
+test('a link opens after sign-in and Profile Setup', async ({ openApp, devApi }) => {
+  const page = await openApp(null, '/saved');
+
+  await signInWithCode(page, devApi, createEmailAddress());
+  await completeProfileSetup(page, '1990-08-27');
+
+  await expect(page.getByRole('heading', { name: 'Saved listings' })).toBeVisible();
+});
+
 test.describe('in London', () => {
   test.use({ timezoneId: 'Europe/London' });
 

@@ -37,6 +37,30 @@ test('a check-out is lined up with the check-in, and then compared with it', asy
   await expect(page.getByText('Distance driven312 mi').last()).toBeVisible();
 });
 
+test('photos taken offline are sent after a restart of the app', async ({
+  createUser,
+  openApp,
+}) => {
+  const { renter, bookingId } = await createImminentTrip(createUser);
+  const page = await openApp(renter, `/trips/${bookingId}/handover/checkin`);
+  await page.getByLabel('Odometer').fill('48210');
+  await setOffline(page, true);
+  await photographSides(page);
+  await noteDamage(page, 'Rear', 'Scratch on the bumper');
+
+  await page.reload();
+  await expect(page.getByText('Upload failed')).toHaveCount(5);
+  await setOffline(page, false);
+  await page.reload();
+  await pressButton(page, 'Confirm check-in');
+
+  await expect(page.getByText('You’re checked in')).toBeVisible();
+  expect(await renter.api.get(`/bookings/${bookingId}/handovers`)).toMatchObject({
+    checkIn: { meterReading: 48210 },
+    damageRecords: [{ note: 'Scratch on the bumper' }],
+  });
+});
+
 test('a photo taken offline is retried once the phone is online', async ({
   createUser,
   openApp,

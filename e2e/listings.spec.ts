@@ -5,7 +5,7 @@ import type { ListingUnavailability } from '@/services/api/generated';
 import { AS_OWNER } from './support/app';
 import { confirmBooking } from './support/bookings';
 import { pressButton } from './support/buttons';
-import { choosePhotos, pickDateTime } from './support/device';
+import { choosePhotos, pickDateTime, setOffline } from './support/device';
 import { getCalendarDay } from './support/explore';
 import { expect, test } from './support/fixtures';
 import { createDraft, createLiveListing, getOwnedListing } from './support/listings';
@@ -114,6 +114,20 @@ test('going back a step keeps what was just typed', async ({ createUser, openApp
   await pressButton(page, 'Next');
 
   await expect(page.getByLabel('Model')).toHaveValue('Meridian GT');
+});
+
+test('text typed offline is saved after a restart of the app', async ({ createUser, openApp }) => {
+  const owner = await createUser();
+  const draft = await createDraft(owner, { photoIds: [] });
+  const page = await openApp(owner, `/my-listings/edit/${draft.id}?step=details`, AS_OWNER);
+  await page.getByLabel('Model').waitFor();
+  await setOffline(page, true);
+  await page.getByLabel('Model').fill('Meridian GT');
+
+  await page.reload();
+  await setOffline(page, false);
+
+  await expect.poll(async () => (await getOwnedListing(owner, draft.id)).model).toBe('Meridian GT');
 });
 
 test('a new title sends a live listing back to review after a warning', async ({

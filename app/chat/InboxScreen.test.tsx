@@ -80,16 +80,34 @@ test('keeps a chat whose archiving fails', async () => {
   expect(await screen.findByRole('button', { name: /^Marta/ })).toBeOnTheScreen();
 });
 
-test('moves a chat with a new message to the top without refetching the inbox', async () => {
-  addConversation({ id: 'conversation-1' }, 'Newer');
-  addConversation({ id: 'conversation-2' }, 'Older');
-  const { store } = await renderScreen(InboxScreen);
-  await screen.findByText('Older');
-  const message = buildMessage({ conversationId: 'conversation-2', sequence: 2, body: 'Newest' });
+describe('a new message', () => {
+  async function receiveMessageInOlderChat() {
+    addConversation({ id: 'conversation-1' }, 'Newer');
+    addConversation({ id: 'conversation-2' }, 'Older');
+    const { store } = await renderScreen(InboxScreen);
+    await screen.findByText('Older');
+    const message = buildMessage({ conversationId: 'conversation-2', sequence: 2, body: 'Newest' });
 
-  await act(async () => store.dispatch(receiveSocketEvent({ type: 'message.new', ...message })));
+    await act(async () => store.dispatch(receiveSocketEvent({ type: 'message.new', ...message })));
+    return store;
+  }
 
-  expect(await screen.findByRole('button', { name: /1 unread, Newest/ })).toBeOnTheScreen();
-  expect(selectConversations(store.getState())[0]?.id).toBe('conversation-2');
-  expect(apiStandIn.getRequests('GET /conversations')).toHaveLength(1);
+  test('shows as unread in its row', async () => {
+    await receiveMessageInOlderChat();
+
+    expect(await screen.findByRole('button', { name: /1 unread, Newest/ })).toBeOnTheScreen();
+  });
+
+  test('moves its chat to the top', async () => {
+    const store = await receiveMessageInOlderChat();
+
+    expect(selectConversations(store.getState())[0]?.id).toBe('conversation-2');
+  });
+
+  test('does not refetch the inbox', async () => {
+    await receiveMessageInOlderChat();
+
+    await screen.findByText('Newest');
+    expect(apiStandIn.getRequests('GET /conversations')).toHaveLength(1);
+  });
 });

@@ -73,15 +73,24 @@ test('replaces a photo that is retaken', async () => {
   });
 });
 
-test('does not confirm while an upload has failed', async () => {
-  apiStandIn.fail('POST /images', 503);
-  await renderScreen(HandoverScreen, CHECK_IN);
-  await takePhotos(1);
+describe('a failed upload', () => {
+  beforeEach(async () => {
+    apiStandIn.fail('POST /images', 503);
+    await renderScreen(HandoverScreen, CHECK_IN);
+    await takePhotos(1);
 
-  await pressButton('Confirm check-in');
+    await pressButton('Confirm check-in');
+  });
 
-  expect(await screen.findByText(/A photo didn’t upload/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Retry Front photo' })).toBeOnTheScreen();
+  test('blocks the confirmation', async () => {
+    expect(await screen.findByText(/A photo didn’t upload/)).toBeOnTheScreen();
+  });
+
+  test('can be retried', async () => {
+    await screen.findByText(/A photo didn’t upload/);
+
+    expect(screen.getByRole('button', { name: 'Retry Front photo' })).toBeOnTheScreen();
+  });
 });
 
 test('explains a refused camera permission and offers Settings', async () => {

@@ -46,17 +46,27 @@ test('asks for a reason', async () => {
   expect(await screen.findByText('Choose the kind of problem.')).toBeOnTheScreen();
 });
 
-test('shows a refused claim under its field and keeps the text', async () => {
+describe('a refused claim', () => {
   const message = 'You can ask for up to $300.00, the deposit.';
-  apiStandIn.fail(ROUTE, 422, {
-    code: 'claim_too_high',
-    message,
-    fields: { claimedAmount: message },
+
+  beforeEach(async () => {
+    apiStandIn.fail(ROUTE, 422, {
+      code: 'claim_too_high',
+      message,
+      fields: { claimedAmount: message },
+    });
+    await renderScreen(ReportProblemScreen, { params });
+
+    await sendReport('900');
   });
-  await renderScreen(ReportProblemScreen, { params });
 
-  await sendReport('900');
+  test('shows the reason', async () => {
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(message)).toBeOnTheScreen();
-  expect(screen.getByDisplayValue('The bumper is dented.')).toBeOnTheScreen();
+  test('keeps the text', async () => {
+    await screen.findByText(message);
+
+    expect(screen.getByDisplayValue('The bumper is dented.')).toBeOnTheScreen();
+  });
 });

@@ -49,15 +49,24 @@ test('Next shows what a step lacks and then offers to skip it', async () => {
   expect(await screen.findByText('Show it from every side')).toBeOnTheScreen();
 });
 
-test('a failed save shows its cause and keeps the typed text', async () => {
-  apiStandIn.fail('PATCH /listings/:id', 500);
-  await renderWizard({}, 'details');
-  fireEvent.changeText(screen.getByLabelText('Title'), 'Family SUV');
+describe('a failed save', () => {
+  beforeEach(async () => {
+    apiStandIn.fail('PATCH /listings/:id', 500);
+    await renderWizard({}, 'details');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Family SUV');
 
-  await pressButton('Next');
+    await pressButton('Next');
+  });
 
-  expect(await screen.findByText('Something went wrong.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Family SUV');
+  test('shows the reason', async () => {
+    expect(await screen.findByText('Something went wrong.')).toBeOnTheScreen();
+  });
+
+  test('keeps the typed text', async () => {
+    await screen.findByText('Something went wrong.');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Family SUV');
+  });
 });
 
 test('making a photo the cover saves it first', async () => {
@@ -188,5 +197,16 @@ describe('after a restart', () => {
     await remount();
 
     expect(await screen.findAllByRole('button', { name: /^Photo \d$/ })).toHaveLength(2);
+  });
+});
+
+test('the availability step links to the calendar of the draft', async () => {
+  const { navigate } = await renderWizard({}, 'availability');
+
+  await pressButton(/^Block dates/);
+
+  expect(navigate).toHaveBeenCalledWith('OwnerCalendar', {
+    listingId: 'listing-1',
+    hidesSettings: true,
   });
 });

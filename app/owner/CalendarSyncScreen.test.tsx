@@ -22,16 +22,26 @@ test('lists a calendar once it is added', async () => {
   expect(await screen.findByText(/2 blocked periods/)).toBeOnTheScreen();
 });
 
-test('shows why a link was refused and keeps it', async () => {
+describe('a refused link', () => {
   const message = 'We couldn’t reach the calendar’s site.';
-  const refusal = { code: 'invalid_calendar', message, fields: { url: message } };
-  apiStandIn.fail('POST /listings/:id/calendar-feeds', 422, refusal);
-  await renderScreen(CalendarSyncScreen, { params });
 
-  await submitFeedUrl();
+  beforeEach(async () => {
+    const refusal = { code: 'invalid_calendar', message, fields: { url: message } };
+    apiStandIn.fail('POST /listings/:id/calendar-feeds', 422, refusal);
+    await renderScreen(CalendarSyncScreen, { params });
 
-  expect(await screen.findByText(message)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Calendar link')).toHaveDisplayValue(FEED_URL);
+    await submitFeedUrl();
+  });
+
+  test('shows the reason', async () => {
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test('stays in its field', async () => {
+    await screen.findByText(message);
+
+    expect(screen.getByLabelText('Calendar link')).toHaveDisplayValue(FEED_URL);
+  });
 });
 
 test('says that a stale calendar turns instant book off', async () => {

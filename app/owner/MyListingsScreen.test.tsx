@@ -68,13 +68,22 @@ test.each([
   expect(navigate).toHaveBeenCalledWith(routeName, { listingId: 'listing-1' });
 });
 
-test('a refused deletion gives the reason and offers to pause', async () => {
-  apiStandIn.fail('DELETE /listings/:id', 409, { message: 'It has upcoming trips.' });
-  await renderListings({});
-  await chooseMenuAction('Delete listing');
+describe('a refused deletion', () => {
+  beforeEach(async () => {
+    apiStandIn.fail('DELETE /listings/:id', 409, { message: 'It has upcoming trips.' });
+    await renderListings({});
+    await chooseMenuAction('Delete listing');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Delete listing' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Delete listing' }));
+  });
 
-  expect(await screen.findByText('It has upcoming trips.')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Pause it instead' })).toBeEnabled();
+  test('shows the reason', async () => {
+    expect(await screen.findByText('It has upcoming trips.')).toBeOnTheScreen();
+  });
+
+  test('offers to pause', async () => {
+    await screen.findByText('It has upcoming trips.');
+
+    expect(screen.getByRole('button', { name: 'Pause it instead' })).toBeEnabled();
+  });
 });

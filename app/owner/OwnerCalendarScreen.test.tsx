@@ -44,13 +44,22 @@ test('a synced day cannot be unblocked here', async () => {
   expect(screen.queryByLabelText('Unblock')).not.toBeOnTheScreen();
 });
 
-test('a refused block shows the reason and keeps the selection', async () => {
-  apiStandIn.fail('POST /listings/:id/block', 409, { message: 'A trip is booked then.' });
-  await renderCalendar();
-  await pressDay(10);
+describe('a refused block', () => {
+  beforeEach(async () => {
+    apiStandIn.fail('POST /listings/:id/block', 409, { message: 'A trip is booked then.' });
+    await renderCalendar();
+    await pressDay(10);
 
-  await userEvent.press(screen.getByLabelText('Block'));
+    await userEvent.press(screen.getByLabelText('Block'));
+  });
 
-  expect(await screen.findByText('A trip is booked then.')).toBeOnTheScreen();
-  expect(screen.getByText('Mar 10 · 1 day')).toBeOnTheScreen();
+  test('shows the reason', async () => {
+    expect(await screen.findByText('A trip is booked then.')).toBeOnTheScreen();
+  });
+
+  test('keeps the selection', async () => {
+    await screen.findByText('A trip is booked then.');
+
+    expect(screen.getByText('Mar 10 · 1 day')).toBeOnTheScreen();
+  });
 });

@@ -54,14 +54,26 @@ test('refuses more than the balance without a request', async () => {
   expect(apiStandIn.getRequests('POST /payouts')).toEqual([]);
 });
 
-test('shows the server’s refusal and keeps the amount', async () => {
-  apiStandIn.fail('POST /payouts', 503, { code: 'unavailable', message: 'Try again in a moment.' });
-  await renderScreen(WithdrawScreen, { params });
+describe('a refusal by the server', () => {
+  beforeEach(async () => {
+    apiStandIn.fail('POST /payouts', 503, {
+      code: 'unavailable',
+      message: 'Try again in a moment.',
+    });
+    await renderScreen(WithdrawScreen, { params });
 
-  await submitAmount('120');
+    await submitAmount('120');
+  });
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('Try again in a moment.');
-  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('120');
+  test('shows the reason', async () => {
+    expect(await screen.findByRole('alert')).toHaveTextContent('Try again in a moment.');
+  });
+
+  test('keeps the amount', async () => {
+    await screen.findByRole('alert');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('120');
+  });
 });
 
 test('repeats a failed request with the same idempotency key', async () => {

@@ -25,10 +25,10 @@ function renderPreview() {
   return ref;
 }
 
-test('reports a refused permission', async () => {
-  jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue({ granted: false });
+test.each([true, false])('reports a permission with granted = %s', async (granted) => {
+  jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue({ granted });
 
-  expect(await cameraService.requestPermission()).toBe(false);
+  expect(await cameraService.requestPermission()).toBe(granted);
 });
 
 test('resizes the picture that it takes', async () => {

@@ -17,6 +17,14 @@ test.each([
   expect(await createLocalNotificationService().requestPermission()).toBe(expected);
 });
 
+test('reads a refused permission from the settings', async () => {
+  jest
+    .mocked(notifee.getNotificationSettings)
+    .mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED });
+
+  expect(await createLocalNotificationService().getPermission()).toBe('denied');
+});
+
 test('displays a notification with its link, a channel and a press action', async () => {
   await createLocalNotificationService().show({
     title: 'New request',

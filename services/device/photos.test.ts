@@ -67,6 +67,18 @@ describe('pickPhotos', () => {
     expect(await photoService.pickPhotos({ source: 'library', limit: 2 })).toEqual([]);
   });
 
+  test('returns a photo from the camera once its permission is granted', async () => {
+    mockDecodedSize(800, 600);
+    jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted: true });
+    jest
+      .mocked(ImagePicker.launchCameraAsync)
+      .mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///raw' }] });
+
+    const photos = await photoService.pickPhotos({ source: 'camera', limit: 1 });
+
+    expect(photos).toMatchObject([{ uri: 'file:///raw.jpg' }]);
+  });
+
   test('rejects when the camera permission is refused', async () => {
     jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted: false });
 
