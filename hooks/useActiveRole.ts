@@ -1,5 +1,6 @@
 import { useUpdateMeMutation } from '@/services/api/account';
-import { roleSwitched, selectActiveRole, type Role } from '@/stores/accountSlice';
+import type { Role } from '@/services/api/generated';
+import { roleSwitched, selectActiveRole } from '@/stores/accountSlice';
 import { useAppDispatch, useAppSelector } from '@/stores/hooks';
 
 import { showErrorToast } from './toasts';

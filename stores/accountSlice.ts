@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { sessionStarted } from './sessionSlice';
+import type { Role } from '@/services/api/generated';
 
-export type Role = 'renter' | 'owner';
+import { sessionStarted } from './sessionSlice';
 
 interface AccountState {
   /** The user whose data the store holds. It outlives a session that ends with a 401. */

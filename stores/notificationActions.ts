@@ -5,7 +5,7 @@ import type { DeviceNotification } from '@/services/device/types';
 
 import type { AppThunk } from './store';
 
-const ONE_OFF_READ = { subscribe: false, forceRefetch: true };
+const UNCACHED_QUERY_OPTIONS = { subscribe: false, forceRefetch: true };
 
 function refreshNotifications() {
   // A licence decision or a suspension arrives as a notification and changes the profile.
@@ -36,8 +36,8 @@ export function announceNotification(notificationId: string): AppThunk<Promise<v
     dispatch(refreshNotifications());
     const { getNotification, getNotificationSettings } = notificationsApi.endpoints;
     const [{ data: notification }, { data: settings }] = await Promise.all([
-      dispatch(getNotification.initiate({ notificationId }, ONE_OFF_READ)),
-      dispatch(getNotificationSettings.initiate(undefined, ONE_OFF_READ)),
+      dispatch(getNotification.initiate({ notificationId }, UNCACHED_QUERY_OPTIONS)),
+      dispatch(getNotificationSettings.initiate(undefined, UNCACHED_QUERY_OPTIONS)),
     ]);
     const channels = settings?.categories.find((item) => item.category === notification?.category);
     if (notification && channels?.push) await dispatch(showOnDevice(notification));

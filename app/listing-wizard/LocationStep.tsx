@@ -10,7 +10,7 @@ import { radius } from '@/constants/radius';
 import { listingWizardStrings as strings } from '@/constants/strings/listingWizard';
 import type { WizardStepProps } from '@/hooks/listing-wizard/useListingWizard';
 import { useWizardStep } from '@/hooks/listing-wizard/useWizardStep';
-import { showErrorToast } from '@/hooks/toasts';
+import { useDeviceErrorToast } from '@/hooks/useDeviceErrorToast';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { locationSchema, TEXT_LIMITS } from '@/utils/listingForms';
 import { createRegion, type MapPoint } from '@/utils/mapRegion';
@@ -19,6 +19,7 @@ const MAP_SPAN_KM = 6;
 
 export function LocationStep({ wizard, listing }: WizardStepProps) {
   const device = useDeviceServices();
+  const showDeviceError = useDeviceErrorToast();
   const { form, controls } = useWizardStep(wizard, locationSchema, {
     lat: listing.lat,
     lng: listing.lng,
@@ -45,7 +46,7 @@ export function LocationStep({ wizard, listing }: WizardStepProps) {
     try {
       centerOnPoint(await device.location.getCurrentPosition());
     } catch (error) {
-      showErrorToast(error, strings.locationFailed);
+      showDeviceError(error, strings.locationFailed);
     } finally {
       setIsLocating(false);
     }

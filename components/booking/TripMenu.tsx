@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Linking } from 'react-native';
+import { toast } from 'sonner-native';
 
 import { MenuCard, MenuRow } from '@/components/ui';
 import { tripDetailStrings as strings } from '@/constants/strings/tripDetail';
-import { showErrorToast } from '@/hooks/toasts';
 import type { BookingDetail } from '@/services/api/generated';
 import { formatDateTime } from '@/utils/instants';
 import { LISTING_KIND_ICONS } from '@/utils/listingFacts';
@@ -11,7 +11,7 @@ import { LISTING_KIND_ICONS } from '@/utils/listingFacts';
 import { WeatherProposalRow } from './WeatherProposalRow';
 
 function callPhone(phone: string) {
-  Linking.openURL(`tel:${phone}`).catch((error) => showErrorToast(error, strings.callFailed));
+  Linking.openURL(`tel:${phone}`).catch(() => toast.error(strings.callFailed));
 }
 
 export function TripMenu({ booking }: { booking: BookingDetail }) {

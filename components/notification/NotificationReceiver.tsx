@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { useAppDispatch } from '@/stores/hooks';
 import { receivePush, registerPushToken } from '@/stores/notificationActions';
@@ -11,15 +11,14 @@ export function NotificationReceiver() {
   const dispatch = useAppDispatch();
 
   useEffect(() => {
-    const register = () => dispatch(registerPushToken());
     // The system stops showing its prompt once the user has answered it.
-    void localNotifications.requestPermission().then(register);
-    // The user may allow notifications in Settings and come back.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void register();
-    });
-    return () => subscription.remove();
+    void localNotifications.requestPermission().then(() => dispatch(registerPushToken()));
   }, [dispatch, localNotifications]);
+
+  // The user may allow notifications in Settings and come back.
+  useAppStateChange((appState) => {
+    if (appState === 'active') void dispatch(registerPushToken());
+  });
 
   useEffect(
     () => push.onReceive((notification) => void dispatch(receivePush(notification))),

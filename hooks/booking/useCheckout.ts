@@ -24,7 +24,7 @@ function getQuoteRefusal(error: unknown): string | null {
   return REFUSAL_STATUSES.includes(status ?? 0) ? message : null;
 }
 
-function isLapsed(booking: BookingDetail): boolean {
+function isRequestClosed(booking: BookingDetail): boolean {
   return booking.endedAt !== null || !(booking.paidAt || booking.allowedActions.includes('pay'));
 }
 
@@ -52,10 +52,10 @@ export function useCheckout(trip: GetQuoteApiArg, onBooked: (booking: BookingDet
     return createBooking({ bookingInput, 'Idempotency-Key': getKey(bookingInput) }).unwrap();
   }
 
-  /** Each attempt replays the first request, until that has lapsed. */
+  /** Each attempt replays the first request, until that is closed. */
   async function openRequest(bookingInput: BookingInput): Promise<BookingDetail> {
     const booking = await sendRequest(bookingInput);
-    if (!isLapsed(booking)) return booking;
+    if (!isRequestClosed(booking)) return booking;
     resetKey();
     return sendRequest(bookingInput);
   }

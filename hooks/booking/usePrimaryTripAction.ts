@@ -4,14 +4,14 @@ import { tripDetailStrings as strings } from '@/constants/strings/tripDetail';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { BookingDetail, BookingState } from '@/services/api/generated';
 
-const CALLED_OFF_STATES: BookingState[] = ['declined', 'expired', 'cancelled'];
+const UNFULFILLED_STATES: BookingState[] = ['declined', 'expired', 'cancelled'];
 
 /** The booking's most urgent next step that opens another screen. */
 export function usePrimaryTripAction(booking: BookingDetail | undefined) {
   const navigation = useNavigation();
   const { suspended } = useCurrentUser();
   if (!booking) return undefined;
-  if (booking.role === 'renter' && CALLED_OFF_STATES.includes(booking.state) && !suspended) {
+  if (booking.role === 'renter' && UNFULFILLED_STATES.includes(booking.state) && !suspended) {
     return {
       label: strings.findAnother(booking.listing.kind),
       icon: 'magnify',

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { chatStrings } from '@/constants/strings/chat';
-import { showErrorToast } from '@/hooks/toasts';
+import { useAppStateChange } from '@/hooks/useAppStateChange';
+import { useDeviceErrorToast } from '@/hooks/useDeviceErrorToast';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import type { PhotoSource } from '@/services/device/types';
 import { saveChatDraft, selectChatDraft } from '@/stores/chatDraftsSlice';
@@ -16,6 +16,7 @@ const MAX_PHOTOS_PER_PICK = 5;
 export function useComposer(conversationId: string) {
   const dispatch = useAppDispatch();
   const device = useDeviceServices();
+  const showDeviceError = useDeviceErrorToast();
   const draft = useAppSelector((state) => selectChatDraft(state, conversationId));
   const [text, setText] = useState(draft);
   const body = text.trim();
@@ -23,15 +24,11 @@ export function useComposer(conversationId: string) {
   const excessCount = [...body].length - MAX_MESSAGE_LENGTH;
   const canSend = body !== '' && excessCount <= 0;
 
-  const keepDraft = useEffectEvent(() => dispatch(saveChatDraft(conversationId, text)));
-  useEffect(() => {
-    // The system may end the app at any time after it leaves the foreground.
-    const subscription = AppState.addEventListener('change', () => keepDraft());
-    return () => {
-      subscription.remove();
-      keepDraft();
-    };
-  }, []);
+  const saveText = () => dispatch(saveChatDraft(conversationId, text));
+  // The system may end the app at any time after it leaves the foreground.
+  useAppStateChange(saveText);
+  const handleUnmount = useEffectEvent(saveText);
+  useEffect(() => () => handleUnmount(), []);
 
   function sendText() {
     if (!canSend) return;
@@ -45,7 +42,7 @@ export function useComposer(conversationId: string) {
       const photos = await device.photos.pickPhotos({ source, limit: MAX_PHOTOS_PER_PICK });
       for (const photo of photos) await dispatch(queuePhoto(conversationId, photo));
     } catch (error) {
-      showErrorToast(error, chatStrings.photoNotAdded);
+      showDeviceError(error, chatStrings.photoNotAdded);
     }
   }
 

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
-import { AppState, Linking } from 'react-native';
+import { useState } from 'react';
+import { Linking } from 'react-native';
 
 import { showErrorToast } from '@/hooks/toasts';
+import { useAppStateChange } from '@/hooks/useAppStateChange';
 import {
   useCreatePayoutAccountLinkMutation,
   useSyncPayoutAccountMutation,
@@ -13,13 +14,9 @@ export function usePayoutAccountLink() {
   const [syncAccount] = useSyncPayoutAccountMutation();
   const [hasOpenedLink, setHasOpenedLink] = useState(false);
 
-  useEffect(() => {
-    if (!hasOpenedLink) return;
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void syncAccount();
-    });
-    return () => subscription.remove();
-  }, [hasOpenedLink, syncAccount]);
+  useAppStateChange((appState) => {
+    if (appState === 'active' && hasOpenedLink) void syncAccount();
+  });
 
   async function openLink() {
     try {

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { deviceStrings } from '@/constants/strings/device';
-import { showErrorToast } from '@/hooks/toasts';
+import { useDeviceErrorToast } from '@/hooks/useDeviceErrorToast';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { getErrorMessage } from '@/services/api/errors';
 import type { ImagePurpose, UploadedImage } from '@/services/api/generated';
@@ -55,6 +55,7 @@ export function usePhotoUploads({
   saveImage,
 }: PhotoUploadOptions) {
   const device = useDeviceServices();
+  const showDeviceError = useDeviceErrorToast();
   const [uploadPhoto] = useUploadPhotoMutation();
   const store = useAppStore();
   const [draftPhotos] = useState(
@@ -133,7 +134,7 @@ export function usePhotoUploads({
     try {
       addPhotos(await device.photos.pickPhotos({ source, limit: remainingCount }));
     } catch (error) {
-      showErrorToast(error, deviceStrings.unreadablePhoto);
+      showDeviceError(error, deviceStrings.unreadablePhoto);
     }
     setIsPicking(false);
   }

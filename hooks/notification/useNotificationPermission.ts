@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
 
+import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import type { NotificationPermission } from '@/services/device/types';
 
@@ -9,12 +9,12 @@ export function useNotificationPermission(): NotificationPermission {
   const { localNotifications } = useDeviceServices();
   const [permission, setPermission] = useState<NotificationPermission>('undetermined');
 
-  useEffect(() => {
-    const readPermission = () => void localNotifications.getPermission().then(setPermission);
-    readPermission();
-    const subscription = AppState.addEventListener('change', readPermission);
-    return () => subscription.remove();
-  }, [localNotifications]);
+  const readPermission = useCallback(
+    () => void localNotifications.getPermission().then(setPermission),
+    [localNotifications],
+  );
+  useEffect(readPermission, [readPermission]);
+  useAppStateChange(readPermission);
 
   return permission;
 }

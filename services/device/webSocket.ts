@@ -1,3 +1,5 @@
+import { buildAuthorizationHeader } from '@/services/api/httpClient';
+
 /** React Native's constructor takes a third argument that the DOM typings lack. */
 type NativeWebSocketConstructor = new (
   url: string,
@@ -7,5 +9,7 @@ type NativeWebSocketConstructor = new (
 
 export function createWebSocket(url: string, token: string): WebSocket {
   const NativeWebSocket = WebSocket as NativeWebSocketConstructor;
-  return new NativeWebSocket(url, undefined, { headers: { Authorization: `Bearer ${token}` } });
+  return new NativeWebSocket(url, undefined, {
+    headers: { Authorization: buildAuthorizationHeader(token) },
+  });
 }
