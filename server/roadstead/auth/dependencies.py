@@ -13,12 +13,20 @@ BearerCredentials = Annotated[
 ]
 
 
+def get_token(credentials: HTTPAuthorizationCredentials | None) -> str:
+    return credentials.credentials if credentials else ""
+
+
+def build_suspended_error() -> ForbiddenError:
+    return ForbiddenError(
+        "account_suspended",
+        "Your account is suspended. You can still reach your open trips, earnings and data.",
+    )
+
+
 def require_not_suspended(user: User) -> None:
     if user.suspended_at:
-        raise ForbiddenError(
-            "account_suspended",
-            "Your account is suspended. You can still reach your open trips, earnings and data.",
-        )
+        raise build_suspended_error()
 
 
 def require_complete_profile(user: User) -> None:
@@ -37,7 +45,7 @@ def require_no_deletion_request(user: User) -> None:
 async def get_current_session(
     context: RequestContext, credentials: BearerCredentials
 ) -> AuthenticatedSession:
-    return await authenticate_token(context, credentials.credentials if credentials else "")
+    return await authenticate_token(context, get_token(credentials))
 
 
 CurrentSession = Annotated[AuthenticatedSession, Depends(get_current_session)]

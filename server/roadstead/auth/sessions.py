@@ -38,6 +38,10 @@ class AuthenticatedSession:
     expires_at: datetime
 
 
+def build_unauthorized_error() -> UnauthorizedError:
+    return UnauthorizedError("unauthorized", "Your session has ended. Sign in again.")
+
+
 async def create_session(context: Context, user: User, kind: SessionKind = APP_SESSION) -> str:
     """Start a session and return its token."""
     session = UserSession(
@@ -55,7 +59,7 @@ async def authenticate_token(
         if row := (await context.session.execute(SELECT_SESSION_USER, parameters)).first():
             user, expires_at = row
             return AuthenticatedSession(session_id, user, expires_at)
-    raise UnauthorizedError("unauthorized", "Your session has ended. Sign in again.")
+    raise build_unauthorized_error()
 
 
 async def revoke_session(context: Context, session: AuthenticatedSession) -> None:

@@ -17,6 +17,9 @@ async def connect_to_database(settings: DatabaseSettings) -> "asyncpg.Connection
     return await asyncpg.connect(
         settings.database_url,
         timeout=settings.database_pool_timeout_seconds,
+        # By default, asyncpg prepares a statement again after 5 minutes, and one over 15 KB always.
+        max_cached_statement_lifetime=0,
+        max_cacheable_statement_size=0,
         server_settings={
             "statement_timeout": str(round(settings.database_statement_timeout_seconds * 1000)),
             "timezone": "UTC",
@@ -54,7 +57,7 @@ def create_engine(settings: DatabaseSettings, pool_size: int | None = None) -> A
         query_cache_size=STATEMENT_CACHE_SIZE,
         # Reuses the connections that have already prepared the frequent statements.
         pool_use_lifo=True,
-        pool_size=pool_size or settings.database_pool_size,
+        pool_size=pool_size or settings.transaction_pool_size,
         max_overflow=0,
         pool_timeout=settings.database_pool_timeout_seconds,
         # Parameters hold personal data, and exceptions are logged.

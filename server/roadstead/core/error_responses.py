@@ -3,7 +3,7 @@
 from http import HTTPStatus
 
 import structlog
-from asyncpg import PostgresError
+from asyncpg import InternalClientError, PostgresError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -56,7 +56,7 @@ def is_transient_failure(error: BaseException) -> bool:
         return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
     if isinstance(error, PostgresError):
         return error.sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
-    return isinstance(error, OSError | PoolTimeoutError)
+    return isinstance(error, OSError | PoolTimeoutError | InternalClientError)
 
 
 def build_failure_response(error: Exception) -> JSONResponse:

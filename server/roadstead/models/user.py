@@ -27,6 +27,13 @@ class LicenceStatus(StrEnum):
     REJECTED = "rejected"
 
 
+def get_first_name(full_name: str | None, closed_at: datetime | None) -> str:
+    """Return the name that other users see."""
+    if closed_at:
+        return CLOSED_ACCOUNT_NAME
+    return full_name.split()[0] if full_name else "New member"
+
+
 class User(Entity):
     __tablename__ = "users"
     __table_args__ = (
@@ -76,10 +83,7 @@ class User(Entity):
 
     @property
     def first_name(self) -> str:
-        """The name that other users see."""
-        if self.closed_at:
-            return CLOSED_ACCOUNT_NAME
-        return self.full_name.split()[0] if self.full_name else "New member"
+        return get_first_name(self.full_name, self.closed_at)
 
     @property
     def is_profile_complete(self) -> bool:

@@ -5,7 +5,7 @@ import sys
 from sqlalchemy import ColumnElement, Select, Text, and_, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from roadstead.core.context import Context
+from roadstead.core.read_pool import CompiledSelect, ReadPool
 from roadstead.core.sql import inline_constant
 from roadstead.models.place import ALTERNATE_NAME_DIVISOR, MAJOR_NAME_WEIGHT, Place, PlaceName
 from roadstead.places.addresses import list_phrases, score_match
@@ -56,9 +56,9 @@ def select_name_matches() -> Select[Place]:
     )
 
 
-SELECT_NAME_MATCHES = select_name_matches()
-SELECT_ADDRESS_CANDIDATES = (
-    select(PlaceName.name, Place)
+SELECT_NAME_MATCHES = CompiledSelect(select_name_matches())
+SELECT_ADDRESS_CANDIDATES = CompiledSelect(
+    select(PlaceName.name.label("phrase"), Place)
     .join(Place, Place.id == PlaceName.place_id)
     .where(PlaceName.name == any_(bindparam("names", type_=ARRAY(Text))))
     .order_by(PlaceName.weight.desc(), Place.id)
@@ -66,27 +66,32 @@ SELECT_ADDRESS_CANDIDATES = (
 )
 
 
-async def find_by_name(context: Context, query: str) -> list[Place]:
+async def find_by_name(pool: ReadPool, query: str) -> list[Place]:
     name = normalize_name(query)
     if not name:
         return []
-    return list(await context.session.scalars(SELECT_NAME_MATCHES, {"name": name}))
+    return [Place(**row) for row in await pool.fetch_all(SELECT_NAME_MATCHES, {"name": name})]
 
 
-async def find_in_address(context: Context, address: str) -> list[Place]:
+async def find_in_address(pool: ReadPool, address: str) -> list[Place]:
     """Return the places that share the best score, the most populous first."""
     phrases = list_phrases(address)
-    rows = await context.session.execute(SELECT_ADDRESS_CANDIDATES, {"names": list(phrases)})
-    matches = [(score_match(phrases[name], place), place) for name, place in rows]
+    matches = []
+    for row in await pool.fetch_all(SELECT_ADDRESS_CANDIDATES, {"names": list(phrases)}):
+        columns = dict(row)
+        phrase = phrases[columns.pop("phrase")]
+        place = Place(**columns)
+        matches.append((score_match(phrase, place), place))
     best_score = max((score for score, _ in matches), default=None)
     return [place for score, place in matches if score == best_score]
 
 
-async def find_places(context: Context, query: str) -> list[Place]:
+async def find_places(pool: ReadPool, query: str) -> list[Place]:
     if "," in query:
         # The last part of an address may be a town whose name is not fully typed yet.
         last_part = query.rpartition(",")[2]
-        places = await find_in_address(context, query) or await find_by_name(context, last_part)
+        places = await find_in_address(pool, query) or await find_by_name(pool, last_part)
     else:
-        places = await find_by_name(context, query) or await find_in_address(context, query)
-    return list(dict.fromkeys(places))[:MAX_RESULT_COUNT]
+        places = await find_by_name(pool, query) or await find_in_address(pool, query)
+    places_by_id = {place.id: place for place in places}
+    return list(places_by_id.values())[:MAX_RESULT_COUNT]

@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Query
 
 from roadstead.auth.dependencies import get_current_user
+from roadstead.auth.read_context import RequestReadContext
 from roadstead.core.context import RequestContext
 from roadstead.models.place import Place
 from roadstead.places.autocomplete import find_places
@@ -15,7 +16,7 @@ from roadstead.places.schemas import (
 )
 from roadstead.places.service import find_nearest_place
 
-router = APIRouter(tags=["Places"], dependencies=[Depends(get_current_user)])
+router = APIRouter(tags=["Places"])
 
 
 def build_place_result(place: Place) -> PlaceResult:
@@ -34,14 +35,14 @@ def build_place_result(place: Place) -> PlaceResult:
 
 @router.get("/places")
 async def search_places(
-    context: RequestContext, parameters: Annotated[PlaceSearchParameters, Query()]
+    context: RequestReadContext, parameters: Annotated[PlaceSearchParameters, Query()]
 ) -> PlaceResultList:
     """Find towns by the first letters of a name, or in a full street address."""
-    places = await find_places(context, parameters.query)
+    places = await find_places(context.pool, parameters.query)
     return PlaceResultList(items=[build_place_result(place) for place in places])
 
 
-@router.get("/places/nearest")
+@router.get("/places/nearest", dependencies=[Depends(get_current_user)])
 async def get_nearest_place(
     context: RequestContext, point: Annotated[PointParameters, Query()]
 ) -> PlaceResult:

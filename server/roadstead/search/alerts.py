@@ -12,8 +12,8 @@ from roadstead.listings.availability import require_available
 from roadstead.models.availability_alert import AvailabilityAlert
 from roadstead.models.listing import Listing
 from roadstead.models.user import User
-from roadstead.search.detail import get_listing_and_owner
 from roadstead.search.schemas import AvailabilityAlertPage, AvailabilityAlertResponse, SearchedDates
+from roadstead.search.visibility import get_viewable_listing
 from roadstead.users.service import lock_user
 
 MAX_ALERT_COUNT = 20
@@ -71,7 +71,7 @@ async def add_alert(
     context: Context, user: User, listing_id: UUID, dates: SearchedDates
 ) -> AvailabilityAlertResponse:
     """Create the alert, or return the one that `user` already has for these dates."""
-    listing, _ = await get_listing_and_owner(context, user, listing_id)
+    listing = await get_viewable_listing(context, user, listing_id)
     if listing.owner_id == user.id:
         raise ConflictError("own_listing", "This is your own listing.")
     await require_taken(context, listing, dates)

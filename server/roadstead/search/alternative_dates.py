@@ -6,8 +6,8 @@ from roadstead.listings.schedule import validate_trip_dates
 from roadstead.listings.trip_options import TripOption, list_trip_options
 from roadstead.models.user import User
 from roadstead.search.alerts import TAKEN_CODE, find_alert, find_refusal
-from roadstead.search.detail import get_listing_and_owner
 from roadstead.search.schemas import AlternativeDates, SearchedDates
+from roadstead.search.visibility import get_viewable_listing
 
 MAX_ALTERNATIVE_COUNT = 3
 
@@ -31,7 +31,7 @@ async def find_alternative_dates(
     context: Context, user: User, listing_id: UUID, dates: SearchedDates
 ) -> AlternativeDates:
     validate_trip_dates(dates.start_date, dates.end_date)
-    listing, _ = await get_listing_and_owner(context, user, listing_id)
+    listing = await get_viewable_listing(context, user, listing_id)
     refusal = await find_refusal(context, listing, dates)
     if refusal is None:
         return AlternativeDates(is_available=True, is_taken=False, items=[], alert_id=None)

@@ -1,60 +1,74 @@
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, or_, select
+from asyncpg import Record
 
-from roadstead.core.context import Context
+from roadstead.auth.read_context import ReadContext
+from roadstead.core.ratings import calculate_average_rating
+from roadstead.core.read_pool import CompiledSelect
+from roadstead.images.service import build_optional_image_url
 from roadstead.listings.service import build_not_found_error
 from roadstead.models.listing import Listing
-from roadstead.models.user import Role, User
-from roadstead.search.cards import collect_facts
+from roadstead.models.user import User, get_first_name
+from roadstead.search.cards import SELECT_FACTS, collect_facts
 from roadstead.search.schemas import ListingDetail
-from roadstead.search.visibility import IS_PUBLIC
-from roadstead.users.schemas import build_public_user
+from roadstead.search.visibility import IS_REQUESTED_AND_VIEWABLE
+from roadstead.users.schemas import PublicUser
 
 # A little over half the diagonal of a cell of the public grid.
 AREA_RADIUS_METERS = 750
 
-IS_OWN = and_(Listing.owner_id == bindparam("viewer_id"), Listing.deleted_at.is_(None))
-SELECT_LISTING_AND_OWNER = (
-    select(Listing, User)
-    .join(User, User.id == Listing.owner_id)
-    .where(Listing.id == bindparam("listing_id"), or_(IS_OWN, IS_PUBLIC))
+SELECT_DETAIL = CompiledSelect(
+    SELECT_FACTS.add_columns(
+        Listing.owner_id,
+        Listing.created_at,
+        Listing.state,
+        Listing.description,
+        Listing.make,
+        Listing.model,
+        Listing.year,
+        Listing.rules,
+        Listing.deposit_amount,
+        Listing.handover_time,
+        Listing.time_zone,
+        Listing.minimum_days,
+        Listing.advance_notice_hours,
+        Listing.trip_count,
+        User.full_name,
+        User.closed_at,
+        User.avatar_image_id,
+        User.owner_rating_sum,
+        User.owner_rating_count,
+        User.owner_trip_count,
+        User.licence_status,
+        User.answer_rate,
+    ).where(IS_REQUESTED_AND_VIEWABLE)
 )
 
 
-async def get_listing_and_owner(
-    context: Context, viewer: User, listing_id: UUID
-) -> tuple[Listing, User]:
-    """Return a listing that search would show to `viewer`, or their own in any state; else 404."""
-    parameters = {"listing_id": listing_id, "viewer_id": viewer.id}
-    row = (await context.session.execute(SELECT_LISTING_AND_OWNER, parameters)).first()
+def build_owner(row: Record) -> PublicUser:
+    return PublicUser(
+        id=row["owner_id"],
+        first_name=get_first_name(row["full_name"], row["closed_at"]),
+        avatar_url=build_optional_image_url(row["avatar_image_id"]),
+        rating_avg=calculate_average_rating(row["owner_rating_sum"], row["owner_rating_count"]),
+        rating_count=row["owner_rating_count"],
+        trip_count=row["owner_trip_count"],
+        licence_status=row["licence_status"],
+        super_owner=row["super_owner"],
+        answer_rate=row["answer_rate"],
+    )
+
+
+async def get_listing_detail(context: ReadContext, listing_id: UUID) -> ListingDetail:
+    parameters = {"listing_id": listing_id, "viewer_id": context.viewer_id, "now": context.now}
+    row = await context.pool.fetch_first(SELECT_DETAIL, parameters)
     if row is None:
         raise build_not_found_error()
-    listing, owner = row
-    return listing, owner
-
-
-async def get_listing_detail(context: Context, viewer: User, listing_id: UUID) -> ListingDetail:
-    listing, owner = await get_listing_and_owner(context, viewer, listing_id)
     return ListingDetail.model_validate(
         {
-            **collect_facts(listing, owner.super_owner, context.now),
-            "owner_id": owner.id,
-            "created_at": listing.created_at,
-            "state": listing.state,
-            "is_own": owner.id == viewer.id,
-            "description": listing.description,
-            "make": listing.make,
-            "model": listing.model,
-            "year": listing.year,
-            "rules": listing.rules,
-            "deposit_amount": listing.deposit_amount,
-            "handover_time": listing.handover_time,
-            "time_zone": listing.time_zone,
-            "minimum_days": listing.minimum_days,
-            "advance_notice_hours": listing.advance_notice_hours,
-            "trip_count": listing.trip_count,
+            **collect_facts(row),
+            "is_own": row["owner_id"] == context.viewer_id,
             "area_radius_meters": AREA_RADIUS_METERS,
-            "owner": build_public_user(owner, Role.OWNER),
+            "owner": build_owner(row),
         }
     )

@@ -4,20 +4,20 @@ from datetime import date
 
 from sqlalchemy import Boolean, ColumnElement, Date, DateTime, and_, func, or_, true
 
-from roadstead.core.context import Context
+from roadstead.auth.read_context import ReadContext
 from roadstead.core.errors import InvalidFieldError
 from roadstead.core.sql import bind_opaque
 from roadstead.listings.availability import build_availability_predicate
 from roadstead.listings.schedule import validate_trip_dates
 from roadstead.listings.service import build_instant_book_predicate
 from roadstead.models.listing import Listing
-from roadstead.models.user import User
 from roadstead.places.currencies import get_country_currency
-from roadstead.places.service import find_nearest_place
+from roadstead.places.service import find_country_code
 from roadstead.search.schemas import SearchFilters
 from roadstead.search.visibility import IS_PUBLIC
 
 NOW = bind_opaque("now", DateTime(timezone=True))
+IS_INSTANT_BOOKABLE = build_instant_book_predicate(NOW)
 CURRENCY = bind_opaque("currency", Listing.currency.type)
 IS_AVAILABLE = build_availability_predicate(
     bind_opaque("start_date", Date()), bind_opaque("end_date", Date()), NOW
@@ -40,7 +40,7 @@ MATCHES_ATTRIBUTES = build_filter_predicate(
     Listing.transmission == bind_opaque("transmission", Listing.transmission.type),
     Listing.length_ft >= bind_opaque("min_length_ft", Listing.length_ft.type),
     Listing.length_ft <= bind_opaque("max_length_ft", Listing.length_ft.type),
-    or_(~bind_opaque("instant_book", Boolean()), build_instant_book_predicate(NOW)),
+    or_(~bind_opaque("instant_book", Boolean()), IS_INSTANT_BOOKABLE),
 )
 MATCHES_PRICE = build_filter_predicate(
     Listing.currency == CURRENCY,
@@ -81,16 +81,21 @@ def validate_range(minimum: float | None, maximum: float | None, maximum_field: 
         raise InvalidFieldError("reversed_range", message, maximum_field)
 
 
-async def find_currency(context: Context, center: tuple[float, float] | None) -> str:
+async def find_currency(context: ReadContext, center: tuple[float, float] | None) -> str:
     """Return the one currency in which prices are compared: that of the searched place."""
     if center is None:
         raise InvalidFieldError("place_required", "Choose a place to filter by price.", "lat")
-    return get_country_currency((await find_nearest_place(context, *center)).country_code)
+    return get_country_currency(await find_country_code(context.pool, *center))
 
 
 def build_filter_parameters(
-    context: Context, viewer: User, filters: SearchFilters, currency: str | None
+    context: ReadContext, filters: SearchFilters, currency: str | None
 ) -> dict[str, object]:
     validate_range(filters.min_price, filters.max_price, "maxPrice")
     validate_range(filters.min_length_ft, filters.max_length_ft, "maxLengthFt")
-    return {**dict(filters), "now": context.now, "viewer_id": viewer.id, "currency": currency}
+    return {
+        **vars(filters),
+        "now": context.now,
+        "viewer_id": context.viewer_id,
+        "currency": currency,
+    }

@@ -2,15 +2,16 @@
 
 from functools import cache
 
-from sqlalchemy import Boolean, Double, Row, Select, Text, func, select, true
+from asyncpg import Record
+from sqlalchemy import Boolean, Double, Text, func, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from roadstead.core.context import Context
+from roadstead.auth.read_context import ReadContext
+from roadstead.core.read_pool import CompiledSelect
 from roadstead.core.sql import bind_opaque, inline_constant
 from roadstead.listings.public_grid import COORDINATE_DECIMALS
 from roadstead.models.listing import Listing
 from roadstead.models.search_indexes import MAP_POINT
-from roadstead.models.user import User
 from roadstead.search.filters import (
     MATCHES_PRICE,
     build_filter_parameters,
@@ -36,7 +37,7 @@ SELECT_PINS = select(
 
 
 @cache
-def select_tile_matches(has_dates: bool) -> Select[*tuple[object, ...]]:
+def select_tile_matches(has_dates: bool) -> CompiledSelect:
     """Select each tile's number, the count, centre and extent of its matches, and one of them."""
     tiles = (
         func.unnest(*(bind_opaque(edge, ARRAY(Double)) for edge in EDGES))
@@ -56,7 +57,7 @@ def select_tile_matches(has_dates: bool) -> Select[*tuple[object, ...]]:
         .lateral()
     )
     # In a tile with one match, each aggregate of a column is that match's value.
-    return (
+    return CompiledSelect(
         select(
             tiles.c.number,
             func.count().label("match_count"),
@@ -78,33 +79,35 @@ def select_tile_matches(has_dates: bool) -> Select[*tuple[object, ...]]:
     )
 
 
-def build_cluster(tile: Tile, row: Row[*tuple[object, ...]]) -> MapCluster:
-    has_more = row.match_count > MAX_CLUSTER_COUNT
+def build_cluster(tile: Tile, row: Record) -> MapCluster:
+    has_more = row["match_count"] > MAX_CLUSTER_COUNT
     # The matches that were not read may lie anywhere in the tile.
-    bounds = MapBounds.model_validate(tile if has_more else row)
-    is_in_one_point = row.west == row.east and row.south == row.north
+    bounds = MapBounds.model_validate(tile if has_more else dict(row))
+    is_in_one_point = row["west"] == row["east"] and row["south"] == row["north"]
     return MapCluster(
         id=f"{tile.west},{tile.south},{tile.east},{tile.north}",
-        lat=round(row.lat, COORDINATE_DECIMALS),
-        lng=round(row.lng, COORDINATE_DECIMALS),
-        count=min(row.match_count, MAX_CLUSTER_COUNT),
+        lat=round(row["lat"], COORDINATE_DECIMALS),
+        lng=round(row["lng"], COORDINATE_DECIMALS),
+        count=min(row["match_count"], MAX_CLUSTER_COUNT),
         has_more=has_more,
         bounds=bounds,
         is_single_point=is_in_one_point and (not has_more or tile.holds_one_public_point),
     )
 
 
-async def find_map_markers(context: Context, viewer: User, search: MapParameters) -> MapMarkers:
+async def find_map_markers(context: ReadContext, search: MapParameters) -> MapMarkers:
     bounds = parse_bounds(search.bounds)
     tiles = list_tiles(bounds)
     center = get_center(search) or get_bounds_center(bounds)
     currency = await find_currency(context, center) if search.has_price_range else None
-    parameters = build_filter_parameters(context, viewer, search, currency)
+    parameters = build_filter_parameters(context, search, currency)
     parameters |= {edge: [getattr(tile, edge) for tile in tiles] for edge in EDGES}
 
     statement = select_tile_matches(has_dates=get_trip_dates(search) is not None)
-    rows = (await context.session.execute(statement, parameters)).all()
+    rows = await context.pool.fetch_all(statement, parameters)
     return MapMarkers(
-        pins=[MapPin.model_validate(row) for row in rows if row.match_count == 1],
-        clusters=[build_cluster(tiles[row.number - 1], row) for row in rows if row.match_count > 1],
+        pins=[MapPin.model_validate(dict(row)) for row in rows if row["match_count"] == 1],
+        clusters=[
+            build_cluster(tiles[row["number"] - 1], row) for row in rows if row["match_count"] > 1
+        ],
     )

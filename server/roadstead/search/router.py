@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from roadstead.auth.dependencies import CurrentUser
+from roadstead.auth.read_context import RequestReadContext
 from roadstead.core.context import RequestContext
 from roadstead.core.pagination import PageQuery
 from roadstead.search import alerts, alternative_dates, detail, map_markers, saved_listings, service
@@ -26,26 +27,24 @@ router = APIRouter()
 
 @router.get("/listings", tags=["Search"])
 async def search_listings(
-    context: RequestContext, user: CurrentUser, search: Annotated[SearchParameters, Query()]
+    context: RequestReadContext, search: Annotated[SearchParameters, Query()]
 ) -> SearchPage:
     """List live listings within 50 km of a point or, without one, the best rated anywhere."""
-    return await service.search_listings(context, user, search)
+    return await service.search_listings(context, search)
 
 
 @router.get("/map-markers", tags=["Search"])
 async def get_map_markers(
-    context: RequestContext, user: CurrentUser, search: Annotated[MapParameters, Query()]
+    context: RequestReadContext, search: Annotated[MapParameters, Query()]
 ) -> MapMarkers:
     """Group the matches in an area. `lat` and `lng` only choose the price filter's currency."""
-    return await map_markers.find_map_markers(context, user, search)
+    return await map_markers.find_map_markers(context, search)
 
 
 @router.get("/listings/{listing_id}", tags=["Listings"])
-async def get_listing(
-    context: RequestContext, user: CurrentUser, listing_id: UUID
-) -> ListingDetail:
+async def get_listing(context: RequestReadContext, listing_id: UUID) -> ListingDetail:
     """Show a live listing as renters see it. Its owner may preview it in any state."""
-    return await detail.get_listing_detail(context, user, listing_id)
+    return await detail.get_listing_detail(context, listing_id)
 
 
 @router.get("/me/saved-listings", tags=["SavedListings"])

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Bundle
 
 from roadstead.core.context import Context
 from roadstead.core.errors import ConflictError
@@ -11,10 +12,9 @@ from roadstead.core.pagination import PageParameters, fetch_page_by_time
 from roadstead.models.listing import Listing
 from roadstead.models.saved_listing import SavedListing
 from roadstead.models.user import User
-from roadstead.search.cards import build_card, select_cards
-from roadstead.search.detail import get_listing_and_owner
+from roadstead.search.cards import FACT_COLUMNS, SELECT_FACTS, build_card
 from roadstead.search.schemas import ListingCardPage
-from roadstead.search.visibility import IS_PUBLIC
+from roadstead.search.visibility import IS_PUBLIC, get_viewable_listing
 
 MAX_SAVED_LISTING_COUNT = 500
 
@@ -22,7 +22,11 @@ IS_SAVED = (SavedListing.listing_id == Listing.id) & (
     SavedListing.user_id == bindparam("viewer_id")
 )
 SELECT_SAVED_IDS = select(Listing.id).join(SavedListing, IS_SAVED).where(IS_PUBLIC)
-SELECT_SAVED_CARDS = select_cards().join(SavedListing, IS_SAVED).where(IS_PUBLIC)
+SELECT_SAVED_CARDS = (
+    SELECT_FACTS.with_only_columns(Bundle("facts", *FACT_COLUMNS))
+    .join(SavedListing, IS_SAVED)
+    .where(IS_PUBLIC)
+)
 
 
 async def list_saved_listing_ids(context: Context, user: User) -> list[UUID]:
@@ -32,17 +36,17 @@ async def list_saved_listing_ids(context: Context, user: User) -> list[UUID]:
 async def list_saved_cards(context: Context, user: User, page: PageParameters) -> ListingCardPage:
     rows, next_cursor = await fetch_page_by_time(
         context.session,
-        SELECT_SAVED_CARDS.params(viewer_id=user.id),
+        SELECT_SAVED_CARDS.params(viewer_id=user.id, now=context.now),
         SavedListing.created_at,
         SavedListing.listing_id,
         page,
     )
-    cards = [build_card(listing, super_owner, context.now) for listing, super_owner in rows]
+    cards = [build_card(facts._mapping) for (facts,) in rows]
     return ListingCardPage(items=cards, next_cursor=next_cursor)
 
 
 async def add_saved_listing(context: Context, user: User, listing_id: UUID) -> None:
-    await get_listing_and_owner(context, user, listing_id)
+    await get_viewable_listing(context, user, listing_id)
     saved_ids = await list_saved_listing_ids(context, user)
     if len(saved_ids) >= MAX_SAVED_LISTING_COUNT and listing_id not in saved_ids:
         raise ConflictError(

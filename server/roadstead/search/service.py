@@ -3,11 +3,10 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 
-from roadstead.core.context import Context
+from roadstead.auth.read_context import ReadContext
 from roadstead.core.pagination import decode_cursor, encode_cursor
 from roadstead.core.schemas import MAX_AMOUNT
 from roadstead.listings.schedule import count_trip_days
-from roadstead.models.user import User
 from roadstead.search.area import build_area_parameters
 from roadstead.search.cards import build_card
 from roadstead.search.filters import (
@@ -36,13 +35,13 @@ CURSOR_TYPES: dict[SearchSort, CursorType] = {
 }
 
 
-async def search_listings(context: Context, viewer: User, search: SearchParameters) -> SearchPage:
+async def search_listings(context: ReadContext, search: SearchParameters) -> SearchPage:
     center, dates = get_center(search), get_trip_dates(search)
     sort = search.sort if center else SearchSort.RATING
     compares_prices = search.has_price_range or sort in PRICE_SORTS
     currency = await find_currency(context, center) if compares_prices else None
 
-    parameters = build_filter_parameters(context, viewer, search, currency)
+    parameters = build_filter_parameters(context, search, currency)
     if center:
         parameters |= build_area_parameters(*center)
     if search.cursor:
@@ -53,25 +52,22 @@ async def search_listings(context: Context, viewer: User, search: SearchParamete
     statement = select_page(
         sort, has_place=bool(center), has_dates=bool(dates), has_cursor=not is_first_page
     )
-    rows = (await context.session.execute(statement, parameters)).all()
+    rows = await context.pool.fetch_all(statement, parameters)
 
     next_cursor = None
     if len(rows) > PAGE_SIZE:
-        last_listing, _, sort_key, _ = rows[PAGE_SIZE - 1]
-        next_cursor = encode_cursor(CURSOR_TYPES[sort], (sort_key, last_listing.id))
+        last_row = rows[PAGE_SIZE - 1]
+        next_cursor = encode_cursor(CURSOR_TYPES[sort], (last_row["sort_key"], last_row["id"]))
     hides_other_currencies = bool(
         compares_prices
         and is_first_page
-        and await context.session.scalar(select_has_other_currencies(bool(dates)), parameters)
+        and await context.pool.fetch_all(select_has_other_currencies(bool(dates)), parameters)
     )
     trip_days = count_trip_days(*dates) if dates else None
     return SearchPage(
-        items=[
-            build_card(listing, super_owner, context.now, center, trip_days)
-            for listing, super_owner, _, _ in rows[:PAGE_SIZE]
-        ],
+        items=[build_card(row, center, trip_days) for row in rows[:PAGE_SIZE]],
         next_cursor=next_cursor,
-        match_count=(rows[0].match_count if rows else 0) if is_first_page else None,
+        match_count=(rows[0]["match_count"] if rows else 0) if is_first_page else None,
         sort=sort,
         price_currency=currency,
         hides_other_currencies=hides_other_currencies,

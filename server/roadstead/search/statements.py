@@ -20,10 +20,11 @@ from sqlalchemy import (
     union_all,
 )
 
+from roadstead.core.read_pool import CompiledSelect
 from roadstead.core.sql import bind_opaque, inline_constant
 from roadstead.models.listing import Listing
 from roadstead.search.area import CELLS, DISTANCE, IS_IN_BOX, IS_IN_CELL, IS_IN_RADIUS
-from roadstead.search.cards import select_cards
+from roadstead.search.cards import SELECT_FACTS
 from roadstead.search.filters import CURRENCY, MATCHES_PRICE, build_match_predicate
 from roadstead.search.schemas import SearchSort
 
@@ -91,8 +92,8 @@ def select_sample(has_place: bool, matches: Matches) -> CTE:
 @cache
 def select_page(
     sort: SearchSort, *, has_place: bool, has_dates: bool, has_cursor: bool
-) -> Select[Listing, bool, float, int]:
-    """Select each listing, its owner's badge, its sort key and the capped count of matches."""
+) -> CompiledSelect:
+    """Select each listing's facts, its sort key and the capped count of matches."""
     order = SORT_ORDERS[sort]
     matches: Matches = select(Listing.id, order.key.label("sort_key"))
     if has_cursor:
@@ -112,22 +113,20 @@ def select_page(
         .limit(ROW_LIMIT)
         .subquery()
     )
-    return (
-        select_cards()
-        .add_columns(page.c.sort_key, match_count.label("match_count"))
+    return CompiledSelect(
+        SELECT_FACTS.add_columns(page.c.sort_key, match_count.label("match_count"))
         .join(page, page.c.id == Listing.id)
         .order_by(*order.build_clauses(page.c.sort_key, page.c.id))
     )
 
 
 @cache
-def select_has_other_currencies(has_dates: bool) -> Select[bool]:
-    """Select whether a listing would match, were it not priced in another currency."""
+def select_has_other_currencies(has_dates: bool) -> CompiledSelect:
+    """Select one row if a listing would match, were it not priced in another currency."""
     nearby_match = exists().where(IS_IN_CELL, IS_IN_RADIUS, build_match_predicate(has_dates))
     # Each inequality is a range of the price index; "<>" would read every listing of the cells.
-    return select(
-        or_(
-            nearby_match.where(Listing.currency < CURRENCY),
-            nearby_match.where(Listing.currency > CURRENCY),
-        )
+    has_other_currencies = or_(
+        nearby_match.where(Listing.currency < CURRENCY),
+        nearby_match.where(Listing.currency > CURRENCY),
     )
+    return CompiledSelect(select(true()).where(has_other_currencies))

@@ -1,9 +1,21 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, and_, exists, select, text
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    bindparam,
+    exists,
+    or_,
+    select,
+    text,
+)
 from sqlalchemy.orm import aliased
 
+from roadstead.core.context import Context
 from roadstead.core.sql import bind_opaque
+from roadstead.listings.service import build_not_found_error
 from roadstead.models.listing import Listing
 from roadstead.models.user import User, UserBlock
 
@@ -27,3 +39,16 @@ def build_public_predicate(viewer_id: SQLColumnExpression[UUID]) -> ColumnElemen
 
 # Execute with a `viewer_id`.
 IS_PUBLIC = build_public_predicate(bind_opaque("viewer_id", Uuid()))
+IS_OWN = and_(Listing.owner_id == bindparam("viewer_id"), Listing.deleted_at.is_(None))
+# Execute with a `listing_id` too. Owners may preview their own listings in any state.
+IS_REQUESTED_AND_VIEWABLE = and_(Listing.id == bindparam("listing_id"), or_(IS_OWN, IS_PUBLIC))
+SELECT_VIEWABLE_LISTING = select(Listing).where(IS_REQUESTED_AND_VIEWABLE)
+
+
+async def get_viewable_listing(context: Context, viewer: User, listing_id: UUID) -> Listing:
+    """Return a listing that search would show to `viewer`, or their own in any state; else 404."""
+    parameters = {"listing_id": listing_id, "viewer_id": viewer.id}
+    listing = await context.session.scalar(SELECT_VIEWABLE_LISTING, parameters)
+    if listing is None:
+        raise build_not_found_error()
+    return listing

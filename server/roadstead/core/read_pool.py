@@ -1,0 +1,69 @@
+"""Runs the most frequent SELECTs on asyncpg directly, each as one round trip.
+
+SQLAlchemy builds the statement. Executing it through a session, inside BEGIN and COMMIT, takes five
+times the CPU time. Use a session unless a benchmark shows that cost.
+"""
+
+from collections.abc import Mapping
+
+import asyncpg
+from asyncpg import Record
+from sqlalchemy import Select
+from sqlalchemy.dialects.postgresql.asyncpg import dialect
+
+from roadstead.core.database import connect_to_database
+from roadstead.core.settings import DatabaseSettings
+
+
+class CompiledSelect:
+    """Build it once. SQLAlchemy converts no value, so an enum column is read as its text."""
+
+    def __init__(self, statement: Select[*tuple[object, ...]]) -> None:
+        compiled = statement.compile(dialect=dialect())
+        self.sql = compiled.string
+        self.parameter_names = compiled.positiontup or []
+        self.constants = {
+            name: bind.effective_value
+            for bind, name in compiled.bind_names.items()
+            if not bind.required
+        }
+
+    def list_arguments(self, parameters: Mapping[str, object]) -> list[object]:
+        values = {**self.constants, **parameters}
+        return [values[name] for name in self.parameter_names]
+
+
+async def skip_reset(_connection: object) -> None:
+    """A SELECT leaves no state behind, and asyncpg's default reset is a second round trip."""
+
+
+class ReadPool:
+    """Its connections are outside any transaction: they see committed rows only."""
+
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self.settings = settings
+        # asyncpg needs the running event loop, so the first query creates the pool.
+        self.pool: asyncpg.Pool[Record] | None = None
+
+    async def fetch_all(
+        self, statement: CompiledSelect, parameters: Mapping[str, object]
+    ) -> list[Record]:
+        self.pool = self.pool or await asyncpg.create_pool(
+            min_size=0,
+            max_size=self.settings.read_pool_size,
+            connect=lambda *_arguments, **_options: connect_to_database(self.settings),
+            reset=skip_reset,
+        )
+        timeout = self.settings.database_pool_timeout_seconds
+        async with self.pool.acquire(timeout=timeout) as connection:
+            return await connection.fetch(statement.sql, *statement.list_arguments(parameters))
+
+    async def fetch_first(
+        self, statement: CompiledSelect, parameters: Mapping[str, object]
+    ) -> Record | None:
+        records = await self.fetch_all(statement, parameters)
+        return records[0] if records else None
+
+    async def close(self) -> None:
+        if self.pool:
+            await self.pool.close()
