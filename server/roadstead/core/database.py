@@ -12,7 +12,9 @@ AUTOCOMMIT_POOL_SIZE = 5
 STATEMENT_CACHE_SIZE = 1000
 
 
-async def connect_to_database(settings: DatabaseSettings) -> "asyncpg.Connection[asyncpg.Record]":
+async def connect_to_database(
+    settings: DatabaseSettings, **server_settings: str
+) -> "asyncpg.Connection[asyncpg.Record]":
     """Open a connection. asyncpg parses the URL, so libpq parameters such as sslmode apply."""
     return await asyncpg.connect(
         settings.database_url,
@@ -29,6 +31,7 @@ async def connect_to_database(settings: DatabaseSettings) -> "asyncpg.Connection
             "tcp_keepalives_idle": "30",
             "tcp_keepalives_interval": "10",
             "tcp_keepalives_count": "3",
+            **server_settings,
         },
     )
 

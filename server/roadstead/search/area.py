@@ -2,10 +2,9 @@
 
 import math
 
-from sqlalchemy import Boolean, Double, Integer, func, literal_column
+from sqlalchemy import Boolean, Double, Integer, bindparam, func, literal_column
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from roadstead.core.sql import bind_opaque
 from roadstead.models.listing import Listing
 from roadstead.places.geometry import (
     CENTER,
@@ -26,7 +25,7 @@ IS_IN_RADIUS = DISTANCE <= RADIUS
 IS_IN_BOX = Listing.public_point.op("<@", return_type=Boolean)(
     func.cube_enlarge(CENTER, RADIUS, literal_column("3"))
 )
-CELLS = func.unnest(bind_opaque("cells", ARRAY(Integer))).table_valued("cell").render_derived()
+CELLS = func.unnest(bindparam("cells", type_=ARRAY(Integer))).table_valued("cell").render_derived()
 IS_IN_CELL = Listing.cell == CELLS.c.cell
 
 

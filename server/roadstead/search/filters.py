@@ -2,11 +2,10 @@
 
 from datetime import date
 
-from sqlalchemy import Boolean, ColumnElement, Date, DateTime, and_, func, or_, true
+from sqlalchemy import Boolean, ColumnElement, Date, DateTime, and_, bindparam, func, or_, true
 
 from roadstead.auth.read_context import ReadContext
 from roadstead.core.errors import InvalidFieldError
-from roadstead.core.sql import bind_opaque
 from roadstead.listings.availability import build_availability_predicate
 from roadstead.listings.schedule import validate_trip_dates
 from roadstead.listings.service import build_instant_book_predicate
@@ -16,11 +15,11 @@ from roadstead.places.service import find_country_code
 from roadstead.search.schemas import SearchFilters
 from roadstead.search.visibility import IS_PUBLIC
 
-NOW = bind_opaque("now", DateTime(timezone=True))
+NOW = bindparam("now", type_=DateTime(timezone=True))
 IS_INSTANT_BOOKABLE = build_instant_book_predicate(NOW)
-CURRENCY = bind_opaque("currency", Listing.currency.type)
+CURRENCY = bindparam("currency", type_=Listing.currency.type)
 IS_AVAILABLE = build_availability_predicate(
-    bind_opaque("start_date", Date()), bind_opaque("end_date", Date()), NOW
+    bindparam("start_date", type_=Date()), bindparam("end_date", type_=Date()), NOW
 )
 
 
@@ -35,17 +34,17 @@ def build_filter_predicate(*conditions: ColumnElement[bool]) -> ColumnElement[bo
 
 
 MATCHES_ATTRIBUTES = build_filter_predicate(
-    Listing.kind == bind_opaque("kind", Listing.kind.type),
-    Listing.seats >= bind_opaque("min_seats", Listing.seats.type),
-    Listing.transmission == bind_opaque("transmission", Listing.transmission.type),
-    Listing.length_ft >= bind_opaque("min_length_ft", Listing.length_ft.type),
-    Listing.length_ft <= bind_opaque("max_length_ft", Listing.length_ft.type),
-    or_(~bind_opaque("instant_book", Boolean()), IS_INSTANT_BOOKABLE),
+    Listing.kind == bindparam("kind", type_=Listing.kind.type),
+    Listing.seats >= bindparam("min_seats", type_=Listing.seats.type),
+    Listing.transmission == bindparam("transmission", type_=Listing.transmission.type),
+    Listing.length_ft >= bindparam("min_length_ft", type_=Listing.length_ft.type),
+    Listing.length_ft <= bindparam("max_length_ft", type_=Listing.length_ft.type),
+    or_(~bindparam("instant_book", type_=Boolean()), IS_INSTANT_BOOKABLE),
 )
 MATCHES_PRICE = build_filter_predicate(
     Listing.currency == CURRENCY,
-    Listing.daily_price >= bind_opaque("min_price", Listing.daily_price.type),
-    Listing.daily_price <= bind_opaque("max_price", Listing.daily_price.type),
+    Listing.daily_price >= bindparam("min_price", type_=Listing.daily_price.type),
+    Listing.daily_price <= bindparam("max_price", type_=Listing.daily_price.type),
 )
 
 

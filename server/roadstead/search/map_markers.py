@@ -3,12 +3,12 @@
 from functools import cache
 
 from asyncpg import Record
-from sqlalchemy import Boolean, Double, Text, func, select, true
+from sqlalchemy import Boolean, Double, Text, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from roadstead.auth.read_context import ReadContext
 from roadstead.core.read_pool import CompiledSelect
-from roadstead.core.sql import bind_opaque, inline_constant
+from roadstead.core.sql import inline_constant
 from roadstead.listings.public_grid import COORDINATE_DECIMALS
 from roadstead.models.listing import Listing
 from roadstead.models.search_indexes import MAP_POINT
@@ -40,7 +40,7 @@ SELECT_PINS = select(
 def select_tile_matches(has_dates: bool) -> CompiledSelect:
     """Select each tile's number, the count, centre and extent of its matches, and one of them."""
     tiles = (
-        func.unnest(*(bind_opaque(edge, ARRAY(Double)) for edge in EDGES))
+        func.unnest(*(bindparam(edge, type_=ARRAY(Double)) for edge in EDGES))
         .table_valued(*EDGES, with_ordinality="number")
         .render_derived()
     )

@@ -11,6 +11,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Subquery,
     Uuid,
+    bindparam,
     exists,
     func,
     or_,
@@ -21,7 +22,7 @@ from sqlalchemy import (
 )
 
 from roadstead.core.read_pool import CompiledSelect
-from roadstead.core.sql import bind_opaque, inline_constant
+from roadstead.core.sql import inline_constant
 from roadstead.models.listing import Listing
 from roadstead.search.area import CELLS, DISTANCE, IS_IN_BOX, IS_IN_CELL, IS_IN_RADIUS
 from roadstead.search.cards import SELECT_FACTS
@@ -50,7 +51,9 @@ class SortOrder:
 
     def build_cursor_predicate(self) -> ColumnElement[bool]:
         row_key = tuple_(self.key, Listing.id)
-        last_key = tuple_(bind_opaque("last_key", self.key.type), bind_opaque("last_id", Uuid()))
+        last_key = tuple_(
+            bindparam("last_key", type_=self.key.type), bindparam("last_id", type_=Uuid())
+        )
         return row_key < last_key if self.is_descending else row_key > last_key
 
 

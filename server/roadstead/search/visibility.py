@@ -14,7 +14,6 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 
 from roadstead.core.context import Context
-from roadstead.core.sql import bind_opaque
 from roadstead.listings.service import build_not_found_error
 from roadstead.models.listing import Listing
 from roadstead.models.user import User, UserBlock
@@ -38,8 +37,9 @@ def build_public_predicate(viewer_id: SQLColumnExpression[UUID]) -> ColumnElemen
 
 
 # Execute with a `viewer_id`.
-IS_PUBLIC = build_public_predicate(bind_opaque("viewer_id", Uuid()))
-IS_OWN = and_(Listing.owner_id == bindparam("viewer_id"), Listing.deleted_at.is_(None))
+VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+IS_PUBLIC = build_public_predicate(VIEWER_ID)
+IS_OWN = and_(Listing.owner_id == VIEWER_ID, Listing.deleted_at.is_(None))
 # Execute with a `listing_id` too. Owners may preview their own listings in any state.
 IS_REQUESTED_AND_VIEWABLE = and_(Listing.id == bindparam("listing_id"), or_(IS_OWN, IS_PUBLIC))
 SELECT_VIEWABLE_LISTING = select(Listing).where(IS_REQUESTED_AND_VIEWABLE)
