@@ -1,4 +1,4 @@
-"""What `RequestContext` and `CurrentUser` are to other routes, for those that use `ReadPool`."""
+"""What `RequestContext` and `CurrentUser` are to other routes, for those that use `DirectPool`."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -11,15 +11,15 @@ from roadstead.auth.dependencies import BearerCredentials, build_suspended_error
 from roadstead.auth.sessions import APP_SESSION, SELECT_SESSION_USER, build_unauthorized_error
 from roadstead.auth.tokens import decode_token
 from roadstead.core.context import get_runtime
-from roadstead.core.read_pool import CompiledSelect, ReadPool
+from roadstead.core.direct_pool import CompiledStatement, DirectPool
 from roadstead.models.user import User
 
-SELECT_VIEWER = CompiledSelect(SELECT_SESSION_USER.with_only_columns(User.id, User.suspended_at))
+SELECT_VIEWER = CompiledStatement(SELECT_SESSION_USER.with_only_columns(User.id, User.suspended_at))
 
 
 @dataclass(frozen=True)
 class ReadContext:
-    pool: ReadPool
+    pool: DirectPool
     now: datetime
     # A signed-in user who is not suspended.
     viewer_id: UUID
@@ -32,12 +32,12 @@ async def open_read_context(request: Request, credentials: BearerCredentials) ->
     if session_id is None:
         raise build_unauthorized_error()
     parameters = {"session_id": session_id, "now": now}
-    viewer = await runtime.read_pool.fetch_first(SELECT_VIEWER, parameters)
+    viewer = await runtime.direct_pool.fetch_first(SELECT_VIEWER, parameters)
     if viewer is None:
         raise build_unauthorized_error()
     if viewer["suspended_at"]:
         raise build_suspended_error()
-    return ReadContext(runtime.read_pool, now, viewer["id"])
+    return ReadContext(runtime.direct_pool, now, viewer["id"])
 
 
 RequestReadContext = Annotated[ReadContext, Depends(open_read_context)]

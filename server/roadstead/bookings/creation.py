@@ -12,9 +12,8 @@ from roadstead.core.context import Context
 from roadstead.core.errors import ApiError, ConflictError
 from roadstead.core.money import format_money
 from roadstead.core.rate_limits import RateLimit, check_rate_limit
-from roadstead.listings.availability import require_available
+from roadstead.listings.availability import get_available_listing
 from roadstead.listings.schedule import count_trip_days, get_trip_due_time, get_trip_start
-from roadstead.listings.service import get_visible_listing
 from roadstead.models.booking import Booking, BookingState
 from roadstead.models.listing import Listing
 from roadstead.models.user import User
@@ -65,9 +64,10 @@ async def insert_request(
 ) -> Booking | None:
     """Return None if a booking of `renter` already has `idempotency_key`."""
     await check_rate_limit(context, CREATION_LIMIT, renter.id)
-    listing = await get_visible_listing(context, request.listing_id, renter.id)
+    listing = await get_available_listing(
+        context, request.listing_id, renter.id, request.start_date, request.end_date
+    )
     await require_eligible_renter(context, renter, listing)
-    await require_available(context, listing, request.start_date, request.end_date)
     price = calculate_price(
         listing.daily_price, count_trip_days(request.start_date, request.end_date)
     )

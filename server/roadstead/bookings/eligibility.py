@@ -6,9 +6,8 @@ from roadstead.core.errors import ConflictError, InvalidInputError
 from roadstead.listings.availability import build_availability_error
 from roadstead.models.listing import Listing, ListingKind, ListingState
 from roadstead.models.user import LicenceKind, User
-from roadstead.users.blocks import require_not_blocked
+from roadstead.users.blocks import get_unblocked_user, require_not_blocked
 from roadstead.users.licences import LICENCE_NAMES, has_usable_licence
-from roadstead.users.service import get_user
 
 
 def is_active_member(user: User) -> bool:
@@ -32,10 +31,9 @@ async def require_eligible_renter(context: Context, renter: User, listing: Listi
     if renter.id == listing.owner_id:
         raise ConflictError("own_listing", "You can’t book your own listing.")
     require_no_deletion_request(renter)
-    owner = await get_user(context, listing.owner_id)
+    owner = await get_unblocked_user(context, listing.owner_id, renter.id)
     if listing.state != ListingState.LIVE or not is_active_member(owner):
         raise build_availability_error("listing_unavailable", listing)
-    await require_not_blocked(context, renter.id, owner.id)
     if kind := await find_missing_licence(context, renter, listing):
         raise InvalidInputError(
             f"{kind}_licence_required", f"Add a valid {LICENCE_NAMES[kind]} to book this trip."

@@ -9,9 +9,9 @@ from roadstead.bookings.pricing import Price, calculate_late_cancellation, calcu
 from roadstead.bookings.schemas import MoneyTimeline, Quote, QuotedListing
 from roadstead.core.context import Context
 from roadstead.images.service import build_optional_image_url
-from roadstead.listings.availability import require_available
+from roadstead.listings.availability import get_available_listing
 from roadstead.listings.schedule import count_trip_days, get_trip_due_time, get_trip_start
-from roadstead.listings.service import get_visible_listing, is_instant_bookable
+from roadstead.listings.service import is_instant_bookable
 from roadstead.models.listing import Listing
 from roadstead.models.user import User
 from roadstead.users.service import get_user
@@ -51,8 +51,7 @@ def build_quoted_listing(listing: Listing, owner: User) -> QuotedListing:
 async def build_quote(
     context: Context, renter: User, listing_id: UUID, start_date: date, end_date: date
 ) -> Quote:
-    listing = await get_visible_listing(context, listing_id, renter.id)
-    await require_available(context, listing, start_date, end_date)
+    listing = await get_available_listing(context, listing_id, renter.id, start_date, end_date)
     price = calculate_price(listing.daily_price, count_trip_days(start_date, end_date))
     starts_at = get_trip_start(listing, start_date)
     due_back_at = get_trip_due_time(listing, start_date, end_date)

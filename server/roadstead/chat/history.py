@@ -12,12 +12,13 @@ from roadstead.chat.schemas import (
     MessagePageParameters,
 )
 from roadstead.core.context import Context
+from roadstead.core.direct_pool import CompiledStatement, DirectPool
 from roadstead.images.service import build_optional_image_url
 from roadstead.models.conversation import Message
 from roadstead.models.user import User
 
-SELECT_MESSAGES_BY_ID = select(Message).where(
-    Message.id == any_(bindparam("message_ids", type_=ARRAY(Uuid)))
+SELECT_MESSAGES_BY_ID = CompiledStatement(
+    select(Message).where(Message.id == any_(bindparam("message_ids", type_=ARRAY(Uuid))))
 )
 
 
@@ -55,10 +56,10 @@ async def load_message_page(
 
 
 async def load_message_frames(
-    context: Context, message_ids: Sequence[UUID]
+    pool: DirectPool, message_ids: Sequence[UUID]
 ) -> dict[UUID, NewMessageFrame]:
-    messages = await context.session.scalars(SELECT_MESSAGES_BY_ID, {"message_ids": message_ids})
+    rows = await pool.fetch_all(SELECT_MESSAGES_BY_ID, {"message_ids": message_ids})
     return {
-        message.id: NewMessageFrame.model_validate(build_chat_message(message))
-        for message in messages
+        row["id"]: NewMessageFrame.model_validate(build_chat_message(Message(**row)))
+        for row in rows
     }

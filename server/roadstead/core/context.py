@@ -13,7 +13,7 @@ from starlette.requests import HTTPConnection
 
 from roadstead.core.adapters import Adapters
 from roadstead.core.database import create_autocommit_engine, create_engine
-from roadstead.core.read_pool import ReadPool
+from roadstead.core.direct_pool import DirectPool
 from roadstead.core.settings import Settings
 
 logger = structlog.get_logger()
@@ -42,7 +42,7 @@ class Runtime:
         )
         self.engine = create_engine(settings)
         self.autocommit_engine = create_autocommit_engine(settings)
-        self.read_pool = ReadPool(settings)
+        self.direct_pool = DirectPool(settings)
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
 
     def create_context(self, session: AsyncSession) -> "Context":
@@ -61,7 +61,7 @@ class Runtime:
     async def close(self) -> None:
         await self.engine.dispose()
         await self.autocommit_engine.dispose()
-        await self.read_pool.close()
+        await self.direct_pool.close()
 
 
 @dataclass(frozen=True)

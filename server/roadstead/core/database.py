@@ -7,9 +7,18 @@ from sqlalchemy.pool import ConnectionPoolEntry
 
 from roadstead.core.settings import DatabaseSettings
 
-AUTOCOMMIT_POOL_SIZE = 5
+AUTOCOMMIT_POOL_SIZE = 2
+MIN_DIRECT_POOL_SIZE = 3
 # Above the number of distinct statements, so that none is compiled or planned twice.
 STATEMENT_CACHE_SIZE = 1000
+
+
+def get_transaction_pool_size(settings: DatabaseSettings) -> int:
+    return settings.database_pool_size - settings.database_pool_size // 4
+
+
+def get_direct_pool_size(settings: DatabaseSettings) -> int:
+    return MIN_DIRECT_POOL_SIZE + settings.database_pool_size // 4
 
 
 async def connect_to_database(
@@ -60,7 +69,7 @@ def create_engine(settings: DatabaseSettings, pool_size: int | None = None) -> A
         query_cache_size=STATEMENT_CACHE_SIZE,
         # Reuses the connections that have already prepared the frequent statements.
         pool_use_lifo=True,
-        pool_size=pool_size or settings.transaction_pool_size,
+        pool_size=pool_size or get_transaction_pool_size(settings),
         max_overflow=0,
         pool_timeout=settings.database_pool_timeout_seconds,
         # Parameters hold personal data, and exceptions are logged.

@@ -8,10 +8,12 @@ from uuid import UUID
 from sqlalchemy import text
 
 from roadstead.core.context import Context
+from roadstead.core.direct_pool import CompiledStatement
 from roadstead.core.errors import RateLimitError
 from roadstead.core.signing import sign_text
 
-COUNT_ATTEMPT = text("""
+COUNT_ATTEMPT = CompiledStatement(
+    text("""
     INSERT INTO rate_limit_counters AS counter (key, attempt_count, expires_at)
     VALUES (:key, 1, :expires_at)
     ON CONFLICT (key) DO UPDATE SET
@@ -21,6 +23,7 @@ COUNT_ATTEMPT = text("""
             THEN excluded.expires_at ELSE counter.expires_at END
     RETURNING attempt_count, expires_at
 """)
+)
 
 
 @dataclass(frozen=True)
@@ -41,8 +44,7 @@ async def check_rate_limit(context: Context, limit: RateLimit, subject: UUID | s
     # A keyed digest, because `subject` may be an e-mail or IP address.
     key = sign_text(context.settings, f"{limit.name}:{subject}")
     parameters = {"key": key, "now": context.now, "expires_at": context.now + limit.window}
-    async with context.runtime.autocommit_engine.connect() as connection:
-        counter = (await connection.execute(COUNT_ATTEMPT, parameters)).one()
-    if counter.attempt_count > limit.max_count:
-        seconds = math.ceil((counter.expires_at - context.now).total_seconds())
+    (counter,) = await context.runtime.direct_pool.fetch_all(COUNT_ATTEMPT, parameters)
+    if counter["attempt_count"] > limit.max_count:
+        seconds = math.ceil((counter["expires_at"] - context.now).total_seconds())
         raise RateLimitError(f"Too many attempts. Try again in {describe_delay(seconds)}.", seconds)

@@ -18,15 +18,6 @@ class DatabaseSettings(BaseSettings):
     database_pool_timeout_seconds: float = Field(default=10, gt=0)
     database_statement_timeout_seconds: float = Field(default=10, ge=0)
 
-    @property
-    def read_pool_size(self) -> int:
-        """The part of `database_pool_size` that is set aside for `ReadPool`."""
-        return max(1, self.database_pool_size // 4)
-
-    @property
-    def transaction_pool_size(self) -> int:
-        return max(1, self.database_pool_size - self.read_pool_size)
-
 
 class Settings(DatabaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""

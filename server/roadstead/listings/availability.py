@@ -1,6 +1,7 @@
 """The definition of "available". Search and booking evaluate the same SQL conditions."""
 
 from datetime import date, datetime, time, timedelta
+from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
@@ -10,6 +11,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     and_,
     bindparam,
+    case,
     cast,
     exists,
     func,
@@ -22,6 +24,7 @@ from sqlalchemy import (
 from roadstead.core.context import Context
 from roadstead.core.errors import ApiError, ConflictError, InvalidFieldError
 from roadstead.listings.schedule import MAX_DAYS_AHEAD, validate_trip_dates
+from roadstead.listings.service import require_visible
 from roadstead.models.listing import Listing
 from roadstead.models.unavailability import Unavailability
 
@@ -90,7 +93,10 @@ CONDITIONS = build_conditions(
     bindparam("trip_end_date", type_=Date),
     bindparam("now", type_=DateTime(timezone=True)),
 )
-SELECT_CONDITIONS = select(*CONDITIONS.values()).where(Listing.id == bindparam("listing_id"))
+# The code of the first condition that is violated, or null.
+VIOLATION = case(*((~condition, code) for code, condition in CONDITIONS.items()))
+SELECT_VIOLATION = select(VIOLATION).where(Listing.id == bindparam("listing_id"))
+SELECT_LISTING_AND_VIOLATION = SELECT_VIOLATION.with_only_columns(Listing, VIOLATION)
 
 
 def describe_notice(hours: int) -> str:
@@ -116,18 +122,35 @@ def build_availability_error(code: str, listing: Listing) -> ApiError:
     return ConflictError(code, conflicts[code])
 
 
-async def require_available(
-    context: Context, listing: Listing, start_date: date, end_date: date
-) -> None:
-    """Raise the 409 or 422 of the first condition that a trip on these dates violates."""
+def build_trip_parameters(
+    context: Context, listing_id: UUID, start_date: date, end_date: date
+) -> dict[str, object]:
     validate_trip_dates(start_date, end_date)
-    parameters = {
-        "listing_id": listing.id,
+    return {
+        "listing_id": listing_id,
         "trip_start_date": start_date,
         "trip_end_date": end_date,
         "now": context.now,
     }
-    result = await context.session.execute(SELECT_CONDITIONS, parameters)
-    for code, is_met in zip(CONDITIONS, result.one(), strict=True):
-        if not is_met:
-            raise build_availability_error(code, listing)
+
+
+async def require_available(
+    context: Context, listing: Listing, start_date: date, end_date: date
+) -> None:
+    """Raise the 409 or 422 of the first condition that a trip on these dates violates."""
+    parameters = build_trip_parameters(context, listing.id, start_date, end_date)
+    if code := await context.session.scalar(SELECT_VIOLATION, parameters):
+        raise build_availability_error(code, listing)
+
+
+async def get_available_listing(
+    context: Context, listing_id: UUID, viewer_id: UUID, start_date: date, end_date: date
+) -> Listing:
+    """Do `get_visible_listing` and `require_available` in one query."""
+    parameters = build_trip_parameters(context, listing_id, start_date, end_date)
+    row = (await context.session.execute(SELECT_LISTING_AND_VIOLATION, parameters)).first()
+    listing, code = row or (None, None)
+    listing = require_visible(listing, viewer_id)
+    if code:
+        raise build_availability_error(code, listing)
+    return listing

@@ -52,16 +52,19 @@ async def lock_owned_listing(context: Context, owner: User, listing_id: UUID) ->
     return listing
 
 
-async def get_visible_listing(
-    context: Context, listing_id: UUID, viewer_id: UUID | None
-) -> Listing:
-    """Return a listing that is live, or that `viewer_id` owns."""
-    listing = await context.session.get(Listing, listing_id)
+def require_visible(listing: Listing | None, viewer_id: UUID | None) -> Listing:
+    """Return a listing that is live, or that `viewer_id` owns; else 404."""
     if listing is None or not (
         listing.state == ListingState.LIVE or is_owned_by(listing, viewer_id)
     ):
         raise build_not_found_error()
     return listing
+
+
+async def get_visible_listing(
+    context: Context, listing_id: UUID, viewer_id: UUID | None
+) -> Listing:
+    return require_visible(await context.session.get(Listing, listing_id), viewer_id)
 
 
 def build_changed_error() -> ConflictError:

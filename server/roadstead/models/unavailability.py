@@ -29,7 +29,8 @@ class Unavailability(Entity):
             where=text("booking_id IS NOT NULL"),
             name="ex_unavailabilities_booked_dates",
         ),
-        Index(None, "listing_id", "end_date", "start_date"),
+        # Holds every column of the availability rule, so a search never reads the table.
+        Index(None, "listing_id", "end_date", "start_date", postgresql_include=["handover_time"]),
     )
 
     listing_id: Mapped[UUID] = mapped_column(ForeignKey("listings.id"))

@@ -5,7 +5,7 @@ import sys
 from sqlalchemy import ColumnElement, Select, Text, and_, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from roadstead.core.read_pool import CompiledSelect, ReadPool
+from roadstead.core.direct_pool import CompiledStatement, DirectPool
 from roadstead.core.sql import inline_constant
 from roadstead.models.place import ALTERNATE_NAME_DIVISOR, MAJOR_NAME_WEIGHT, Place, PlaceName
 from roadstead.places.addresses import list_phrases, score_match
@@ -56,8 +56,8 @@ def select_name_matches() -> Select[Place]:
     )
 
 
-SELECT_NAME_MATCHES = CompiledSelect(select_name_matches())
-SELECT_ADDRESS_CANDIDATES = CompiledSelect(
+SELECT_NAME_MATCHES = CompiledStatement(select_name_matches())
+SELECT_ADDRESS_CANDIDATES = CompiledStatement(
     select(PlaceName.name.label("phrase"), Place)
     .join(Place, Place.id == PlaceName.place_id)
     .where(PlaceName.name == any_(bindparam("names", type_=ARRAY(Text))))
@@ -66,14 +66,14 @@ SELECT_ADDRESS_CANDIDATES = CompiledSelect(
 )
 
 
-async def find_by_name(pool: ReadPool, query: str) -> list[Place]:
+async def find_by_name(pool: DirectPool, query: str) -> list[Place]:
     name = normalize_name(query)
     if not name:
         return []
     return [Place(**row) for row in await pool.fetch_all(SELECT_NAME_MATCHES, {"name": name})]
 
 
-async def find_in_address(pool: ReadPool, address: str) -> list[Place]:
+async def find_in_address(pool: DirectPool, address: str) -> list[Place]:
     """Return the places that share the best score, the most populous first."""
     phrases = list_phrases(address)
     matches = []
@@ -86,7 +86,7 @@ async def find_in_address(pool: ReadPool, address: str) -> list[Place]:
     return [place for score, place in matches if score == best_score]
 
 
-async def find_places(pool: ReadPool, query: str) -> list[Place]:
+async def find_places(pool: DirectPool, query: str) -> list[Place]:
     if "," in query:
         # The last part of an address may be a town whose name is not fully typed yet.
         last_part = query.rpartition(",")[2]

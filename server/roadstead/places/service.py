@@ -3,8 +3,8 @@ import math
 from sqlalchemy import Double, select
 
 from roadstead.core.context import Context
+from roadstead.core.direct_pool import CompiledStatement, DirectPool
 from roadstead.core.errors import UnavailableError
-from roadstead.core.read_pool import CompiledSelect, ReadPool
 from roadstead.core.sql import inline_constant
 from roadstead.models.place import Place
 from roadstead.places.geometry import CENTER, build_center_parameters, calculate_distance_km
@@ -13,7 +13,7 @@ NEARBY_PLACE_COUNT = 10
 
 DISTANCE = Place.point.op("<->", return_type=Double)(CENTER)
 SELECT_NEARBY_PLACES = select(Place).order_by(DISTANCE).limit(inline_constant(NEARBY_PLACE_COUNT))
-SELECT_COUNTRY_CODE = CompiledSelect(
+SELECT_COUNTRY_CODE = CompiledStatement(
     select(Place.country_code).order_by(DISTANCE).limit(inline_constant(1))
 )
 
@@ -22,7 +22,7 @@ def build_empty_gazetteer_error() -> UnavailableError:
     return UnavailableError("gazetteer_empty", "Places aren’t available yet. Try again later.")
 
 
-async def find_country_code(pool: ReadPool, lat: float, lng: float) -> str:
+async def find_country_code(pool: DirectPool, lat: float, lng: float) -> str:
     """Return the country of the town closest to a point."""
     place = await pool.fetch_first(SELECT_COUNTRY_CODE, build_center_parameters(lat, lng))
     if place is None:

@@ -6,13 +6,14 @@ from contextlib import contextmanager
 from enum import IntEnum
 from uuid import UUID
 
-from roadstead.core.context import Context, Runtime
+from roadstead.core.context import Runtime
+from roadstead.core.direct_pool import DirectPool
 from roadstead.realtime.schemas import Frame
 
 MAX_QUEUED_FRAME_COUNT = 500
 
 # Returns the `message.new` frame of each message id. Chat, a higher layer, supplies it.
-MessageFrameLoader = Callable[[Context, Sequence[UUID]], Awaitable[Mapping[UUID, Frame]]]
+MessageFrameLoader = Callable[[DirectPool, Sequence[UUID]], Awaitable[Mapping[UUID, Frame]]]
 
 
 class CloseCode(IntEnum):

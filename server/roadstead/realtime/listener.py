@@ -54,8 +54,7 @@ async def load_message_frames(hub: SocketHub, batch: list[EventEnvelope]) -> Map
     ]
     if not message_ids:
         return {}
-    async with hub.runtime.begin() as context:
-        return await hub.load_message_frames(context, message_ids)
+    return await hub.load_message_frames(hub.runtime.direct_pool, message_ids)
 
 
 async def deliver_events(hub: SocketHub, envelopes: asyncio.Queue[EventEnvelope]) -> None:

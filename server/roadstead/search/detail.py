@@ -3,8 +3,8 @@ from uuid import UUID
 from asyncpg import Record
 
 from roadstead.auth.read_context import ReadContext
+from roadstead.core.direct_pool import CompiledStatement
 from roadstead.core.ratings import calculate_average_rating
-from roadstead.core.read_pool import CompiledSelect
 from roadstead.images.service import build_optional_image_url
 from roadstead.listings.service import build_not_found_error
 from roadstead.models.listing import Listing
@@ -17,7 +17,7 @@ from roadstead.users.schemas import PublicUser
 # A little over half the diagonal of a cell of the public grid.
 AREA_RADIUS_METERS = 750
 
-SELECT_DETAIL = CompiledSelect(
+SELECT_DETAIL = CompiledStatement(
     SELECT_FACTS.add_columns(
         Listing.owner_id,
         Listing.created_at,

@@ -7,7 +7,7 @@ from sqlalchemy import Boolean, Double, Text, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from roadstead.auth.read_context import ReadContext
-from roadstead.core.read_pool import CompiledSelect
+from roadstead.core.direct_pool import CompiledStatement
 from roadstead.core.sql import inline_constant
 from roadstead.listings.public_grid import COORDINATE_DECIMALS
 from roadstead.models.listing import Listing
@@ -37,7 +37,7 @@ SELECT_PINS = select(
 
 
 @cache
-def select_tile_matches(has_dates: bool) -> CompiledSelect:
+def select_tile_matches(has_dates: bool) -> CompiledStatement:
     """Select each tile's number, the count, centre and extent of its matches, and one of them."""
     tiles = (
         func.unnest(*(bindparam(edge, type_=ARRAY(Double)) for edge in EDGES))
@@ -57,7 +57,7 @@ def select_tile_matches(has_dates: bool) -> CompiledSelect:
         .lateral()
     )
     # In a tile with one match, each aggregate of a column is that match's value.
-    return CompiledSelect(
+    return CompiledStatement(
         select(
             tiles.c.number,
             func.count().label("match_count"),

@@ -21,7 +21,7 @@ from sqlalchemy import (
     union_all,
 )
 
-from roadstead.core.read_pool import CompiledSelect
+from roadstead.core.direct_pool import CompiledStatement
 from roadstead.core.sql import inline_constant
 from roadstead.models.listing import Listing
 from roadstead.search.area import CELLS, DISTANCE, IS_IN_BOX, IS_IN_CELL, IS_IN_RADIUS
@@ -95,7 +95,7 @@ def select_sample(has_place: bool, matches: Matches) -> CTE:
 @cache
 def select_page(
     sort: SearchSort, *, has_place: bool, has_dates: bool, has_cursor: bool
-) -> CompiledSelect:
+) -> CompiledStatement:
     """Select each listing's facts, its sort key and the capped count of matches."""
     order = SORT_ORDERS[sort]
     matches: Matches = select(Listing.id, order.key.label("sort_key"))
@@ -116,7 +116,7 @@ def select_page(
         .limit(ROW_LIMIT)
         .subquery()
     )
-    return CompiledSelect(
+    return CompiledStatement(
         SELECT_FACTS.add_columns(page.c.sort_key, match_count.label("match_count"))
         .join(page, page.c.id == Listing.id)
         .order_by(*order.build_clauses(page.c.sort_key, page.c.id))
@@ -124,7 +124,7 @@ def select_page(
 
 
 @cache
-def select_has_other_currencies(has_dates: bool) -> CompiledSelect:
+def select_has_other_currencies(has_dates: bool) -> CompiledStatement:
     """Select one row if a listing would match, were it not priced in another currency."""
     nearby_match = exists().where(IS_IN_CELL, IS_IN_RADIUS, build_match_predicate(has_dates))
     # Each inequality is a range of the price index; "<>" would read every listing of the cells.
@@ -132,4 +132,4 @@ def select_has_other_currencies(has_dates: bool) -> CompiledSelect:
         nearby_match.where(Listing.currency < CURRENCY),
         nearby_match.where(Listing.currency > CURRENCY),
     )
-    return CompiledSelect(select(true()).where(has_other_currencies))
+    return CompiledStatement(select(true()).where(has_other_currencies))
