@@ -1,4 +1,3 @@
-from dataclasses import asdict
 from datetime import datetime, timedelta
 
 from sqlalchemy import bindparam, select
@@ -20,10 +19,11 @@ from roadstead.models.user import User
 
 CREATION_LIMIT = RateLimit("create_booking", 120, timedelta(hours=1))
 
-INSERT_BOOKING = (
-    insert(Booking)
+# The ORM rebuilds an INSERT of a mapped class at each execution, but not one of a table.
+INSERT_BOOKING = select(Booking).from_statement(
+    insert(Booking.metadata.tables["bookings"])
     .on_conflict_do_nothing(index_elements=[Booking.renter_id, Booking.idempotency_key])
-    .returning(Booking)
+    .returning(*Booking.__table__.columns)
 )
 SELECT_REPLAYED = select(Booking).where(
     Booking.renter_id == bindparam("renter_id"),
@@ -76,11 +76,12 @@ async def insert_request(
         raise ConflictError("price_changed", f"The price has changed. The total is now {total}.")
     values = {
         **build_snapshot(listing, request, context.now),
-        **asdict(price),
+        **vars(price),
         "renter_id": renter.id,
         "idempotency_key": idempotency_key,
     }
-    return await context.session.scalar(INSERT_BOOKING, [values])
+    booking: Booking | None = await context.session.scalar(INSERT_BOOKING, values)
+    return booking
 
 
 async def create_request(

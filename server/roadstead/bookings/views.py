@@ -75,7 +75,7 @@ def build_booking_summary(
     booking: Booking, viewer: User, other_party: User, now: datetime, *, has_reviewed: bool
 ) -> BookingSummary:
     return BookingSummary(
-        **dict(TripTerms.model_validate(booking)),
+        **vars(TripTerms.model_validate(booking)),
         id=booking.id,
         listing_id=booking.listing_id,
         renter_id=booking.renter_id,
@@ -146,7 +146,7 @@ async def build_booking_detail(
     )
     is_disclosed = is_address_visible(booking, context.now)
     return BookingDetail(
-        **dict(summary),
+        **vars(summary),
         rules=booking.rules,
         pickup_point=build_pickup_point(booking) if is_disclosed else None,
         other_party_contact=build_contact(other_party) if is_disclosed else None,

@@ -8,18 +8,19 @@ from collections.abc import Mapping
 
 import asyncpg
 from asyncpg import Record
-from sqlalchemy import Select, TextClause
-from sqlalchemy.dialects.postgresql.asyncpg import dialect
+from sqlalchemy import Select, TextClause, make_url
 
 from roadstead.core.database import connect_to_database, get_direct_pool_size
 from roadstead.core.settings import DatabaseSettings
+
+DIALECT = make_url("postgresql+asyncpg://").get_dialect()()
 
 
 class CompiledStatement:
     """Build it once. SQLAlchemy converts no value, so an enum column is read as its text."""
 
     def __init__(self, statement: Select[*tuple[object, ...]] | TextClause) -> None:
-        compiled = statement.compile(dialect=dialect())
+        compiled = statement.compile(dialect=DIALECT)
         self.sql = compiled.string
         self.parameter_names = compiled.positiontup or []
         self.constants = {

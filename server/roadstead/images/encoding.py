@@ -42,7 +42,8 @@ def decode_image(file: BinaryIO) -> Image.Image:
             image = image.point(lambda value: value / 256).convert("L")
         elif image.mode in ("1", "P"):
             image = image.convert("RGBA")
-        image.thumbnail((FULL_SIZE, FULL_SIZE))
+        # At the default gap of 2, a 12-megapixel JPEG is decoded whole and not at half size.
+        image.thumbnail((FULL_SIZE, FULL_SIZE), reducing_gap=1.25)
         return ImageOps.exif_transpose(image)
     except UnidentifiedImageError:
         message = "That file isn’t a photo we can read. Use a JPEG, PNG, WebP or HEIC."

@@ -1,8 +1,8 @@
 """The length of a trip, and the instants at which it starts and is due back."""
 
 from datetime import UTC, date, datetime, timedelta
-from zoneinfo import ZoneInfo
 
+from roadstead.core.dates import get_zone
 from roadstead.core.errors import InvalidFieldError
 from roadstead.models.listing import Listing
 
@@ -18,12 +18,12 @@ def count_trip_days(start_date: date, end_date: date) -> int:
 
 
 def get_local_date(listing: Listing, instant: datetime) -> date:
-    return instant.astimezone(ZoneInfo(listing.time_zone)).date()
+    return instant.astimezone(get_zone(listing.time_zone)).date()
 
 
 def get_trip_start(listing: Listing, start_date: date) -> datetime:
     """Return the handover instant on `start_date`, in UTC."""
-    local_time = datetime.combine(start_date, listing.handover_time, ZoneInfo(listing.time_zone))
+    local_time = datetime.combine(start_date, listing.handover_time, get_zone(listing.time_zone))
     # A local time that a DST change skips or repeats has two readings. PostgreSQL, which evaluates
     # availability, takes the later one.
     return max(local_time.replace(fold=fold).astimezone(UTC) for fold in (0, 1))

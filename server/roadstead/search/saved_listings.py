@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import Row, Select, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Bundle
 
@@ -22,7 +22,7 @@ IS_SAVED = (SavedListing.listing_id == Listing.id) & (
     SavedListing.user_id == bindparam("viewer_id")
 )
 SELECT_SAVED_IDS = select(Listing.id).join(SavedListing, IS_SAVED).where(IS_PUBLIC)
-SELECT_SAVED_CARDS = (
+SELECT_SAVED_CARDS: Select[Row[*tuple[object, ...]]] = (
     SELECT_FACTS.with_only_columns(Bundle("facts", *FACT_COLUMNS))
     .join(SavedListing, IS_SAVED)
     .where(IS_PUBLIC)

@@ -2,8 +2,8 @@
 
 from alembic import op
 
-revision = "0004"
-down_revision = "0003"
+revision = "0006"
+down_revision = "0005"
 
 INDEX_NAME = "ix_unavailabilities_listing_id_end_date_start_date"
 
