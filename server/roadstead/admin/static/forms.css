@@ -88,6 +88,11 @@ textarea {
   line-height: 1.35;
 }
 
+input:focus-visible,
+textarea:focus-visible {
+  outline-offset: -1px;
+}
+
 textarea {
   resize: vertical;
 }

@@ -4,7 +4,7 @@
 {% block title %}{{ booking.listing_title }}{% endblock %}
 {% block back %}{{ ui.back_link("bookings", "Bookings") }}{% endblock %}
 {% block subtitle %}
-  {{ ui.badge(booking.state) }} {{ booking.start_date | date }} – {{ booking.end_date | date }} · Booking {{ booking.id.hex[:8] }}
+  {{ ui.badge(booking.state) }} {{ records.trip_dates(booking) }} · Booking {{ booking.id.hex[:8] }}
 {% endblock %}
 {% block actions %}
   {% if booking.disputed_at %}<a class="button primary" href="/admin/disputes/{{ booking.id }}">Open the dispute</a>{% endif %}
@@ -34,7 +34,7 @@
   <div class="stack">
     {% call ui.card("Price") %}
       {{ ui.facts([
-        (booking.daily_price | money(currency) ~ " × " ~ booking.days, booking.subtotal | money(currency)),
+        (booking.daily_price | money(currency) ~ " × " ~ booking.days ~ (" day" if booking.days == 1 else " days"), booking.subtotal | money(currency)),
         ("Service fee", booking.service_fee | money(currency)),
         ("Total", booking.total | money(currency)),
         ("Owner fee", booking.owner_fee | money(currency)),

@@ -15,7 +15,7 @@
                 {{ ui.thumbnail(booking.cover_image_id, "calendar") }}
                 <div>
                   <a href="/admin/bookings/{{ booking.id }}">{{ booking.listing_title }}</a>
-                  <p class="muted">{{ booking.start_date | date }} – {{ booking.end_date | date }}</p>
+                  <p class="muted">{{ records.trip_dates(booking) }}</p>
                 </div>
               </div>
             </td>

@@ -25,7 +25,7 @@
       {% else %}
         {{ ui.action_form("licences/" ~ licence.id ~ "/approve", "Approve licence") }}
         <hr>
-        {{ ui.reason_form("licences/" ~ licence.id ~ "/reject", "Reject licence", "They read it, and need a new photo before they can book with this licence.") }}
+        {{ ui.reason_form("licences/" ~ licence.id ~ "/reject", "Reject licence", "The member reads it, and needs a new photo before booking with this licence.", "Reason for rejecting") }}
       {% endif %}
     {% endcall %}
   </div>

@@ -59,7 +59,7 @@
         {% elif is_in_review %}
           {{ ui.action_form(path ~ "/approve", "Approve listing", {"submitted_at": listing.submitted_at.isoformat()}) }}
           <hr>
-          {{ ui.reason_form(path ~ "/reject", "Reject listing", "The owner reads it, and can correct the listing and submit it again.") }}
+          {{ ui.reason_form(path ~ "/reject", "Reject listing", "The owner reads it, and can correct the listing and submit it again.", "Reason for rejecting") }}
         {% else %}
           {{ ui.reason_form(path ~ "/unlist", "Unlist", "The listing leaves search, and its requests and trips stay. The owner reads the reason.") }}
         {% endif %}

@@ -11,13 +11,13 @@
   </td>
 {% endmacro %}
 
-{% macro percentage(rate) %}{{ "None" if rate is none else (rate * 100) | round_down(1) ~ "%" }}{% endmacro %}
+{% macro percentage(rate) %}{{ "No data" if rate is none else (rate * 100) | round_down(1) ~ "%" }}{% endmacro %}
 
 {% block title %}Super owners{% endblock %}
 {% block subtitle %}
   Figures are live. Badges follow them once a day{{ ", last on " ~ last_run_at | instant if last_run_at else "" }}.
 {% endblock %}
-{% block actions %}{{ ui.action_form("super-owners/recalculate", "Run the job now") }}{% endblock %}
+{% block actions %}{{ ui.action_form("super-owners/recalculate", "Update badges now") }}{% endblock %}
 {% block content %}
   {{ ui.search_form("Search owners", "Name, e-mail address or ID", query) }}
   {{ ui.filter_chips("status", "All owners", [("granted", "With the badge")]) }}

@@ -19,6 +19,10 @@
   {% if user.super_owner %}{{ ui.badge("super_owner", "waiting") }}{% endif %}
 {% endmacro %}
 
+{% macro trip_dates(booking) -%}
+  {{ booking.start_date | date }}{{ " – " ~ booking.end_date | date if booking.end_date != booking.start_date else "" }}
+{%- endmacro %}
+
 {% macro reputation(rating_sum, rating_count, trip_count) -%}
   {{ trip_count }} {{ "trip" if trip_count == 1 else "trips" }} ·
   {% if rating_count %}

@@ -149,10 +149,10 @@
 {% endmacro %}
 
 {# A destructive action. `consequence` says what it does, and the reason goes to the audit log. #}
-{% macro reason_form(path, button_text, consequence) %}
+{% macro reason_form(path, button_text, consequence, label="Reason") %}
   <form method="post" action="/admin/{{ path }}" class="stack">
     {{ csrf_field() }}
-    {{ field("reason", "Reason", hint=consequence, is_multiline=true, required="", maxlength=max_reason_length) }}
+    {{ field("reason", label, hint=consequence, is_multiline=true, required="", maxlength=max_reason_length) }}
     <button class="button danger">{{ button_text }}</button>
   </form>
 {% endmacro %}
