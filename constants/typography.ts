@@ -33,5 +33,12 @@ export type TextVariant = keyof typeof textVariants;
 
 export const MAX_FONT_SCALE = 2;
 
+/** Titles grow less than body text, as in both platforms' own type scales. */
+export const titleFontScaleLimits: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.6,
+  heading: 1.75,
+};
+
 /** The limit for text in a grid cell or a bar, where the container cannot grow. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;

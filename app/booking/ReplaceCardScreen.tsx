@@ -13,7 +13,7 @@ import {
   Text,
   ThumbnailRow,
 } from '@/components/ui';
-import { replaceCardStrings as strings } from '@/constants/strings/checkout';
+import { priceStrings, replaceCardStrings as strings } from '@/constants/strings/checkout';
 import { useCardReplacement } from '@/hooks/booking/useCardReplacement';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { BookingDetail } from '@/services/api/generated';
@@ -35,7 +35,7 @@ function ReasonCard({ booking, isPayment }: { booking: BookingDetail; isPayment:
       {booking.depositAmount > 0 && (
         <Notice
           icon="shield-check-outline"
-          message={strings.deposit}
+          message={priceStrings.deposit}
           value={formatMoney(booking.depositAmount, booking.currency)}
         />
       )}

@@ -5,7 +5,7 @@ import {
 } from '@/components/notification/CategorySettingsRow';
 import {
   BackHeader,
-  ListSkeleton,
+  CardsSkeleton,
   MenuCard,
   Notice,
   QueryView,
@@ -65,7 +65,7 @@ export function NotificationSettingsScreen() {
 
   return (
     <Screen header={<BackHeader title={notificationStrings.settingsTitle} />}>
-      <QueryView query={query} skeleton={<ListSkeleton />}>
+      <QueryView query={query} skeleton={<CardsSkeleton />}>
         {(settings) => (
           <ScrollBody onRefresh={query.refetch}>
             {permission === 'denied' && (

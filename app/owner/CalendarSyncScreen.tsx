@@ -2,7 +2,7 @@ import type { RootScreenProps } from '@/app/navigation/types';
 import { CalendarExportCard } from '@/components/calendar-sync/CalendarExportCard';
 import { CalendarImportCard } from '@/components/calendar-sync/CalendarImportCard';
 import { ImportedCalendarCard } from '@/components/calendar-sync/ImportedCalendarCard';
-import { BackHeader, FormBody, Notice, QueryView, Screen } from '@/components/ui';
+import { BackHeader, CardsSkeleton, FormBody, Notice, QueryView, Screen } from '@/components/ui';
 import { calendarSyncStrings as strings } from '@/constants/strings/calendarSync';
 import { useGetCalendarSyncQuery } from '@/services/api/calendars';
 import { formatDateRange } from '@/utils/calendarDates';
@@ -12,7 +12,7 @@ export function CalendarSyncScreen({ route, navigation }: RootScreenProps<'Calen
   const query = useGetCalendarSyncQuery({ listingId });
   return (
     <Screen header={<BackHeader title={strings.title} />}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CardsSkeleton />}>
         {({ conflicts, calendars, exportUrl }) => (
           <FormBody>
             {conflicts.map(({ bookingId, calendarName, startDate, endDate }) => (

@@ -39,7 +39,6 @@ function buildFilterOptions(page: OwnedListingPage, selected: StateFilter): Opti
 }
 
 function describeActivity(page: OwnedListingPage): string {
-  if (page.stateCounts.length === 0) return strings.emptySubtitle;
   return joinFacts(
     strings.liveCount(countListings(page, 'live')),
     page.upcomingTripCount > 0 && pluralize(page.upcomingTripCount, strings.upcomingTrip),
@@ -62,7 +61,7 @@ export function MyListingsScreen() {
       header={
         <TabHeader
           title={strings.title}
-          subtitle={page && describeActivity(page)}
+          subtitle={hasListings ? describeActivity(page) : strings.defaultSubtitle}
           right={<NotificationBell />}
         />
       }

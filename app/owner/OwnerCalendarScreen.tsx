@@ -2,6 +2,7 @@ import type { RootScreenProps } from '@/app/navigation/types';
 import {
   BackHeader,
   Button,
+  CalendarSkeleton,
   Column,
   IconButton,
   IconRow,
@@ -19,6 +20,7 @@ import {
 import { availabilityStrings as strings } from '@/constants/strings/availability';
 import { commonStrings } from '@/constants/strings/common';
 import { useOwnerCalendar, type OwnerCalendarState } from '@/hooks/my-listings/useOwnerCalendar';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import type { CalendarEntryKind, OwnerCalendarEntry } from '@/services/api/generated';
 import { formatDateRange } from '@/utils/calendarDates';
 import { joinFacts, pluralize } from '@/utils/text';
@@ -63,7 +65,7 @@ export function OwnerCalendarScreen({ navigation, route }: RootScreenProps<'Owne
       }
       footer={currentData && <SelectionBar calendar={calendar} />}
     >
-      <QueryView query={calendar.query}>
+      <QueryView query={calendar.query} skeleton={<CalendarSkeleton />}>
         {({ today, lastDate }) => (
           <RangeCalendar
             range={calendar.selection}
@@ -80,6 +82,7 @@ export function OwnerCalendarScreen({ navigation, route }: RootScreenProps<'Owne
 
 function SelectionBar({ calendar }: { calendar: OwnerCalendarState }) {
   const { range, selectedKinds, errorMessage } = calendar;
+  const isOffline = useIsOffline();
   if (!range) return <IconRow icon="gesture-tap" text={strings.calendarHint} />;
   const canBlock = selectedKinds.has('free');
 
@@ -104,6 +107,7 @@ function SelectionBar({ calendar }: { calendar: OwnerCalendarState }) {
             variant={canBlock ? 'outline' : 'primary'}
             label={strings.unblock}
             loading={calendar.isUnblocking}
+            disabled={isOffline}
             onPress={() => calendar.setBlocked(false)}
           />
         )}
@@ -113,6 +117,7 @@ function SelectionBar({ calendar }: { calendar: OwnerCalendarState }) {
             haptic
             label={strings.block}
             loading={calendar.isBlocking}
+            disabled={isOffline}
             onPress={() => calendar.setBlocked(true)}
           />
         )}

@@ -1,7 +1,7 @@
 import { HistoryCard } from '@/components/earnings/HistoryCard';
 import { NoEarningsState } from '@/components/earnings/NoEarningsState';
 import { PayoutRow } from '@/components/earnings/PayoutRow';
-import { BackHeader, PagedList, Screen } from '@/components/ui';
+import { BackHeader, ListSkeleton, PagedList, Screen } from '@/components/ui';
 import { earningsStrings as strings } from '@/constants/strings/earnings';
 import { useListPayoutPagesInfiniteQuery } from '@/services/api/earnings';
 import type { PayoutSummary } from '@/services/api/generated';
@@ -25,6 +25,7 @@ export function PayoutsScreen() {
     <Screen header={<BackHeader title={strings.payouts} />}>
       <PagedList
         query={query}
+        skeleton={<ListSkeleton variant="avatar" />}
         renderItem={renderPayout}
         empty={
           <NoEarningsState title={strings.noPayoutsTitle} message={strings.noPayoutsMessage} />

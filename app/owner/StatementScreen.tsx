@@ -3,6 +3,7 @@ import {
   BackHeader,
   Button,
   Card,
+  CardsSkeleton,
   ChipGroup,
   Notice,
   OptionList,
@@ -36,11 +37,11 @@ export function StatementScreen() {
         )
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CardsSkeleton />}>
         {() =>
           hasStatements ? (
             <ScrollBody onRefresh={query.refetch}>
-              <Notice icon="file-table-outline" message={strings.introduction} />
+              <Notice tone="info" icon="file-table-outline" message={strings.introduction} />
               {years.length > 1 && (
                 <ChipGroup
                   label={strings.year}

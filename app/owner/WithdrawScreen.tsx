@@ -1,7 +1,7 @@
 import type { RootScreenProps } from '@/app/navigation/types';
 import { NoEarningsState } from '@/components/earnings/NoEarningsState';
 import { WithdrawalForm } from '@/components/earnings/WithdrawalForm';
-import { BackHeader, QueryView, Screen, ScrollBody } from '@/components/ui';
+import { BackHeader, CardsSkeleton, QueryView, Screen, ScrollBody } from '@/components/ui';
 import { earningsStrings, withdrawStrings as strings } from '@/constants/strings/earnings';
 import { useGetEarningsQuery } from '@/services/api/earnings';
 
@@ -16,7 +16,7 @@ export function WithdrawScreen({ route }: RootScreenProps<'Withdraw'>) {
   }
   return (
     <Screen header={header} offlineMessage={earningsStrings.offline}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CardsSkeleton />}>
         {() => (
           <ScrollBody>
             <NoEarningsState />

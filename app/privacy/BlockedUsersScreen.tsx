@@ -5,6 +5,7 @@ import {
   Card,
   Column,
   EmptyState,
+  ListSkeleton,
   PagedList,
   Row,
   Screen,
@@ -24,6 +25,7 @@ export function BlockedUsersScreen() {
     <Screen header={<BackHeader title={strings.title} />}>
       <PagedList
         query={query}
+        skeleton={<ListSkeleton variant="avatar" />}
         renderItem={(user) => <BlockedUserCard user={user} />}
         empty={
           <EmptyState

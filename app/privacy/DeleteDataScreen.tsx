@@ -3,6 +3,7 @@ import { PendingDeletion } from '@/components/privacy/PendingDeletion';
 import {
   BackHeader,
   Button,
+  CardsSkeleton,
   ConfirmSheet,
   Notice,
   QueryView,
@@ -34,7 +35,7 @@ export function DeleteDataScreen() {
 
   return (
     <Screen header={<BackHeader title={strings.title} />} footer={query.currentData && footer}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CardsSkeleton />}>
         {(status) => (
           <ScrollBody onRefresh={query.refetch}>
             {status.requestedAt === null ? (

@@ -1,7 +1,7 @@
 import type { RootScreenProps } from '@/app/navigation/types';
 import { RatingBreakdown } from '@/components/review/RatingBreakdown';
 import { ReviewRow } from '@/components/review/ReviewRow';
-import { BackHeader, Card, EmptyState, PagedList, Screen } from '@/components/ui';
+import { BackHeader, Card, EmptyState, ListSkeleton, PagedList, Screen } from '@/components/ui';
 import { reviewStrings } from '@/constants/strings/reviews';
 import {
   useGetListingReviewSummaryQuery,
@@ -22,6 +22,7 @@ export function ListingReviewsScreen({ route }: RootScreenProps<'ListingReviews'
     <Screen header={<BackHeader title={reviewStrings.title} />}>
       <PagedList
         query={query}
+        skeleton={<ListSkeleton variant="avatar" />}
         header={header}
         empty={
           <EmptyState

@@ -36,7 +36,7 @@ export function PartyRow({ booking: { otherParty, role }, fullName, right }: Par
   const name = fullName ?? otherParty.firstName;
   const otherRole = role === 'owner' ? 'renter' : 'owner';
   return (
-    <Row>
+    <Row wrap>
       <Touchable
         accessibilityHint={tripDetailStrings.profileLabel(otherParty.firstName)}
         onPress={() =>
@@ -61,7 +61,14 @@ export function PartyRow({ booking: { otherParty, role }, fullName, right }: Par
 }
 
 const styles = StyleSheet.create({
-  profile: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // `right` moves below the profile when large text leaves the profile less than this share.
+  profile: {
+    flexGrow: 1,
+    flexBasis: '55%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   licenceMark: { flexShrink: 1 },
   facts: { rowGap: 0 },
 });

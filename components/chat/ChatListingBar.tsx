@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, Row, ThumbnailRow, Touchable } from '@/components/ui';
+import { Button, CompactText, Row, ThumbnailRow, Touchable } from '@/components/ui';
 import { spacing } from '@/constants/spacing';
 import { chatStrings } from '@/constants/strings/chat';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -33,26 +33,28 @@ export function ChatListingBar({ conversation }: { conversation: ConversationSum
   const openListing = () => navigation.navigate('ListingDetail', { listingId });
 
   return (
-    <Row gap="md" style={styles.bar}>
-      <Touchable disabled={!listing.isLive} onPress={openListing} style={styles.listing}>
-        <ThumbnailRow
-          size="small"
-          imageUrl={listing.coverUrl}
-          title={listing.title}
-          subtitle={openBookingText ?? describeListing(conversation)}
-        />
-      </Touchable>
-      {canBook && <Button size="small" label={chatStrings.book} onPress={openListing} />}
-      {!canBook && bookingId !== null && (
-        <Button
-          size="small"
-          variant="outline"
-          label={chatStrings.viewTrip}
-          accessibilityLabel={chatStrings.viewTripLabel}
-          onPress={() => navigation.navigate('TripDetail', { bookingId })}
-        />
-      )}
-    </Row>
+    <CompactText>
+      <Row gap="md" style={styles.bar}>
+        <Touchable disabled={!listing.isLive} onPress={openListing} style={styles.listing}>
+          <ThumbnailRow
+            size="small"
+            imageUrl={listing.coverUrl}
+            title={listing.title}
+            subtitle={openBookingText ?? describeListing(conversation)}
+          />
+        </Touchable>
+        {canBook && <Button size="small" label={chatStrings.book} onPress={openListing} />}
+        {!canBook && bookingId !== null && (
+          <Button
+            size="small"
+            variant="outline"
+            label={chatStrings.viewTrip}
+            accessibilityLabel={chatStrings.viewTripLabel}
+            onPress={() => navigation.navigate('TripDetail', { bookingId })}
+          />
+        )}
+      </Row>
+    </CompactText>
   );
 }
 

@@ -17,7 +17,10 @@ export function PayoutRow({ payout }: { payout: PayoutSummary }) {
     <Row accessible gap="md">
       <IconCircle icon="bank-outline" />
       <Column fill gap="none">
-        <Text variant="bodyStrong">{formatMoney(amount, currency)}</Text>
+        <Row wrap justify="between" gap="xs">
+          <Text variant="bodyStrong">{formatMoney(amount, currency)}</Text>
+          <Badge label={strings.payoutStates[state]} tone={STATE_TONES[state]} />
+        </Row>
         <Text variant="caption" color="textSecondary">
           {joinFacts(
             formatInstantDate(createdAt),
@@ -29,9 +32,6 @@ export function PayoutRow({ payout }: { payout: PayoutSummary }) {
             {strings.payoutReturned}
           </Text>
         )}
-      </Column>
-      <Column>
-        <Badge label={strings.payoutStates[state]} tone={STATE_TONES[state]} />
       </Column>
     </Row>
   );

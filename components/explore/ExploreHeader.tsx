@@ -16,7 +16,6 @@ import {
 import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
 import { exploreStrings, filterStrings } from '@/constants/strings/explore';
-import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 import { useAppDispatch } from '@/stores/hooks';
@@ -59,20 +58,10 @@ export function ExploreHeader({ criteria, onOpenFilters }: ExploreHeaderProps) {
           >
             {!isNarrow && <Icon name="magnify" size={24} color="accentIcon" />}
             <Column fill gap="none">
-              <Text
-                variant="cardTitle"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              >
+              <Text variant="cardTitle" numberOfLines={1}>
                 {placeLabel}
               </Text>
-              <Text
-                variant="caption"
-                color="textSecondary"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-                style={styles.dates}
-              >
+              <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.dates}>
                 {datesLabel}
               </Text>
             </Column>

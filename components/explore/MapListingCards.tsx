@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { PriceLabel } from '@/components/listing/PriceLabel';
-import { Card, Rating, Row, ThumbnailRow } from '@/components/ui';
+import { Card, CompactText, Rating, Row, ThumbnailRow } from '@/components/ui';
 import { spacing } from '@/constants/spacing';
 import { listingFactStrings } from '@/constants/strings/listingDetail';
 import type { ListingCard, ListingDetail } from '@/services/api/generated';
@@ -40,21 +40,23 @@ export function MapListingCards({
           onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
           style={rowWidth > 0 && { width }}
         >
-          <ThumbnailRow
-            imageUrl={listing.photos[0]}
-            title={listing.title}
-            subtitle={formatListingSpecs(listing)}
-          >
-            <Row justify="between" gap="none" wrap>
-              <PriceLabel
-                isCompact
-                amount={listing.dailyPrice}
-                currency={listing.currency}
-                suffix={listingFactStrings.perDay}
-              />
-              <Rating average={listing.ratingAvg} count={listing.ratingCount} />
-            </Row>
-          </ThumbnailRow>
+          <CompactText>
+            <ThumbnailRow
+              imageUrl={listing.photos[0]}
+              title={listing.title}
+              subtitle={formatListingSpecs(listing)}
+            >
+              <Row justify="between" gap="none" wrap>
+                <PriceLabel
+                  isCompact
+                  amount={listing.dailyPrice}
+                  currency={listing.currency}
+                  suffix={listingFactStrings.perDay}
+                />
+                <Rating average={listing.ratingAvg} count={listing.ratingCount} />
+              </Row>
+            </ThumbnailRow>
+          </CompactText>
         </Card>
       ))}
     </ScrollView>

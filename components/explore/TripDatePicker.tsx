@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { QueryView, RangeCalendar, Skeleton, SkeletonGroup } from '@/components/ui';
+import { CalendarSkeleton, QueryView, RangeCalendar } from '@/components/ui';
 import { dateStrings } from '@/constants/strings/explore';
 import { useTripCalendar } from '@/hooks/explore/useTripCalendar';
 import { useGetListingQuery } from '@/services/api/search';
@@ -16,15 +16,6 @@ import { pluralize } from '@/utils/text';
 import { isRangeBookable, selectTripDay } from '@/utils/tripOptions';
 
 import { DatePickerLayout } from './DatePickerLayout';
-
-const SKELETON = (
-  <SkeletonGroup>
-    <Skeleton width="40%" height={22} />
-    <Skeleton height={230} />
-    <Skeleton width="40%" height={22} />
-    <Skeleton height={230} />
-  </SkeletonGroup>
-);
 
 interface TripDatePickerProps {
   listingId: string;
@@ -72,7 +63,7 @@ export function TripDatePicker({
       onClear={() => setEditedSelection(EMPTY_SELECTION)}
       onSubmit={() => onSubmit(dates)}
     >
-      <QueryView query={query} skeleton={SKELETON}>
+      <QueryView query={query} skeleton={<CalendarSkeleton />}>
         {({ today }) => (
           <RangeCalendar
             range={selection}

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BackHeader, Badge, Column, Notice, RemoteImage, Text } from '@/components/ui';
+import { BackHeader, Badge, Column, CompactText, Notice, RemoteImage, Text } from '@/components/ui';
 import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
 import { commonStrings } from '@/constants/strings/common';
@@ -76,45 +76,47 @@ export function HandoverCamera({
         onBack={camera.close}
         action={{ label: commonStrings.done, onPress: camera.close }}
       />
-      <Column fill gap="lg" style={[styles.body, { paddingBottom }]}>
-        <Text
-          aria-live="polite"
-          variant="small"
-          color="onHeaderMuted"
-          align="center"
-          style={styles.hint}
-        >
-          {hint}
-        </Text>
-        <View style={styles.viewfinder}>
-          <Preview ref={previewRef} style={StyleSheet.absoluteFill} />
-          {overlayUrl !== undefined && isOverlayVisible && (
-            <>
-              <RemoteImage
-                url={overlayUrl}
-                label={cameraStrings.overlayPhoto}
-                style={styles.overlay}
-              />
-              <Badge tone="accent" icon="layers-outline" label={cameraStrings.overlayHint} />
-            </>
+      <CompactText>
+        <Column fill gap="lg" style={[styles.body, { paddingBottom }]}>
+          <Text
+            aria-live="polite"
+            variant="small"
+            color="onHeaderMuted"
+            align="center"
+            style={styles.hint}
+          >
+            {hint}
+          </Text>
+          <View style={styles.viewfinder}>
+            <Preview ref={previewRef} style={StyleSheet.absoluteFill} />
+            {overlayUrl !== undefined && isOverlayVisible && (
+              <>
+                <RemoteImage
+                  url={overlayUrl}
+                  label={cameraStrings.overlayPhoto}
+                  style={styles.overlay}
+                />
+                <Badge tone="accent" icon="layers-outline" label={cameraStrings.overlayHint} />
+              </>
+            )}
+            {status === 'failed' && <Notice tone="error" message={cameraStrings.captureFailed} />}
+          </View>
+          {guidedAngle && (
+            <AngleStrip
+              angles={angles}
+              selectedAngle={guidedAngle}
+              photos={photos}
+              onSelect={camera.select}
+            />
           )}
-          {status === 'failed' && <Notice tone="error" message={cameraStrings.captureFailed} />}
-        </View>
-        {guidedAngle && (
-          <AngleStrip
-            angles={angles}
-            selectedAngle={guidedAngle}
-            photos={photos}
-            onSelect={camera.select}
+          <CameraControls
+            isCapturing={status === 'capturing'}
+            onCapture={capturePhoto}
+            onSkip={guidedAngle && camera.advance}
+            overlay={overlayUrl ? overlay : undefined}
           />
-        )}
-        <CameraControls
-          isCapturing={status === 'capturing'}
-          onCapture={capturePhoto}
-          onSkip={guidedAngle && camera.advance}
-          overlay={overlayUrl ? overlay : undefined}
-        />
-      </Column>
+        </Column>
+      </CompactText>
     </Modal>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { ImageViewer, PhotoCarousel } from '@/components/ui';
 
-const GALLERY_ASPECT_RATIO = 1.26;
+export const GALLERY_ASPECT_RATIO = 1.26;
 
 interface ListingGalleryProps {
   photos: string[];

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 
 import { ListingReviewsSection } from '@/components/review/ListingReviewsSection';
-import { Button, Column, Notice, Rating, Row, Text } from '@/components/ui';
+import { Button, Column, IconRow, Notice, Rating, Row, Text } from '@/components/ui';
 import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
 import { listingDetailStrings as strings } from '@/constants/strings/listingDetail';
@@ -31,12 +31,10 @@ export function ListingSections({
         <Text role="heading" variant="title" style={styles.title}>
           {listing.title || strings.untitled}
         </Text>
-        <Row wrap gap="xs">
+        <Row wrap gap="md" style={styles.facts}>
           <Rating isVerbose average={listing.ratingAvg} count={listing.ratingCount} />
           {listing.placeLabel !== '' && (
-            <Text variant="small" color="textSecondary">
-              · {listing.placeLabel}
-            </Text>
+            <IconRow icon="map-marker-outline" text={listing.placeLabel} gap="xs" />
           )}
         </Row>
       </Column>
@@ -87,5 +85,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.page,
   },
   title: { fontSize: 22, lineHeight: 28 },
+  facts: { rowGap: spacing.xs },
   about: { paddingVertical: spacing.xs },
 }));

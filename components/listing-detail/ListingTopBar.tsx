@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { SaveButton } from '@/components/listing/SaveButton';
-import { IconButton, Row, Text, useHeaderTopPadding } from '@/components/ui';
+import { CompactText, IconButton, Row, Text, useHeaderTopPadding } from '@/components/ui';
 import { gradients } from '@/constants/colors';
-import { spacing } from '@/constants/spacing';
+import { MIN_TOUCH_TARGET, spacing } from '@/constants/spacing';
 import { commonStrings } from '@/constants/strings/common';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 import type { ListingDetail } from '@/services/api/generated';
@@ -14,7 +14,8 @@ import type { ListingDetail } from '@/services/api/generated';
 const FADE = { transitionProperty: 'opacity', transitionDuration: 150 } as const;
 
 interface ListingTopBarProps {
-  listing: ListingDetail;
+  /** Absent while the listing loads. */
+  listing?: ListingDetail;
   /** Turns the buttons that float over the gallery into a navy header with the title. */
   isSolid: boolean;
 }
@@ -37,11 +38,17 @@ export function ListingTopBar({ listing, isSolid }: ListingTopBarProps) {
         onPress={() => navigation.goBack()}
       />
       {isSolid && (
-        <Text variant="cardTitle" color="onHeader" numberOfLines={1} style={styles.title}>
-          {listing.title}
-        </Text>
+        <CompactText>
+          <Text variant="subheading" color="onHeader" numberOfLines={1} style={styles.title}>
+            {listing?.title}
+          </Text>
+        </CompactText>
       )}
-      {!listing.isOwn && <SaveButton listing={listing} />}
+      {listing && !listing.isOwn ? (
+        <SaveButton listing={listing} />
+      ) : (
+        <View style={styles.spacer} />
+      )}
     </Row>
   );
 }
@@ -58,5 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   scrim: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   background: { backgroundColor: colors.header, pointerEvents: 'none' },
+  // As wide as the back button, which keeps the title centred.
+  spacer: { width: MIN_TOUCH_TARGET },
   title: { flex: 1, textAlign: 'center' },
 }));

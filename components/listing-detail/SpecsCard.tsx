@@ -1,19 +1,10 @@
-import { StyleSheet } from 'react-native';
-
-import { Card, Column, Icon, Row, Text, type IconName } from '@/components/ui';
-import { spacing } from '@/constants/spacing';
+import { FigureCard, type Figure } from '@/components/ui';
 import {
   listingDetailStrings as strings,
   listingFactStrings,
 } from '@/constants/strings/listingDetail';
 import type { ListingDetail } from '@/services/api/generated';
 import { formatLength } from '@/utils/listingFacts';
-
-interface Spec {
-  icon: IconName;
-  label: string;
-  value: string | number | null;
-}
 
 function listSpecs({
   kind,
@@ -23,9 +14,9 @@ function listSpecs({
   transmission,
   lengthFt,
   needsSkipper,
-}: ListingDetail): Spec[] {
-  const seatsSpec: Spec = { icon: 'account-group', label: strings.specs.seats, value: seats };
-  const yearSpec: Spec = { icon: 'calendar-outline', label: strings.specs.year, value: year };
+}: ListingDetail): Figure[] {
+  const seatsSpec: Figure = { icon: 'account-group', label: strings.specs.seats, value: seats };
+  const yearSpec: Figure = { icon: 'calendar-outline', label: strings.specs.year, value: year };
   if (kind === 'vehicle') {
     return [
       { icon: 'car-outline', label: strings.specs.make, value: make },
@@ -51,28 +42,5 @@ function listSpecs({
 }
 
 export function SpecsCard({ listing }: { listing: ListingDetail }) {
-  const specs = listSpecs(listing).filter(({ value }) => value);
-  if (specs.length === 0) return null;
-  return (
-    <Card padding="none">
-      <Row wrap gap="sm" style={styles.row}>
-        {specs.map(({ icon, label, value }) => (
-          <Column key={label} accessible gap="none" style={styles.spec}>
-            <Icon name={icon} size={24} color="accentIcon" />
-            <Text variant="bodyStrong" align="center" numberOfLines={1}>
-              {value}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
-          </Column>
-        ))}
-      </Row>
-    </Card>
-  );
+  return <FigureCard figures={listSpecs(listing)} />;
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.sm, paddingVertical: 14 },
-  spec: { flexGrow: 1, maxWidth: '48%', alignItems: 'center' },
-});

@@ -2,7 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Card, Column, PhotoCarousel, Rating, Row, Text, Touchable } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  Column,
+  CompactText,
+  PhotoCarousel,
+  Rating,
+  Row,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { spacing } from '@/constants/spacing';
 import { listingFactStrings } from '@/constants/strings/listingDetail';
 import type { ListingCard } from '@/services/api/generated';
@@ -39,8 +49,8 @@ export const ListingResultCard = memo(function ListingResultCard({
         onPressPhoto={openListing}
       />
       <Touchable role="link" onPress={openListing} style={styles.details}>
-        <Row justify="between" gap="md" style={styles.titleRow}>
-          <Text variant="subheading" numberOfLines={2}>
+        <Row wrap gap="md" style={styles.titleRow}>
+          <Text variant="subheading" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           <Rating average={listing.ratingAvg} count={listing.ratingCount} />
@@ -54,12 +64,14 @@ export const ListingResultCard = memo(function ListingResultCard({
           suffix={joinFacts(listingFactStrings.perDay, total)}
         />
       </Touchable>
-      <Column gap="xs" style={styles.badges}>
-        {listing.superOwner && <SuperOwnerBadge />}
-        {listing.instantBook && (
-          <Badge tone="info" icon="lightning-bolt" label={listingFactStrings.instantBook} />
-        )}
-      </Column>
+      <CompactText>
+        <Column gap="xs" style={styles.badges}>
+          {listing.superOwner && <SuperOwnerBadge />}
+          {listing.instantBook && (
+            <Badge tone="info" icon="lightning-bolt" label={listingFactStrings.instantBook} />
+          )}
+        </Column>
+      </CompactText>
       <SaveButton listing={listing} style={styles.saveButton} />
     </Card>
   );
@@ -72,7 +84,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: 14,
   },
-  titleRow: { alignItems: 'flex-start' },
+  titleRow: { alignItems: 'flex-start', rowGap: spacing.xs },
+  // The rating moves below the title when large text leaves the title less than this share.
+  title: { flexGrow: 1, flexBasis: '62%' },
   badges: { position: 'absolute', top: spacing.md, left: spacing.md, pointerEvents: 'none' },
   saveButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

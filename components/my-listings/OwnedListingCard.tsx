@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   Card,
   Column,
+  CompactText,
   Divider,
   Icon,
   IconButton,
@@ -105,7 +106,9 @@ function CardAction({ icon, label, title, disabled, onPress }: CardActionProps) 
       style={styles.action}
     >
       <Icon name={icon} size={19} color="accentIcon" />
-      <Text variant="smallStrong">{label}</Text>
+      <CompactText>
+        <Text variant="smallStrong">{label}</Text>
+      </CompactText>
     </Touchable>
   );
 }
@@ -122,5 +125,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    paddingHorizontal: spacing.xs,
   },
 });

@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
-
-import { Card, Column, Icon, Row, Text, type IconName } from '@/components/ui';
+import { FigureCard, type Figure } from '@/components/ui';
 import { commonStrings } from '@/constants/strings/common';
 import { userProfileStrings } from '@/constants/strings/reviews';
 import type { PublicUser, Role } from '@/services/api/generated';
@@ -8,42 +6,21 @@ import { formatNumber, formatPercent, formatRating } from '@/utils/numbers';
 
 export function ReputationCard({ user, role }: { user: PublicUser; role: Role }) {
   const rating = user.ratingAvg === null ? commonStrings.unrated : formatRating(user.ratingAvg);
-  return (
-    <Card>
-      <Row>
-        <Figure icon="star-outline" value={rating} label={userProfileStrings.rating} />
-        <Figure
-          icon="comment-text-outline"
-          value={formatNumber(user.ratingCount)}
-          label={userProfileStrings.reviews}
-        />
-        <Figure
-          icon="bag-suitcase-outline"
-          value={formatNumber(user.tripCount)}
-          label={userProfileStrings.trips}
-        />
-        {role === 'owner' && user.answerRate !== null && (
-          <Figure
-            icon="clock-check-outline"
-            value={formatPercent(user.answerRate)}
-            label={userProfileStrings.answers}
-          />
-        )}
-      </Row>
-    </Card>
-  );
+  const answerRate =
+    role === 'owner' && user.answerRate !== null ? formatPercent(user.answerRate) : null;
+  const figures: Figure[] = [
+    { icon: 'star-outline', label: userProfileStrings.rating, value: rating },
+    {
+      icon: 'comment-text-outline',
+      label: userProfileStrings.reviews,
+      value: formatNumber(user.ratingCount),
+    },
+    {
+      icon: 'bag-suitcase-outline',
+      label: userProfileStrings.trips,
+      value: formatNumber(user.tripCount),
+    },
+    { icon: 'clock-check-outline', label: userProfileStrings.answers, value: answerRate },
+  ];
+  return <FigureCard figures={figures} />;
 }
-
-function Figure({ icon, value, label }: { icon: IconName; value: string; label: string }) {
-  return (
-    <Column accessible fill gap="none" style={styles.figure}>
-      <Icon name={icon} size={24} color="accentIcon" />
-      <Text variant="bodyStrong">{value}</Text>
-      <Text variant="caption" color="textSecondary" align="center">
-        {label}
-      </Text>
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({ figure: { alignItems: 'center' } });

@@ -101,7 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },
   large: { minHeight: 52 },
@@ -112,7 +112,7 @@ const useStyles = createThemedStyles((colors) => ({
   text: { minHeight: MIN_TOUCH_TARGET },
   destructive: { minHeight: MIN_TOUCH_TARGET },
   danger: { backgroundColor: colors.error },
-  fill: { flex: 1, paddingHorizontal: spacing.xs },
+  fill: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.xs },
   disabled: { opacity: 0.45 },
   disabledFill: { backgroundColor: colors.neutralFill },
 }));

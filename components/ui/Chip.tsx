@@ -65,7 +65,7 @@ export function ChipGroup<Value>({ options, value, onChange, label }: ChoiceProp
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {
     minWidth: MIN_TOUCH_TARGET,
     minHeight: 34,

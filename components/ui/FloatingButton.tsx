@@ -6,7 +6,7 @@ import { createThemedStyles } from '@/providers/ThemeProvider';
 import type { Action } from './Button';
 import { GoldGradient } from './GoldGradient';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { CompactText, Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** The bottom padding that keeps the end of a list clear of a floating button. */
@@ -24,12 +24,14 @@ export function FloatingButton({ label, icon, onPress, variant = 'primary' }: Fl
     <Touchable aria-label={label} onPress={onPress} style={[styles.button, styles[variant]]}>
       {isPrimary && <GoldGradient borderRadius={radius.full} />}
       <Icon name={icon} size={isPrimary ? 22 : 18} color={isPrimary ? 'onAccent' : 'accent'} />
-      <Text
-        variant={isPrimary ? 'cardTitle' : 'bodyStrong'}
-        color={isPrimary ? 'onAccent' : 'onHeader'}
-      >
-        {label}
-      </Text>
+      <CompactText>
+        <Text
+          variant={isPrimary ? 'cardTitle' : 'bodyStrong'}
+          color={isPrimary ? 'onAccent' : 'onHeader'}
+        >
+          {label}
+        </Text>
+      </CompactText>
     </Touchable>
   );
 }

@@ -5,13 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/spacing';
 import { commonStrings } from '@/constants/strings/common';
-import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import type { Action } from './Button';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { CompactText, Text } from './Text';
 import { TextLink } from './TextLink';
 
 /** The distance from the top of the screen to the first control, below the status bar. */
@@ -25,7 +24,11 @@ export function HeaderSurface({
 }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
   const styles = useStyles();
   const paddingTop = useHeaderTopPadding();
-  return <View style={[styles.surface, { paddingTop }, style]}>{children}</View>;
+  return (
+    <View style={[styles.surface, { paddingTop }, style]}>
+      <CompactText>{children}</CompactText>
+    </View>
+  );
 }
 
 interface TabHeaderProps extends PropsWithChildren {
@@ -47,17 +50,11 @@ export function TabHeader({ title, subtitle, left, right, children }: TabHeaderP
             variant={left ? 'heading' : 'title'}
             color="onHeader"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text
-              variant="small"
-              color="accent"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            >
+            <Text variant="small" color="accent" numberOfLines={2}>
               {subtitle}
             </Text>
           )}
@@ -91,13 +88,7 @@ export function BackHeader({ title, onBack, action, right, children }: BackHeade
             style={styles.backButton}
           />
         </View>
-        <Text
-          role="heading"
-          variant="subheading"
-          color="onHeader"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
+        <Text role="heading" variant="subheading" color="onHeader" numberOfLines={1}>
           {title}
         </Text>
         <View style={[styles.side, styles.rightSide]}>

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Column, Row } from './Layout';
@@ -12,7 +14,7 @@ interface IconHeadingProps {
 /** The top of a card: an icon beside a title and its explanation. */
 export function IconHeading({ icon, title, message }: IconHeadingProps) {
   return (
-    <Row gap="md">
+    <Row gap="md" style={styles.row}>
       <IconCircle icon={icon} />
       <Column fill gap="xs">
         <Text role="heading" variant="cardTitle">
@@ -25,3 +27,7 @@ export function IconHeading({ icon, title, message }: IconHeadingProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+});

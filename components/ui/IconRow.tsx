@@ -1,3 +1,7 @@
+import { StyleSheet } from 'react-native';
+
+import type { SpacingToken } from '@/constants/spacing';
+
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -8,9 +12,9 @@ interface IconRowProps {
 }
 
 /** A note or hint in secondary text. */
-export function IconRow({ icon, text }: IconRowProps) {
+export function IconRow({ icon, text, gap }: IconRowProps & { gap?: SpacingToken }) {
   return (
-    <Row>
+    <Row gap={gap} style={styles.row}>
       <Icon name={icon} size={17} color="accentIcon" />
       <Text variant="small" color="textSecondary">
         {text}
@@ -28,3 +32,7 @@ export function FactRow({ icon, text }: IconRowProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { maxWidth: '100%' },
+});

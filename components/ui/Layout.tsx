@@ -16,7 +16,8 @@ interface RowProps extends ColumnProps {
 
 export function Row({ gap = 'sm', fill, justify, wrap, style, ...props }: RowProps) {
   const modifiers = [fill && styles.fill, justify && styles[justify], wrap && styles.wrap];
-  return <View style={[styles.row, { gap: spacing[gap] }, modifiers, style]} {...props} />;
+  const gaps = { columnGap: spacing[gap], rowGap: spacing[gap] };
+  return <View style={[styles.row, gaps, modifiers, style]} {...props} />;
 }
 
 export function Column({ gap = 'md', fill, style, ...props }: ColumnProps) {

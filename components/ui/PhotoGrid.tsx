@@ -2,6 +2,7 @@ import { Children, isValidElement, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PHOTO_ASPECT_RATIO } from './PhotoTile';
+import { CompactText } from './Text';
 
 const CELL_PADDING = 5;
 
@@ -17,7 +18,9 @@ export function PhotoGrid({
           key={cell.key}
           style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}
         >
-          <View style={styles.content}>{cell}</View>
+          <View style={styles.content}>
+            <CompactText>{cell}</CompactText>
+          </View>
         </View>
       ))}
     </View>

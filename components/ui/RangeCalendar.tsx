@@ -8,6 +8,7 @@ import { countWeeksInMonth, getMonthStart, listMonths } from '@/utils/calendarMo
 
 import { CalendarStateContext, type CalendarState } from './CalendarDay';
 import { CalendarMonth, WEEK_HEIGHT } from './CalendarMonth';
+import { Skeleton, SkeletonGroup } from './Skeleton';
 import { Text } from './Text';
 
 const MONTH_TITLE_HEIGHT = 50;
@@ -54,6 +55,17 @@ function renderMonth({ item: month }: { item: string }) {
       </View>
       <CalendarMonth month={month} />
     </View>
+  );
+}
+
+export function CalendarSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton width="40%" height={22} />
+      <Skeleton height={230} />
+      <Skeleton width="40%" height={22} />
+      <Skeleton height={230} />
+    </SkeletonGroup>
   );
 }
 

@@ -11,7 +11,7 @@ import { createThemedStyles, useTheme } from '@/providers/ThemeProvider';
 import { BottomBar } from './BottomBar';
 import { Icon } from './Icon';
 import { Row } from './Layout';
-import { Text } from './Text';
+import { CompactText, Text } from './Text';
 
 /** How much of the body the footer covers while it sits on top of the keyboard. */
 export const FooterOverlapContext = createContext(0);
@@ -40,7 +40,9 @@ export function Screen({
   const banner = isOffline && (
     <Row accessible role="alert" aria-live="polite" style={styles.offlineBanner}>
       <Icon name="cloud-off-outline" size={18} />
-      <Text variant="small">{offlineMessage}</Text>
+      <CompactText>
+        <Text variant="small">{offlineMessage}</Text>
+      </CompactText>
     </Row>
   );
 

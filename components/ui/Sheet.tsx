@@ -12,11 +12,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius } from '@/constants/radius';
 import { spacing } from '@/constants/spacing';
 import { commonStrings } from '@/constants/strings/common';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
+import { BottomBar } from './BottomBar';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { FontScaleLimitContext, Text } from './Text';
 
 const ANIMATION = { duration: 220 };
 
@@ -24,6 +26,7 @@ export interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
   onClose: () => void;
   title: string;
+  /** Stays in view while the content scrolls. */
   footer?: ReactNode;
 }
 
@@ -37,6 +40,7 @@ export function Sheet({ isOpen, onClose, title, footer, children }: SheetProps) 
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   if (!isOpen) return null;
+  const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
 
   return (
     <Modal
@@ -48,42 +52,45 @@ export function Sheet({ isOpen, onClose, title, footer, children }: SheetProps) 
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.root}>
-        <BottomSheet
-          ref={sheetRef}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          // Sliders in the content keep their horizontal gestures.
-          activeOffsetY={[-spacing.md, spacing.md]}
-          topInset={insets.top + spacing.lg}
-          animationConfigs={ANIMATION}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView>
-            <Column
-              gap="lg"
-              style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        <View style={styles.root}>
+          {/* A bar that opens a sheet must not pass its font scale limit on. */}
+          <FontScaleLimitContext value={MAX_FONT_SCALE}>
+            {' '}
+            <BottomSheet
+              ref={sheetRef}
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              enablePanDownToClose
+              // Sliders in the content keep their horizontal gestures.
+              activeOffsetY={[-spacing.md, spacing.md]}
+              topInset={insets.top + spacing.lg}
+              animationConfigs={ANIMATION}
+              backdropComponent={Backdrop}
+              backgroundComponent={Background}
+              handleComponent={Handle}
+              onClose={onClose}
             >
-              <Row justify="between">
-                <Text role="heading" variant="heading">
-                  {title}
-                </Text>
-                <IconButton
-                  icon="close"
-                  label={commonStrings.close}
-                  onPress={() => sheetRef.current?.close()}
-                  style={styles.closeButton}
-                />
-              </Row>
-              {children}
-              {footer ? <Column gap="sm">{footer}</Column> : null}
-            </Column>
-          </BottomSheetScrollView>
-        </BottomSheet>
+              <BottomSheetScrollView>
+                <Column gap="lg" style={[styles.content, { paddingBottom }]}>
+                  <Row justify="between">
+                    <Text role="heading" variant="heading">
+                      {title}
+                    </Text>
+                    <IconButton
+                      icon="close"
+                      label={commonStrings.close}
+                      onPress={() => sheetRef.current?.close()}
+                      style={styles.closeButton}
+                    />
+                  </Row>
+                  {children}
+                </Column>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </FontScaleLimitContext>
+        </View>
+        {footer ? <BottomBar>{footer}</BottomBar> : null}
       </GestureHandlerRootView>
     </Modal>
   );

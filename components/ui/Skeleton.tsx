@@ -82,14 +82,31 @@ function PhotoSkeleton() {
   );
 }
 
+function AvatarRowSkeleton() {
+  return (
+    <Card>
+      <Row gap="md">
+        <Skeleton width={44} height={44} radius={radius.full} />
+        <TextSkeleton />
+      </Row>
+    </Card>
+  );
+}
+
+const LIST_ITEM_SKELETONS = {
+  row: { Item: RowSkeleton, defaultCount: 4 },
+  avatar: { Item: AvatarRowSkeleton, defaultCount: 4 },
+  photo: { Item: PhotoSkeleton, defaultCount: 2 },
+};
+
 export function ListSkeleton({
   variant = 'row',
   count,
 }: {
-  variant?: 'row' | 'photo';
+  variant?: keyof typeof LIST_ITEM_SKELETONS;
   count?: number;
 }) {
-  const [Item, defaultCount] = variant === 'row' ? [RowSkeleton, 4] : [PhotoSkeleton, 2];
+  const { Item, defaultCount } = LIST_ITEM_SKELETONS[variant];
   return (
     <SkeletonGroup>
       {Array.from({ length: count ?? defaultCount }, (_, index) => (
@@ -99,10 +116,11 @@ export function ListSkeleton({
   );
 }
 
-export function DetailSkeleton() {
+/** A screen of text cards. `children` go above them. */
+export function CardsSkeleton({ children }: PropsWithChildren) {
   return (
     <SkeletonGroup>
-      <RowSkeleton />
+      {children}
       <Card>
         <TextSkeleton />
         <Skeleton height={96} />
@@ -111,6 +129,15 @@ export function DetailSkeleton() {
         <TextSkeleton />
       </Card>
     </SkeletonGroup>
+  );
+}
+
+/** A screen that opens with the thumbnail of a listing. */
+export function DetailSkeleton() {
+  return (
+    <CardsSkeleton>
+      <RowSkeleton />
+    </CardsSkeleton>
   );
 }
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderScreen } from '@/test/renderScreen';
+import { renderWithProviders } from '@/test/renderScreen';
 
 import { BottomBar } from './BottomBar';
 import { Sheet } from './Sheet';
@@ -11,35 +11,35 @@ async function getFontScaleLimit(text: string): Promise<number> {
 }
 
 test('body text grows to twice its size', async () => {
-  await renderScreen(() => <Text>No smoking.</Text>);
+  await renderWithProviders(<Text>No smoking.</Text>);
 
   expect(await getFontScaleLimit('No smoking.')).toBe(2);
 });
 
 test('a title grows less than body text', async () => {
-  await renderScreen(() => <Text variant="title">Trips</Text>);
+  await renderWithProviders(<Text variant="title">Trips</Text>);
 
   expect(await getFontScaleLimit('Trips')).toBe(1.6);
 });
 
 test('text in a pinned bar has the compact limit', async () => {
-  await renderScreen(() => (
+  await renderWithProviders(
     <BottomBar>
       <Text>$50 / day</Text>
-    </BottomBar>
-  ));
+    </BottomBar>,
+  );
 
   expect(await getFontScaleLimit('$50 / day')).toBe(1.3);
 });
 
 test('a sheet opened from a pinned bar does not inherit its limit', async () => {
-  await renderScreen(() => (
+  await renderWithProviders(
     <BottomBar>
       <Sheet isOpen title="Decline?" onClose={jest.fn()}>
         <Text>Jonas is told at once.</Text>
       </Sheet>
-    </BottomBar>
-  ));
+    </BottomBar>,
+  );
 
   expect(await getFontScaleLimit('Jonas is told at once.')).toBe(2);
 });

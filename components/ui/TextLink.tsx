@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { ColorRole } from '@/constants/colors';
-import { MIN_TOUCH_TARGET, spacing } from '@/constants/spacing';
+import { spacing } from '@/constants/spacing';
 
 import type { Action } from './Button';
 import { Text } from './Text';
@@ -26,10 +26,9 @@ export function TextLink({ label, onPress, color = 'accentText', isUnderlined }:
 const styles = StyleSheet.create({
   underlined: { textDecorationLine: 'underline' },
   link: {
-    minHeight: MIN_TOUCH_TARGET,
-    justifyContent: 'center',
     marginVertical: -spacing.md,
     marginHorizontal: -spacing.sm,
+    paddingVertical: spacing.md,
     paddingHorizontal: spacing.sm,
   },
 });

@@ -40,7 +40,7 @@ export function ThumbnailRow({
         )}
       </View>
       <View style={styles.details}>
-        <Text variant="cardTitle" numberOfLines={size === 'small' ? 1 : 2}>
+        <Text variant="cardTitle" numberOfLines={size === 'small' ? 1 : 3}>
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -57,6 +57,7 @@ export function ThumbnailRow({
 
 const useStyles = createThemedStyles((colors) => ({
   thumbnail: {
+    alignSelf: 'flex-start',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -16,7 +16,7 @@ export const availabilityStrings = {
   advanceNoticeHint: 'How much warning you need before a trip starts.',
   noNotice: 'None',
   minimumDays: 'Shortest trip',
-  minimumDaysHint: 'The fewest days to book.',
+  minimumDaysHint: 'The least a renter can book.',
   turnaround: 'Same-day turnaround',
   turnaroundHint: 'A new trip can start on the day another one is returned.',
   blockDates: 'Block dates',

@@ -15,7 +15,7 @@ export const chatStrings = {
   },
   emptyAction: { renter: 'Explore', owner: 'Go to my listings' },
   emptyArchiveTitle: 'No archived messages',
-  emptyArchiveMessage: 'Swipe a chat to the left to put it away here.',
+  emptyArchiveMessage: 'Swipe a chat to the left to archive it. It stays here for you.',
   emptyArchiveAction: 'Show active chats',
   ownPreview: (text: string) => `You: ${text}`,
   failedPreview: (text: string) => `Not sent: ${text}`,

@@ -64,7 +64,6 @@ export const replaceCardStrings = {
   title: 'Add a card',
   offline: 'You’re offline. Reconnect to add a card.',
   depositReason: 'Your card declined the deposit hold. We’ll place it on the new card instead.',
-  deposit: 'Deposit to hold, not a charge',
   paymentReason: 'Your request needs a card before the owner can see it.',
   holdDeposit: 'Hold the deposit',
   book: 'Book with this card',

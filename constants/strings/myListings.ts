@@ -3,7 +3,7 @@ export const myListingsStrings = {
   liveCount: (count: number) => `${count} live`,
   upcomingTrip: 'upcoming trip',
   trip: 'trip',
-  emptySubtitle: 'Earn from your car or boat',
+  defaultSubtitle: 'Earn from your car or boat',
   newListing: 'New listing',
   emptyTitle: 'List your first vehicle or boat',
   emptyMessage: 'Add photos, set your price and choose the days. It takes about ten minutes.',

@@ -24,7 +24,7 @@ export const notificationStrings = {
     reviews: { label: 'Reviews', description: 'Reviews to write and reviews about you' },
     payouts: { label: 'Payouts', description: 'Withdrawals that were paid or failed' },
     listings: { label: 'Your listings', description: 'Review decisions and calendar problems' },
-    alerts: { label: 'Availability alerts', description: 'When dates you wanted open up' },
+    alerts: { label: 'Date alerts', description: 'When dates you wanted open up' },
     account: { label: 'Account', description: 'Licence checks and your data requests' },
   },
 } as const;

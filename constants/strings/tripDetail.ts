@@ -105,10 +105,10 @@ export const moneyStrings = {
     heldUntil: (time: string) => `Deposit, held until ${time}`,
     scheduled: 'Deposit, to be held',
     scheduledFor: (time: string) => `Deposit, to be held from ${time}`,
-    declined: 'Deposit, declined by the card',
-    released: 'Deposit, released',
+    declined: 'Deposit declined by the card',
+    released: 'Deposit released',
     awarded: 'Awarded from the deposit, not charged yet',
-    captured: 'Charged from the deposit',
+    captured: 'Taken from the deposit',
   },
 };
 

@@ -61,7 +61,7 @@ export const statusStrings = {
   weatherProposed: 'Weather cancellation proposed',
   overdue: 'Overdue',
   withdrawn: 'Withdrawn',
-  awaitingReview: 'Completed · review it',
+  awaitingReview: 'Ready to review',
   requested: 'Requested',
   confirmed: 'Confirmed',
   active: 'In progress',
