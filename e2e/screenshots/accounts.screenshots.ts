@@ -1,5 +1,5 @@
 import { completeProfileSetup, requestCode } from '../support/accounts';
-import { submitBackOfficeForm } from '../support/admin';
+import { signInToBackOffice, submitBackOfficeForm } from '../support/admin';
 import { LICENCE_PATH } from '../support/api';
 import { chooseFiles, setOffline } from '../support/device';
 import { API_URL } from '../support/environment';
@@ -15,6 +15,10 @@ test('Welcome and code entry', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Send me a code' }).click();
   await captureScreen(page, 'accounts/welcome-invalid');
 
+  await page.getByRole('tab', { name: 'Phone' }).click();
+  await captureScreen(page, 'accounts/welcome-phone');
+
+  await page.getByRole('tab', { name: 'E-mail' }).click();
   await requestCode(page, createEmailAddress());
   await page.getByLabel('6-digit code').fill('482');
   await captureScreen(page, 'accounts/verify-code');
@@ -70,6 +74,11 @@ test('Profile with a long name, and Edit profile', async ({ openApp, createUser 
 
   await page.getByRole('button', { name: 'Edit profile' }).click();
   await captureScreen(page, 'accounts/edit-profile');
+
+  await page.getByLabel('Full name').fill('Maria Fernández');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByText('Discard your changes?').waitFor();
+  await captureScreen(page, 'accounts/discard-changes');
 });
 
 test('Profile of a suspended member', async ({ openApp, createUser }) => {
@@ -78,6 +87,24 @@ test('Profile of a suspended member', async ({ openApp, createUser }) => {
   const page = await openApp(user, '/profile');
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'accounts/profile-suspended');
+});
+
+test('A rejected licence', async ({ openApp, createUser, context }) => {
+  const user = await createUser();
+  const backOffice = await context.newPage();
+  await signInToBackOffice(backOffice, `/users/${user.id}`);
+  await backOffice.getByRole('link', { name: 'Driver’s licence' }).click();
+  await backOffice.getByLabel('Reason').fill('The photo is too blurred to read the expiry date.');
+  await backOffice.getByRole('button', { name: 'Reject licence' }).click();
+  await backOffice.getByRole('status').waitFor();
+  await backOffice.close();
+
+  const page = await openApp(user, '/profile');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'accounts/profile-licence-rejected');
+  await page.goto('/licences');
+  await page.getByText('Add a new photo to book again').waitFor();
+  await captureScreen(page, 'accounts/licences-rejected');
 });
 
 test('Licences', async ({ openApp, signInAs }) => {

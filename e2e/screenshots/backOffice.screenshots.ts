@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { BACK_OFFICE_URL, signInToBackOffice } from '../support/admin';
+import { BACK_OFFICE_URL, signInToBackOffice, submitBackOfficeForm } from '../support/admin';
 import { confirmBooking, createParties } from '../support/bookings';
 import { pressButton } from '../support/buttons';
 import { test } from '../support/fixtures';
@@ -52,6 +52,9 @@ test('listing and licence review', async ({ page, createUser }) => {
   await capturePage(page, 'home');
   await capturePath(page, 'listing-queue', '/queues/listings');
   await capturePath(page, 'listing-review', `/listings/${listing.id}`);
+  await pressButton(page, 'Approve listing');
+  await page.getByRole('status').waitFor();
+  await capturePath(page, 'listing-live', `/listings/${listing.id}`);
   await capturePath(page, 'licence-queue', '/queues/licences');
   await page
     .getByRole('link', { name: /Elena Rossi/ })
@@ -81,6 +84,15 @@ test('records', async ({ page, signInAs }) => {
   }
   await capturePath(page, 'users-no-match', '/users?query=nobody');
   await capturePath(page, 'user', `/users/${(await signInAs('owner@example.com')).id}`);
+});
+
+test('empty queue and suspended user', async ({ page, createUser }) => {
+  const user = await createUser({ fullName: 'Maximiliana-Alexandrina Fernández de Córdoba' });
+  await submitBackOfficeForm(`/users/${user.id}/suspend`, { reason: 'Asked to be paid in cash.' });
+  await signInToBackOffice(page);
+  await capturePath(page, 'user-suspended', `/users/${user.id}`);
+  await capturePath(page, 'payment-queue-empty', '/queues/payments');
+  await capturePath(page, 'payouts-empty', `/payouts?owner=${user.id}`);
 });
 
 test('dispute', async ({ page, createUser }) => {

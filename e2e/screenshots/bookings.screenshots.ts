@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import type { BookingPage, BookingState } from '@/services/api/generated';
@@ -111,6 +113,10 @@ test('Empty lists', async ({ createUser, openApp }) => {
   await page.goto('/requests');
   await page.getByText('No requests waiting').waitFor();
   await captureScreen(page, 'bookings/requests-empty');
+
+  await page.goto(`/trips/${randomUUID()}`);
+  await page.getByText('We can’t find this trip').waitFor();
+  await captureScreen(page, 'bookings/trip-not-found');
 });
 
 for (const [state, segment, email] of SEEDED_TRIPS) {

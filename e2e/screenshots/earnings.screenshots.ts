@@ -40,10 +40,10 @@ test('withdraw', async ({ signInAs, openApp }) => {
   await captureScreen(page, 'earnings/withdraw-refused');
 });
 
-test('super owner progress', async ({ signInAs, openApp }) => {
-  const page = await openApp(await signInAs('owner@example.com'), '/profile', AS_OWNER);
+test('a super owner', async ({ signInAs, openApp }) => {
+  const page = await openApp(await signInAs('marta@example.com'), '/profile', AS_OWNER);
   await page.getByText('10 trips in 12 months').waitFor();
-  await captureScreen(page, 'earnings/super-owner-progress');
+  await captureScreen(page, 'earnings/super-owner');
 });
 
 test('new owner', async ({ createUser, openApp }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { setDeviceSetting } from '../support/device';
+import { setDeviceSetting, setOffline } from '../support/device';
 import {
   findListingId,
   getCalendarDay,
@@ -11,7 +11,7 @@ import {
 } from '../support/explore';
 import { test } from '../support/fixtures';
 import { createDraft, createLiveListing } from '../support/listings';
-import { captureRequestStates, captureScreen } from '../support/screenshots';
+import { captureRequestStates, captureScreen, failApiPath } from '../support/screenshots';
 
 const LONGEST_TITLE =
   'Beautifully restored grand touring convertible with heated leather and new tyres';
@@ -59,6 +59,16 @@ test('Place search', async ({ createUser, openApp }) => {
   await page.getByRole('button', { name: 'Iceland' }).click();
   await page.getByText('Nothing matches yet').waitFor();
   await captureScreen(page, 'explore/results-empty');
+
+  await page.getByRole('button', { name: 'Change place' }).click();
+  await page.getByRole('textbox').fill('Qqqq');
+  await page.getByText('No place matches').waitFor();
+  await captureScreen(page, 'explore/place-empty');
+
+  await failApiPath(page, '/places');
+  await page.getByRole('textbox').fill('Lisbon');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'explore/place-error');
 });
 
 test('Filters, sort and map', async ({ createUser, openApp }) => {
@@ -78,6 +88,11 @@ test('Filters, sort and map', async ({ createUser, openApp }) => {
   await page.getByRole('button', { name: 'Vehicle, $165 a day' }).click();
   await page.getByText('Veloce Furia GT coupé').waitFor();
   await captureScreen(page, 'explore/map');
+
+  await failApiPath(page, '/map-markers');
+  await page.getByRole('tab', { name: 'Boats' }).click();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'explore/map-error');
 });
 
 test('Listing Detail', async ({ signInAs, openApp, getServerDate }) => {
@@ -154,6 +169,17 @@ test('No date alerts', async ({ createUser, openApp }) => {
   await page.getByRole('tab', { name: 'Date alerts' }).click();
   await page.getByText('No date alerts').waitFor();
   await captureScreen(page, 'explore/alerts-empty');
+});
+
+test('A screen that was never loaded, offline', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), '/profile');
+  const savedRow = page.getByRole('button', { name: 'Saved listings' });
+  await savedRow.waitFor();
+  await setOffline(page, true);
+  await savedRow.click();
+  await page.getByRole('tab', { name: 'Date alerts' }).click();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'explore/alerts-offline');
 });
 
 test('Saved listings', async ({ signInAs, openApp }) => {

@@ -14,7 +14,7 @@ import {
   noteDamage,
   photographSides,
 } from '../support/handovers';
-import { captureRequestStates, captureScreen } from '../support/screenshots';
+import { captureRequestStates, captureScreen, failApiPath } from '../support/screenshots';
 
 /** Waits for `text`, scrolls it to the middle of the screen, and captures the screen. */
 async function captureAt(page: Page, text: string | RegExp, name: string): Promise<void> {
@@ -163,6 +163,10 @@ test('records of a listing', async ({ signInAs, openApp }) => {
   await pickDateTime(page, 'Time', '06:15');
   await pressButton(page, 'Look it up');
   await captureAt(page, 'Nobody had it', 'lookup-nobody');
+  await failApiPath(page, `/listings/${listingId}/booking-at-time`);
+  await pickDateTime(page, 'Time', '07:15');
+  await pressButton(page, 'Look it up');
+  await captureAt(page, 'Something went wrong', 'lookup-error');
 
   await page.goto(`/listings/${listingId}`);
   await captureAt(page, /Exactly like the photos/, 'listing-reviews-section');

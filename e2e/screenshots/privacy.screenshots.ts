@@ -1,5 +1,6 @@
 import { confirmBooking, createParties } from '../support/bookings';
 import { pressButton } from '../support/buttons';
+import { setOffline } from '../support/device';
 import { test } from '../support/fixtures';
 import { captureRequestStates, captureScreen } from '../support/screenshots';
 
@@ -27,6 +28,9 @@ test('download, report and block', async ({ createUser, openApp }) => {
   const page = await openApp(user, '/profile/download-data');
   await page.getByText('Your data, in one file').waitFor();
   await captureScreen(page, 'privacy/download');
+  await setOffline(page, true);
+  await captureScreen(page, 'privacy/download-offline');
+  await setOffline(page, false);
 
   await page.goto(`/report?userId=${other.id}`);
   await page.getByRole('button', { name: 'Block Victor' }).waitFor();

@@ -3,24 +3,37 @@ import { expect, type CDPSession, type Page, type Route } from '@playwright/test
 
 import { setOffline } from './device';
 import { API_URL } from './environment';
+import { setFontScale } from './fontScale';
 
 // The areas that a phone's status bar and home indicator cover.
 const NOTCHED_INSETS = { top: 47, bottom: 34 };
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
 
-const STANDARD_VARIANT = {
+interface Variant {
+  name: string;
+  colorScheme: 'light' | 'dark';
+  width: number;
+  height: number;
+  insets: typeof NOTCHED_INSETS;
+  fontScale: number;
+}
+
+const STANDARD_VARIANT: Variant = {
+  name: 'light-390',
   colorScheme: 'light',
   width: 390,
   height: 844,
   insets: NOTCHED_INSETS,
-} as const;
-const OTHER_VARIANTS = [
-  { colorScheme: 'dark', width: 390, height: 844, insets: NOTCHED_INSETS },
-  { colorScheme: 'light', width: 320, height: 568, insets: SMALL_PHONE_INSETS },
-  { colorScheme: 'light', width: 430, height: 932, insets: NOTCHED_INSETS },
-] as const;
-
-type Variant = typeof STANDARD_VARIANT | (typeof OTHER_VARIANTS)[number];
+  fontScale: 1,
+};
+const DARK_VARIANT: Variant = { ...STANDARD_VARIANT, name: 'dark-390', colorScheme: 'dark' };
+const ALL_VARIANTS: Variant[] = [
+  STANDARD_VARIANT,
+  DARK_VARIANT,
+  { ...STANDARD_VARIANT, name: 'light-320', width: 320, height: 568, insets: SMALL_PHONE_INSETS },
+  { ...STANDARD_VARIANT, name: 'light-430', width: 430, height: 932 },
+  { ...STANDARD_VARIANT, name: 'large-text', fontScale: 2 },
+];
 
 const isQuickRun = process.env.SCREENSHOTS === 'quick';
 
@@ -48,28 +61,33 @@ async function getDevToolsSession(page: Page): Promise<CDPSession> {
   return session;
 }
 
-async function applyVariant(
-  page: Page,
-  { colorScheme, width, height, insets }: Variant,
-): Promise<void> {
-  const session = await getDevToolsSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await page.emulateMedia({ colorScheme });
-  await page.setViewportSize({ width, height });
+async function waitUntilSettled(page: Page): Promise<void> {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
 }
 
-/** Saves `screenshots/<name>.<scheme>-<width>.png` for each variant, and runs axe in both schemes. */
+async function applyVariant(
+  page: Page,
+  { colorScheme, width, height, insets, fontScale }: Variant,
+): Promise<void> {
+  const session = await getDevToolsSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width, height });
+  await setFontScale(page, fontScale);
+  await waitUntilSettled(page);
+}
+
+/** Saves `screenshots/<name>.<variant>.png` for each variant, and runs axe in both schemes. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const variant of isQuickRun ? [STANDARD_VARIANT] : [STANDARD_VARIANT, ...OTHER_VARIANTS]) {
+  // An image starts to fade in once it has loaded, which the first variant then waits for.
+  await waitUntilSettled(page);
+  for (const variant of isQuickRun ? [STANDARD_VARIANT] : ALL_VARIANTS) {
     await applyVariant(page, variant);
-    await page.screenshot({
-      path: `screenshots/${name}.${variant.colorScheme}-${variant.width}.png`,
-    });
-    if (!isQuickRun && variant.width === STANDARD_VARIANT.width)
+    await page.screenshot({ path: `screenshots/${name}.${variant.name}.png` });
+    if (!isQuickRun && [STANDARD_VARIANT, DARK_VARIANT].includes(variant))
       await expectNoSeriousAxeViolations(page);
   }
   if (!isQuickRun) await applyVariant(page, STANDARD_VARIANT);
@@ -99,6 +117,15 @@ function failRequest(route: Route): Promise<void> {
   });
 }
 
+function matchApiPath(apiPath: string): (url: URL) => boolean {
+  return (url) => url.origin === API_URL && url.pathname === apiPath;
+}
+
+/** Answers every later request to `apiPath` with a server error. */
+export async function failApiPath(page: Page, apiPath: string): Promise<void> {
+  await page.route(matchApiPath(apiPath), failRequest);
+}
+
 /** Captures the open screen offline, then while `apiPath` is pending and after it has failed. */
 export async function captureRequestStates(
   page: Page,
@@ -109,7 +136,7 @@ export async function captureRequestStates(
   await captureScreen(page, `${name}-offline`);
   await setOffline(page, false);
 
-  const matchesPath = (url: URL) => url.origin === API_URL && url.pathname === apiPath;
+  const matchesPath = matchApiPath(apiPath);
   await page.addInitScript(dropApiCacheOnRequest);
 
   await page.route(matchesPath, () => undefined);
