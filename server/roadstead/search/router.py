@@ -1,12 +1,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
 from roadstead.auth.dependencies import CurrentUser
 from roadstead.auth.read_context import RequestReadContext
 from roadstead.core.context import RequestContext
 from roadstead.core.pagination import PageQuery
+from roadstead.core.query_strings import describe_query, parse_query
 from roadstead.search import alerts, alternative_dates, detail, map_markers, saved_listings, service
 from roadstead.search.schemas import (
     AlternativeDates,
@@ -25,12 +26,10 @@ from roadstead.search.schemas import (
 router = APIRouter()
 
 
-@router.get("/listings", tags=["Search"])
-async def search_listings(
-    context: RequestReadContext, search: Annotated[SearchParameters, Query()]
-) -> SearchPage:
+@router.get("/listings", tags=["Search"], openapi_extra=describe_query(SearchParameters))
+async def search_listings(context: RequestReadContext, request: Request) -> SearchPage:
     """List live listings within 50 km of a point or, without one, the best rated anywhere."""
-    return await service.search_listings(context, search)
+    return await service.search_listings(context, parse_query(SearchParameters, request))
 
 
 @router.get("/map-markers", tags=["Search"])
