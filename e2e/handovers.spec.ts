@@ -4,7 +4,7 @@ import { decideDispute } from './support/admin';
 import { AS_OWNER } from './support/app';
 import { buildCheckoutPath, confirmBooking, fillCard, getPaymentRecord } from './support/bookings';
 import { pressButton } from './support/buttons';
-import { choosePhotos, pickDateTime, setOffline } from './support/device';
+import { choosePhotos, pickDateTime, setOffline, waitForStoredPhotos } from './support/device';
 import { linkPayoutAccount } from './support/earnings';
 import { expect, test } from './support/fixtures';
 import {
@@ -47,6 +47,7 @@ test('photos taken offline are sent after a restart of the app', async ({
   await setOffline(page, true);
   await photographSides(page);
   await noteDamage(page, 'Rear', 'Scratch on the bumper');
+  await waitForStoredPhotos(page, 5);
 
   await page.reload();
   await expect(page.getByText('Upload failed')).toHaveCount(5);

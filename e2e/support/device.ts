@@ -21,6 +21,15 @@ export function setOffline(page: Page, isOffline: boolean): Promise<void> {
   return setDeviceSetting(page, 'isOffline', isOffline);
 }
 
+/** A phone keeps a photo's cached file, but a reload loses one that is not copied to storage yet. */
+export async function waitForStoredPhotos(page: Page, count: number): Promise<void> {
+  await page.waitForFunction(
+    (expectedCount) =>
+      localStorage.getItem('persist:root')?.match(/data:image/g)?.length === expectedCount,
+    count,
+  );
+}
+
 export async function chooseFiles(
   page: Page,
   openPicker: () => Promise<unknown>,
