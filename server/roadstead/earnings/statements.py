@@ -1,5 +1,6 @@
 """An owner's ledger entries of one month or year, as a CSV file for a spreadsheet."""
 
+import calendar
 import csv
 import io
 import re
@@ -45,9 +46,10 @@ REASON_LABELS = {
     LedgerReason.PAYOUT_REVERSAL: "Payout returned",
 }
 
+MONTH_NAMES = calendar.month_name[1:]
 FORMULA_PREFIXES = ("=", "+", "-", "@")
-# Four letters in a row rule out a number, a time or a short date, such as 1E5, 2-3 or Mar 3.
-WORD_PATTERN = re.compile(r"[^\W\d_]{4}")
+# A word of four letters that is no month rules out a number, time or date, such as 1E5 or March 3.
+WORD_PATTERN = re.compile(rf"\b(?!{'|'.join(MONTH_NAMES)})[^\W\d_]{{4}}", re.IGNORECASE)
 # A reader that splits on another delimiter than ours starts a new cell after these characters.
 EMBEDDED_FORMULA_PATTERN = re.compile(r'([,;]["\s]*)(?=[=+\-@])')
 

@@ -104,6 +104,8 @@ async def test_formula_in_a_title_stays_text(server, owner):
         ("911", "'911"),
         ("1E5", "'1E5"),
         ("Mar 3", "'Mar 3"),
+        ("March 2015", "'March 2015"),
+        ("Nissan March 2015", "Nissan March 2015"),
         ("2019 Corvan family SUV", "2019 Corvan family SUV"),
         ("Van", "Van"),
     ],
