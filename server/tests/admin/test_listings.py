@@ -63,12 +63,19 @@ async def test_approval_is_logged(server, admin, listing):
     assert await list_audit_entries(server) == [("listing_approved", listing.id, "")]
 
 
-async def test_approval_of_an_outdated_version_is_refused_and_not_logged(server, admin, listing):
+async def test_approval_of_an_outdated_version_is_refused(server, admin, listing):
     path = f"/listings/{listing.id}/approve"
 
     response = await admin.submit(path, submitted_at="2027-02-01T00:00:00+00:00")
 
     assert response.status_code == 409
+
+
+async def test_refused_approval_is_not_logged(server, admin, listing):
+    path = f"/listings/{listing.id}/approve"
+
+    await admin.submit(path, submitted_at="2027-02-01T00:00:00+00:00")
+
     assert await list_audit_entries(server) == []
 
 

@@ -103,13 +103,21 @@ async def test_check_in_waits_for_hold(server):
     assert "check_in" not in (await booking.fetch())["allowedActions"]
 
 
-async def test_replacement_card_restores_hold_and_check_in(server):
+async def test_replacement_card_opens_check_in(server):
     booking = await create_booking_with_declined_deposit(server)
     await move_clock_to(server, booking.starts_at - timedelta(hours=1))
 
     response = await replace_card(booking, CARD)
 
     assert "check_in" in response.json()["allowedActions"]
+
+
+async def test_replacement_card_restores_hold(server):
+    booking = await create_booking_with_declined_deposit(server)
+    await move_clock_to(server, booking.starts_at - timedelta(hours=1))
+
+    await replace_card(booking, CARD)
+
     assert get_held_amount(server, booking) == 20000
 
 

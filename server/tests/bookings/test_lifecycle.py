@@ -81,12 +81,19 @@ async def test_actions_close_after_completion(server, offset, actions):
     assert (await booking.fetch(booking.owner))["allowedActions"] == actions
 
 
-async def test_decision_refunds_renter_and_replaces_earning(server):
+async def test_decision_refunds_renter(server):
     booking = await create_dispute(server)
 
     await change_booking(server, booking, settle_dispute, 5000, 0)
 
     assert get_gateway_amounts(server, booking) == {"captured": 16500, "refunded": 5500}
+
+
+async def test_decision_replaces_earning(server):
+    booking = await create_dispute(server)
+
+    await change_booking(server, booking, settle_dispute, 5000, 0)
+
     assert await list_ledger_amounts(server, booking) == [-12750, 8500, 12750]
 
 

@@ -68,7 +68,7 @@ async def test_same_day_trip_is_one_day_of_eight_hours(server):
     assert (quote["days"], quote["dueBackAt"]) == (1, "2027-03-10T23:00:00Z")
 
 
-async def test_handover_time_is_local_in_trip_and_mail(server):
+async def test_handover_time_is_local_in_trip(server):
     booking = await create_confirmed_booking(server, **MENDOZA)
 
     trip = await booking.fetch()
@@ -78,6 +78,11 @@ async def test_handover_time_is_local_in_trip_and_mail(server):
         "2027-03-10T13:00:00Z",
         "America/Argentina/Mendoza",
     )
+
+
+async def test_handover_time_is_local_in_mail(server):
+    booking = await create_confirmed_booking(server, **MENDOZA)
+
     assert "Wed, Mar 10, 10:00 AM" in server.mail.list_messages(booking.renter.email)[0].body
 
 

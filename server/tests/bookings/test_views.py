@@ -71,11 +71,17 @@ async def test_owner_does_not_see_card(server):
     assert (await booking.fetch(booking.owner))["cardLastDigits"] is None
 
 
-async def test_requests_are_upcoming_for_renter_and_pending_for_owner(server):
+async def test_request_is_upcoming_for_renter(server):
     trip = await create_confirmed_booking(server)
     request = await create_later_booking(server, trip, create_requested_booking, "2027-04-01")
 
     assert await list_ids(trip.renter, segment="upcoming") == [str(trip.id), str(request.id)]
+
+
+async def test_request_is_pending_for_owner(server):
+    trip = await create_confirmed_booking(server)
+    request = await create_later_booking(server, trip, create_requested_booking, "2027-04-01")
+
     assert await list_ids(trip.owner, role="owner", segment="upcoming") == [str(trip.id)]
     assert await list_ids(trip.owner, role="owner", segment="pending") == [str(request.id)]
 

@@ -83,7 +83,17 @@ async def test_rolling_event_with_a_new_uid_leaves_one_block(server, owner, list
     assert await list_taken_ranges(server, listing) == [("2027-06-25", "2027-06-28")]
 
 
-async def test_error_and_then_an_empty_body_keep_the_blocks_with_a_warning(server, owner, listing):
+async def test_error_and_then_an_empty_body_keep_the_blocks(server, owner, listing):
+    await subscribe_to_june_stay(server, owner, listing)
+
+    for status in (500, 200):
+        publish_feed(server, status=status)
+        await server.advance_clock(hours=1)
+
+    assert await list_taken_ranges(server, listing) == [JUNE_RANGE]
+
+
+async def test_failed_sync_shows_its_latest_error(server, owner, listing):
     await subscribe_to_june_stay(server, owner, listing)
 
     for status in (500, 200):
@@ -91,7 +101,6 @@ async def test_error_and_then_an_empty_body_keep_the_blocks_with_a_warning(serve
         await server.advance_clock(hours=1)
 
     (calendar,) = (await get_calendar_sync(owner, listing))["calendars"]
-    assert await list_taken_ranges(server, listing) == [JUNE_RANGE]
     assert calendar["lastError"] == "That isn’t an iCal calendar. Look for one that ends in .ics."
 
 
@@ -132,12 +141,19 @@ async def test_owner_is_told_once_about_a_stale_feed(server, owner, listing):
     assert await list_notification_titles(server, owner) == ["We can’t sync calendars.example"]
 
 
-async def test_conflict_is_shown_and_cancels_nothing(server, owner, listing):
+async def test_conflict_is_shown(server, owner, listing):
     booking = await create_confirmed_booking(server, owner, listing=listing)
 
     response = await import_file(owner, listing, MARCH_STAY)
 
     assert [conflict["bookingId"] for conflict in response.json()["conflicts"]] == [str(booking.id)]
+
+
+async def test_conflict_cancels_nothing(server, owner, listing):
+    booking = await create_confirmed_booking(server, owner, listing=listing)
+
+    await import_file(owner, listing, MARCH_STAY)
+
     assert (await booking.fetch())["state"] == "confirmed"
 
 

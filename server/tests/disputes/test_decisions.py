@@ -67,11 +67,16 @@ async def test_preview_gives_each_share(server, booking):
     assert (preview.refund, preview.owner_share, preview.platform_share) == (5500, 8500, 2500)
 
 
-async def test_award_is_captured_and_credited_without_a_fee(server, booking):
+async def test_award_is_captured_from_the_deposit(server, booking):
     await decide_case(server, booking, deposit_award=15000)
 
     record = server.gateway.get_payment_record(booking.id)
     assert (record.captured_amount, record.deposit_hold_amount) == (31500, 0)
+
+
+async def test_award_is_credited_without_a_fee(server, booking):
+    await decide_case(server, booking, deposit_award=15000)
+
     assert await sum_ledger(server) == 27750
 
 

@@ -21,7 +21,7 @@ def get_refusal(response):
     return response.status_code, response.json()["code"]
 
 
-async def test_partial_withdrawal_creates_a_pending_payout_and_debits_it(server):
+async def test_partial_withdrawal_creates_a_pending_payout(server):
     owner = await create_owner_with_balance(server, 30000)
 
     response = await post_payout(owner, 12000)
@@ -30,6 +30,14 @@ async def test_partial_withdrawal_creates_a_pending_payout_and_debits_it(server)
     assert response.status_code == 201
     assert (response.json()["amount"], response.json()["state"]) == (12000, "pending")
     assert earnings["pendingPayout"] == {**response.json(), "providerRef": ANY}
+
+
+async def test_partial_withdrawal_is_debited_at_once(server):
+    owner = await create_owner_with_balance(server, 30000)
+
+    await post_payout(owner, 12000)
+
+    earnings = await get_earnings(owner)
     assert earnings["balances"][0]["available"] == 18000
 
 

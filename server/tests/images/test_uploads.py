@@ -26,13 +26,22 @@ REFUSED_FILES = {
 
 
 @pytest.mark.parametrize("name", REFUSED_FILES)
-async def test_bad_file_is_refused_and_leaves_no_file(server, name):
+async def test_bad_file_is_refused(server, name):
     content, expected_status, expected_code = REFUSED_FILES[name]
     user = await create_user(server, licences=())
 
     response = await post_image(user, content)
 
     assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+
+
+@pytest.mark.parametrize("name", REFUSED_FILES)
+async def test_refused_upload_leaves_no_file(server, name):
+    content, *_ = REFUSED_FILES[name]
+    user = await create_user(server, licences=())
+
+    await post_image(user, content)
+
     assert list(server.runtime.settings.image_directory.rglob("*.jpg")) == []
 
 
