@@ -6,9 +6,10 @@ from anyascii import anyascii
 from PIL import Image, ImageDraw
 
 from dev.seed.context import SeedContext
-from dev.seed.images import add_image, encode_jpeg
+from dev.seed.images import add_image
 from roadstead.auth.addresses import SignInAddress
 from roadstead.core.context import Context
+from roadstead.images.encoding import FULL_QUALITY, encode_jpeg
 from roadstead.models.image import ImagePurpose
 from roadstead.models.user import Role
 from roadstead.users.licences import decide_licence, get_licences
@@ -66,7 +67,7 @@ def draw_licence(account: Account, title: str) -> bytes:
     canvas.pieslice((65, 330, 245, 530), 180, 360, fill="#818D9A")
     details = f"{anyascii(account.full_name)}\nBorn {account.birth_date:%d %B %Y}\nValid until 2033"
     canvas.multiline_text((310, 190), details, fill="#1A2B4C", font_size=38, spacing=36)
-    return encode_jpeg(image)
+    return encode_jpeg(image, FULL_QUALITY)
 
 
 def add_licence_image(context: Context, user_id: UUID, account: Account, title: str) -> UUID:

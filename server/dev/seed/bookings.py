@@ -2,7 +2,7 @@ from datetime import date
 from uuid import UUID
 
 from dev.seed.context import SeedContext
-from roadstead.bookings.confirmation import accept_request
+from roadstead.bookings.answers import accept_request
 from roadstead.bookings.creation import create_request
 from roadstead.bookings.payment import pay_request
 from roadstead.bookings.quotes import build_quote

@@ -8,6 +8,7 @@ from PIL import Image as PillowImage
 from PIL import ImageDraw
 
 from roadstead.core.context import Context
+from roadstead.images.encoding import FULL_QUALITY, encode_jpeg
 from roadstead.images.storage import ImageSize, get_image_path
 from roadstead.models.image import Image, ImagePurpose
 from roadstead.models.listing import Listing
@@ -43,12 +44,6 @@ def add_image(context: Context, owner_id: UUID, purpose: ImagePurpose, content: 
     return image.id
 
 
-def encode_jpeg(image: PillowImage.Image) -> bytes:
-    output = io.BytesIO()
-    image.save(output, "JPEG", quality=85)
-    return output.getvalue()
-
-
 def copy_listing_photos(context: Context, listing: Listing, user_id: UUID) -> list[UUID]:
     """Add the listing's own photos as handover photos."""
     directory = context.settings.image_directory
@@ -65,4 +60,4 @@ def add_damage_photo(context: Context, listing: Listing, user_id: UUID, box: Box
         close_up = photo.crop(box).resize(CLOSE_UP_SIZE)
     for points in SCRATCHES:
         ImageDraw.Draw(close_up).line(points, fill="#55505A", width=3, joint="curve")
-    return add_image(context, user_id, ImagePurpose.INSPECTION, encode_jpeg(close_up))
+    return add_image(context, user_id, ImagePurpose.INSPECTION, encode_jpeg(close_up, FULL_QUALITY))

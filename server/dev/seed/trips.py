@@ -8,8 +8,8 @@ from dev.seed.bookings import book_trip
 from dev.seed.context import SeedContext
 from dev.seed.history import build_handover
 from roadstead.bookings.access import get_booking, lock_booking
+from roadstead.bookings.answers import decline_request
 from roadstead.bookings.cancellation import withdraw_or_cancel
-from roadstead.bookings.confirmation import decline_request
 from roadstead.bookings.deadlines import ANSWER_WINDOW
 from roadstead.bookings.jobs import expire_request
 from roadstead.handovers.service import check_in_booking

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import BaseModel
 
 from roadstead.admin.records import get_record
-from roadstead.bookings.confirmation import ResumeAcceptance
+from roadstead.bookings.answers import ResumeAcceptance
 from roadstead.bookings.deposit_award import CaptureDeposit
 from roadstead.core.context import Context
 from roadstead.core.sql import inline_constant

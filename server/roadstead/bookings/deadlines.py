@@ -12,7 +12,6 @@ DEPOSIT_LEAD_TIME = timedelta(hours=48)
 CHECK_IN_LEAD_TIME = timedelta(hours=2)
 HANDOVER_GRACE_PERIOD = timedelta(hours=24)
 REPORT_WINDOW = timedelta(hours=24)
-EARNING_DELAY = timedelta(hours=48)
 REVIEW_WINDOW = timedelta(days=14)
 
 

@@ -1,4 +1,4 @@
-"""What each party is told about a change. `notifications.build_values` fills the fields."""
+"""What each party is told about a change. `build_message_fields` fills the placeholders."""
 
 from enum import Enum, auto
 from typing import NamedTuple
@@ -35,7 +35,9 @@ def build_shared_messages(title: str, body: str) -> dict[Role, Message]:
 
 
 NOT_CHARGED = "You haven’t been charged, and the hold on your card is released."
-CONFIRMED = "{trip}. Pick-up is on {starts_at}, local time. We charged {total} to your card."
+CONFIRMATION_BODY = (
+    "{trip}. Pick-up is on {starts_at}, local time. We charged {total} to your card."
+)
 
 MESSAGES: dict[Event | Update, dict[Role, Message]] = {
     Update.PAID: {
@@ -46,9 +48,9 @@ MESSAGES: dict[Event | Update, dict[Role, Message]] = {
     Update.ANSWER_DUE: {
         Role.OWNER: Message("{name} is still waiting", "{trip}. The request expires {expires_at}."),
     },
-    Event.ACCEPT: {Role.RENTER: Message("{name} accepted your request", CONFIRMED)},
+    Event.ACCEPT: {Role.RENTER: Message("{name} accepted your request", CONFIRMATION_BODY)},
     Event.BOOK_INSTANTLY: {
-        Role.RENTER: Message("Your trip is booked", CONFIRMED),
+        Role.RENTER: Message("Your trip is booked", CONFIRMATION_BODY),
         Role.OWNER: Message(
             "{name} booked a trip", "{trip}. Pick-up is on {starts_at}. You will earn {earning}."
         ),

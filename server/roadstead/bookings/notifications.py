@@ -1,6 +1,7 @@
 """Tells the parties about a booking's changes. Times are those of the listing's time zone."""
 
 from collections.abc import Iterable
+from uuid import UUID
 
 from roadstead.bookings.deadlines import get_report_deadline
 from roadstead.bookings.messages import DEPOSIT_UPDATES, MESSAGES, Update
@@ -21,7 +22,7 @@ def describe_trip(booking: Booking) -> str:
     return f"{booking.listing_title}, {format_date_range(booking.start_date, booking.end_date)}"
 
 
-def build_values(booking: Booking) -> dict[str, str]:
+def build_message_fields(booking: Booking) -> dict[str, str]:
     amounts = {
         "total": booking.total,
         "earning": booking.subtotal - booking.owner_fee,
@@ -59,7 +60,7 @@ async def announce_change(
     messages = MESSAGES.get(change) if booking.paid_at else None
     if not messages:
         return
-    values = build_values(booking)
+    values = build_message_fields(booking)
     is_trip_change = booking.checked_in_at is not None or change in DEPOSIT_UPDATES
     category = NotificationCategory.TRIPS if is_trip_change else NotificationCategory.BOOKINGS
     for role in (role for role in roles if role in messages):
@@ -70,3 +71,23 @@ async def announce_change(
         )
         content = NotificationContent(category, title, body, f"trips/{booking.id}", other_party.id)
         await create_notification(context, user_id, content)
+
+
+async def notify_party(
+    context: Context,
+    booking: Booking,
+    user_id: UUID,
+    category: NotificationCategory,
+    title: str,
+    message: str,
+) -> None:
+    """Notify the party `user_id` of `message`, after the trip's title and dates."""
+    screen = "/dispute" if category == NotificationCategory.DISPUTES else ""
+    content = NotificationContent(
+        category,
+        title,
+        body=f"{describe_trip(booking)}. {message}",
+        link=f"trips/{booking.id}{screen}",
+        actor_id=booking.get_other_party_id(user_id),
+    )
+    await create_notification(context, user_id, content)

@@ -14,7 +14,7 @@ from roadstead.core.money import format_money
 from roadstead.models.user import User
 from roadstead.users.service import get_user
 
-templates = Environment(
+environment = Environment(
     loader=PackageLoader("roadstead.bookings"), autoescape=True, undefined=StrictUndefined
 )
 
@@ -45,7 +45,7 @@ async def build_receipt(context: Context, renter: User, booking_id: UUID) -> Rec
 
 
 def render_receipt(receipt: Receipt) -> str:
-    return templates.get_template("receipt.html").render(
+    return environment.get_template("receipt.html").render(
         receipt=receipt,
         dates=format_date_range(receipt.start_date, receipt.end_date, "yMMMd"),
         format_amount=lambda amount: format_money(amount, receipt.currency),

@@ -9,9 +9,9 @@ from fastapi.responses import HTMLResponse, JSONResponse, Response
 from roadstead.auth.dependencies import CurrentUser, ProfiledUser, SessionUser
 from roadstead.bookings import weather
 from roadstead.bookings.access import get_booking_for_party
+from roadstead.bookings.answers import accept_request, decline_request
 from roadstead.bookings.cancellation import preview_cancellation, withdraw_or_cancel
 from roadstead.bookings.closure import delete_owned_listing
-from roadstead.bookings.confirmation import accept_request, decline_request
 from roadstead.bookings.creation import create_request
 from roadstead.bookings.lists import count_bookings, load_booking_page
 from roadstead.bookings.payment import find_payment_refusal, pay_request, replace_card

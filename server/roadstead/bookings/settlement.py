@@ -2,13 +2,12 @@
 
 from datetime import datetime
 
-from roadstead.bookings.deadlines import EARNING_DELAY
 from roadstead.bookings.deposits import release_deposit
 from roadstead.bookings.notifications import announce_change
 from roadstead.bookings.pricing import Settlement
 from roadstead.bookings.transitions import Event, apply_event
 from roadstead.core.context import Context
-from roadstead.earnings.ledger import append_earning
+from roadstead.earnings.ledger import EARNING_DELAY, append_earning
 from roadstead.listings.occupancy import release_dates
 from roadstead.models.booking import Booking
 from roadstead.models.ledger import LedgerReason

@@ -1,4 +1,4 @@
-from roadstead.bookings.confirmation import ResumeAcceptance, resume_acceptance
+from roadstead.bookings.answers import ResumeAcceptance, resume_acceptance
 from roadstead.bookings.deposit_award import CaptureDeposit, capture_deposit
 from roadstead.outbox.service import OutboxHandler
 

@@ -18,7 +18,7 @@ from roadstead.models.booking import Booking
 PROPOSAL_LIMIT = RateLimit("weather_proposals", 5, timedelta(days=1))
 
 
-async def notify_other_party(
+async def announce_to_other_party(
     context: Context, booking: Booking, user_id: UUID, update: Update
 ) -> None:
     other_role = booking.get_role(booking.get_other_party_id(user_id))
@@ -30,7 +30,7 @@ async def create_proposal(context: Context, user_id: UUID, booking_id: UUID) -> 
     require_action(booking, user_id, BookingAction.PROPOSE_WEATHER_CANCELLATION, context.now)
     await check_rate_limit(context, PROPOSAL_LIMIT, f"{booking.id}:{user_id}")
     booking.weather_proposed_by = booking.get_role(user_id)
-    await notify_other_party(context, booking, user_id, Update.WEATHER_PROPOSED)
+    await announce_to_other_party(context, booking, user_id, Update.WEATHER_PROPOSED)
     return booking
 
 
@@ -48,5 +48,5 @@ async def dismiss_proposal(context: Context, user_id: UUID, booking_id: UUID) ->
     is_proposer = booking.weather_proposed_by == booking.get_role(user_id)
     booking.weather_proposed_by = None
     update = Update.WEATHER_WITHDRAWN if is_proposer else Update.WEATHER_REFUSED
-    await notify_other_party(context, booking, user_id, update)
+    await announce_to_other_party(context, booking, user_id, update)
     return booking

@@ -1,6 +1,4 @@
-from uuid import UUID
-
-from roadstead.bookings.notifications import describe_trip
+from roadstead.bookings.notifications import notify_party
 from roadstead.bookings.pricing import Settlement
 from roadstead.core.context import Context
 from roadstead.core.dates import format_local_time
@@ -9,27 +7,14 @@ from roadstead.models.booking import Booking
 from roadstead.models.dispute import Dispute, DisputeReason
 from roadstead.models.notification import NotificationCategory
 from roadstead.models.user import User
-from roadstead.notifications.service import NotificationContent, create_notification
 
+CATEGORY = NotificationCategory.DISPUTES
 REASON_LABELS = {
     DisputeReason.DAMAGE: "Damage",
     DisputeReason.NO_SHOW: "No-show",
     DisputeReason.NOT_RETURNED: "Not returned",
     DisputeReason.NOT_AS_DESCRIBED: "Not as described",
 }
-
-
-async def notify_party(
-    context: Context, booking: Booking, user_id: UUID, title: str, message: str
-) -> None:
-    content = NotificationContent(
-        category=NotificationCategory.DISPUTES,
-        title=title,
-        body=f"{describe_trip(booking)}. {message}",
-        link=f"trips/{booking.id}/dispute",
-        actor_id=booking.get_other_party_id(user_id),
-    )
-    await create_notification(context, user_id, content)
 
 
 def describe_answer_deadline(booking: Booking, dispute: Dispute) -> str:
@@ -41,19 +26,23 @@ async def notify_report(
 ) -> None:
     title = f"{reporter.first_name} reported a problem"
     message = f"{REASON_LABELS[dispute.reason]}. {describe_answer_deadline(booking, dispute)}"
-    await notify_party(context, booking, booking.get_other_party_id(reporter.id), title, message)
+    await notify_party(
+        context, booking, booking.get_other_party_id(reporter.id), CATEGORY, title, message
+    )
 
 
 async def notify_no_show(context: Context, booking: Booking, dispute: Dispute) -> None:
     message = f"We’ve opened a no-show case. {describe_answer_deadline(booking, dispute)}"
     for user_id in (booking.renter_id, booking.owner_id):
-        await notify_party(context, booking, user_id, "Nobody checked in", message)
+        await notify_party(context, booking, user_id, CATEGORY, "Nobody checked in", message)
 
 
 async def notify_answer(context: Context, author: User, booking: Booking) -> None:
     title = f"{author.first_name} gave their side"
     recipient_id = booking.get_other_party_id(author.id)
-    await notify_party(context, booking, recipient_id, title, "You can read it in the case.")
+    await notify_party(
+        context, booking, recipient_id, CATEGORY, title, "You can read it in the case."
+    )
 
 
 async def notify_decision(
@@ -69,5 +58,5 @@ async def notify_decision(
         renter_message += f" {award} of your deposit goes to the owner."
         owner_message += f" You are also awarded {award} of the deposit."
     title = "We’ve decided your case"
-    await notify_party(context, booking, booking.renter_id, title, renter_message)
-    await notify_party(context, booking, booking.owner_id, title, owner_message)
+    await notify_party(context, booking, booking.renter_id, CATEGORY, title, renter_message)
+    await notify_party(context, booking, booking.owner_id, CATEGORY, title, owner_message)

@@ -44,7 +44,7 @@ async def find_replayed_payout(
     )
 
 
-def select_balance(balances: list[Balance], currency: str | None) -> Balance:
+def choose_balance(balances: list[Balance], currency: str | None) -> Balance:
     """Return the balance in `currency`, which may be omitted when only one balance has money."""
     candidates = [
         balance
@@ -104,7 +104,7 @@ async def withdraw_amount(
         amount = format_money(pending.amount, pending.currency)
         message = f"Your payout of {amount} is still on its way. Withdraw again once it arrives."
         raise ConflictError("payout_pending", message)
-    balance = select_balance(await list_balances(context, owner.id), withdrawal.currency)
+    balance = choose_balance(await list_balances(context, owner.id), withdrawal.currency)
     validate_amount(withdrawal.amount, balance)
     return await start_payout(context, owner, withdrawal.amount, balance.currency, idempotency_key)
 

@@ -1,11 +1,10 @@
-from roadstead.bookings.notifications import describe_trip
+from roadstead.bookings.notifications import notify_party
 from roadstead.core.context import Context
 from roadstead.handovers.schemas import HandoverPhotosInput
 from roadstead.models.booking import Booking
 from roadstead.models.inspection import InspectionStage
 from roadstead.models.notification import NotificationCategory
 from roadstead.models.user import User
-from roadstead.notifications.service import NotificationContent, create_notification
 
 STAGE_NAMES = {InspectionStage.CHECK_IN: "check-in", InspectionStage.CHECK_OUT: "check-out"}
 STAGE_VERBS = {InspectionStage.CHECK_IN: "checked in", InspectionStage.CHECK_OUT: "checked out"}
@@ -15,14 +14,9 @@ async def notify_other_party(
     context: Context, author: User, booking: Booking, title: str, photos: HandoverPhotosInput
 ) -> None:
     damage_sentence = f"{author.first_name} noted damage. " if photos.damages else ""
-    body = f"{describe_trip(booking)}. {damage_sentence}See the photos, and add your own."
-    await create_notification(
-        context,
-        booking.get_other_party_id(author.id),
-        NotificationContent(
-            NotificationCategory.TRIPS, title, body, f"trips/{booking.id}", author.id
-        ),
-    )
+    message = f"{damage_sentence}See the photos, and add your own."
+    recipient_id = booking.get_other_party_id(author.id)
+    await notify_party(context, booking, recipient_id, NotificationCategory.TRIPS, title, message)
 
 
 async def notify_handover(

@@ -9,7 +9,7 @@ from roadstead.models.user import User
 from roadstead.notifications.schemas import CategoryChannels, ChannelChoice, NotificationSettings
 
 
-async def load_settings(context: Context, user: User) -> NotificationSettings:
+async def load_notification_settings(context: Context, user: User) -> NotificationSettings:
     preferences = await context.session.scalars(
         select(NotificationPreference).where(NotificationPreference.user_id == user.id)
     )

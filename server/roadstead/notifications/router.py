@@ -53,7 +53,7 @@ async def get_notification(
 async def get_notification_settings(
     context: RequestContext, user: SessionUser
 ) -> NotificationSettings:
-    return await preferences.load_settings(context, user)
+    return await preferences.load_notification_settings(context, user)
 
 
 @router.put("/me/notification-settings/{category}", tags=["NotificationSettings"])
@@ -61,7 +61,7 @@ async def update_notification_settings(
     context: RequestContext, user: SessionUser, category: NotificationCategory, body: ChannelChoice
 ) -> NotificationSettings:
     await preferences.save_channels(context, user.id, category, body)
-    return await preferences.load_settings(context, user)
+    return await preferences.load_notification_settings(context, user)
 
 
 @router.get("/open/{link:path}", include_in_schema=False)

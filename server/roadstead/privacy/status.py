@@ -7,7 +7,6 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Select,
-    SQLColumnExpression,
     bindparam,
     exists,
     func,
@@ -26,6 +25,7 @@ from roadstead.models.listing import Listing, ListingState
 from roadstead.models.payout import Payout, PayoutState
 from roadstead.models.user import User
 from roadstead.privacy.schemas import AffectedTrip, ClosureBlocker, DeletionStatus, OwedAmount
+from roadstead.users.blocks import UserId
 
 # These three count from the request.
 UNDO_PERIOD = timedelta(days=14)
@@ -37,8 +37,6 @@ IS_IN_DISPUTE = or_(
     Booking.state == BookingState.DISPUTED, Booking.deposit_state == DepositState.AWARDED
 )
 
-
-UserId = SQLColumnExpression[UUID] | UUID
 Instant = ColumnElement[datetime] | datetime
 
 
@@ -100,7 +98,7 @@ def build_affected_trip(
     )
 
 
-async def count_active_listings(context: Context, owner_id: UUID) -> int:
+async def count_live_listings(context: Context, owner_id: UUID) -> int:
     statement = select(func.count()).where(
         Listing.owner_id == owner_id, Listing.state == ListingState.LIVE
     )
@@ -116,7 +114,7 @@ async def build_deletion_status(context: Context, user: User) -> DeletionStatus:
         requested_at=user.deletion_requested_at,
         earliest_closure_at=requested_at + UNDO_PERIOD,
         deadline=requested_at + CLOSURE_DEADLINE,
-        active_listing_count=await count_active_listings(context, user.id),
+        active_listing_count=await count_live_listings(context, user.id),
         open_request_count=len(bookings) - len(trips),
         cancelled_trips=[build_affected_trip(trip, user.id, context.now) for trip in late_trips],
         remaining_trips=[

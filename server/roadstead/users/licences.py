@@ -30,7 +30,7 @@ async def has_usable_licence(context: Context, user: User, kind: LicenceKind) ->
     return bool(await context.session.scalar(select(is_usable)))
 
 
-def set_status(user: User, licence: Licence, status: LicenceStatus) -> None:
+def set_licence_status(user: User, licence: Licence, status: LicenceStatus) -> None:
     licence.status = status
     if licence.kind == LicenceKind.DRIVING:
         user.licence_status = status
@@ -47,7 +47,7 @@ async def submit_licence(context: Context, user: User, kind: LicenceKind, image_
     # A new row has a new id, so a decision on the earlier photo cannot land on this one.
     await remove_licence(context, user.id, kind)
     licence = Licence(user_id=user.id, kind=kind, image_id=image_id, submitted_at=context.now)
-    set_status(user, licence, LicenceStatus.PENDING)
+    set_licence_status(user, licence, LicenceStatus.PENDING)
     context.session.add(licence)
 
 
@@ -60,7 +60,7 @@ async def remove_licence(context: Context, user_id: UUID, kind: LicenceKind) -> 
 async def reopen_approved_licences(context: Context, user: User) -> None:
     for licence in (await get_licences(context, user.id)).values():
         if licence.status == LicenceStatus.APPROVED:
-            set_status(user, licence, LicenceStatus.PENDING)
+            set_licence_status(user, licence, LicenceStatus.PENDING)
             licence.submitted_at = context.now
 
 
@@ -80,10 +80,10 @@ async def decide_licence(
     licence.rejection_reason = rejection_reason
     name = LICENCE_NAMES[licence.kind]
     if rejection_reason:
-        set_status(user, licence, LicenceStatus.REJECTED)
+        set_licence_status(user, licence, LicenceStatus.REJECTED)
         title, body = f"We need a new photo of your {name}", rejection_reason
     else:
-        set_status(user, licence, LicenceStatus.APPROVED)
+        set_licence_status(user, licence, LicenceStatus.APPROVED)
         title, body = f"Your {name} is verified", "Thank you. There is nothing more to do."
     content = NotificationContent(NotificationCategory.ACCOUNT, title, body, "licences")
     await create_notification(context, user.id, content)

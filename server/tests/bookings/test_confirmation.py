@@ -4,7 +4,7 @@ from datetime import date, timedelta
 from sqlalchemy import select, update
 
 from dev.gateway import Fault
-from roadstead.bookings.confirmation import accept_request
+from roadstead.bookings.answers import accept_request
 from roadstead.listings.moderation import unlist_listing
 from roadstead.models.listing import Listing
 from roadstead.models.outbox import OutboxTask
@@ -68,6 +68,15 @@ async def test_accept_declines_overlapping_requests(server):
 
     assert (await second.fetch())["state"] == "declined"
     assert get_gateway_amounts(server, second) == {}
+
+
+async def test_overlapping_request_cannot_be_accepted_afterwards(server):
+    first, second = await create_requests(
+        server, ("2027-07-10", "2027-07-12"), ("2027-07-11", "2027-07-13")
+    )
+
+    await first.accept()
+
     assert (await second.accept()).status_code == 409
 
 
