@@ -4,13 +4,16 @@ from fastapi.staticfiles import StaticFiles
 from roadstead.admin.errors import register_error_pages
 from roadstead.admin.rendering import redirect_to
 from roadstead.admin.routes import (
+    audit_log,
     bookings,
     deletions,
     disputes,
+    images,
     licences,
     listings,
     overview,
     payments,
+    payouts,
     reports,
     sign_in,
     super_owners,
@@ -31,9 +34,12 @@ SIGNED_IN_ROUTERS = [
     bookings.router,
     disputes.router,
     payments.router,
+    payouts.router,
     super_owners.router,
     reports.router,
     deletions.router,
+    audit_log.router,
+    images.router,
 ]
 
 

@@ -19,12 +19,12 @@ USER_NAME = case(
 )
 
 
-def select_label(column: SQLColumnExpression[str], values: list[str]) -> ColumnElement[str]:
+def build_label(column: SQLColumnExpression[str], values: list[str]) -> ColumnElement[str]:
     return case({value: get_label(value) for value in values}, value=cast(column, Text))
 
 
-def select_deletion_detail() -> ColumnElement[str]:
-    """Select the deadline, followed by whatever delays the closure."""
+def build_deletion_detail() -> ColumnElement[str]:
+    """Build the deadline, followed by whatever delays the closure."""
     deadline = func.to_char(User.deletion_requested_at + CLOSURE_DEADLINE, "Mon FMDD, YYYY")
     status = case((User.closed_at.is_not(None), "Closed"), else_=func.concat("Due ", deadline))
     blockers = [
@@ -59,7 +59,7 @@ QUEUES = [
         item_statement=select(
             Licence.id,
             USER_NAME,
-            select_label(Licence.kind, list(LicenceKind)),
+            build_label(Licence.kind, list(LicenceKind)),
             null(),
         ).join(User, User.id == Licence.user_id),
         is_waiting=Licence.status == LicenceStatus.PENDING,
@@ -77,7 +77,7 @@ QUEUES = [
             Booking.listing_title,
             func.concat_ws(
                 " · ",
-                select_label(Dispute.reason, list(DisputeReason)),
+                build_label(Dispute.reason, list(DisputeReason)),
                 case((Dispute.answered_at.is_not(None), "Both sides heard")),
             ),
             Booking.cover_image_id,
@@ -111,7 +111,7 @@ QUEUES = [
         item_statement=select(
             Report.id,
             func.coalesce(Listing.title, USER_NAME),
-            select_label(Report.reason, list(ReportReason)),
+            build_label(Report.reason, list(ReportReason)),
             Listing.photo_ids[1],
         )
         .select_from(Report)
@@ -127,7 +127,7 @@ QUEUES = [
         icon="trash",
         empty_text="No deletion requests are open.",
         item_directory="deletions",
-        item_statement=select(User.id, USER_NAME, select_deletion_detail(), null()),
+        item_statement=select(User.id, USER_NAME, build_deletion_detail(), null()),
         is_waiting=IS_DELETION_PENDING,
         time_column=User.deletion_requested_at,
         id_column=User.id,

@@ -16,7 +16,7 @@ from roadstead.notifications.service import NotificationContent, create_notifica
 MAX_PREVIEW_LENGTH = 140
 
 
-def build_preview(message: Message) -> str:
+def build_message_preview(message: Message) -> str:
     text = " ".join(message.body.split())
     if len(text) > MAX_PREVIEW_LENGTH:
         return text[: MAX_PREVIEW_LENGTH - 1] + "…"
@@ -40,7 +40,7 @@ async def notify_member(
     content = NotificationContent(
         category=NotificationCategory.MESSAGES,
         title=f"{subject} from {sender.first_name} about {listing.title}",
-        body=build_preview(latest_messages.one()),
+        body=build_message_preview(latest_messages.one()),
         link=f"chat/{conversation.id}",
         actor_id=sender.id,
     )

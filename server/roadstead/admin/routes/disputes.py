@@ -99,10 +99,10 @@ async def edit_dispute_decision(
     """Show the form with its values again or, with `preview`, each party's amounts."""
     booking = await get_record(context, Booking, booking_id)
     try:
-        amounts = build_preview(booking, form) if preview else None
+        decision_preview = build_preview(booking, form) if preview else None
     except InvalidFieldError as error:
         return await render_case(request, context, admin, booking, form, errors=error.fields)
-    return await render_case(request, context, admin, booking, form, preview=amounts)
+    return await render_case(request, context, admin, booking, form, preview=decision_preview)
 
 
 @router.post("/{booking_id}/decide")

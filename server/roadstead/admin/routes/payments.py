@@ -1,49 +1,18 @@
-"""Payouts, and payment operations that the gateway has not completed."""
+"""Payment operations that the gateway has not completed."""
 
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Request, Response
-from sqlalchemy import select
+from fastapi import APIRouter, Request, Response
 
 from roadstead.admin.audit import record_action
 from roadstead.admin.payment_operations import find_payment_operation
 from roadstead.admin.rendering import redirect_to, render_page
 from roadstead.admin.security import CurrentAdmin, require_not_own_case
 from roadstead.core.context import RequestContext
-from roadstead.core.pagination import PageParameters, fetch_page_by_time
 from roadstead.models.audit import AuditAction
-from roadstead.models.payout import Payout, PayoutState
-from roadstead.models.user import User
 from roadstead.outbox.service import retry_task
 
 router = APIRouter()
-
-
-class PayoutListParameters(PageParameters):
-    state: PayoutState | None = None
-    owner: UUID | None = None
-
-
-@router.get("/payouts")
-async def show_payouts(
-    request: Request, context: RequestContext, page: Annotated[PayoutListParameters, Query()]
-) -> Response:
-    statement = select(Payout, User).join(User, User.id == Payout.owner_id)
-    if page.state:
-        statement = statement.where(Payout.state == page.state)
-    if page.owner:
-        statement = statement.where(Payout.owner_id == page.owner)
-    rows, next_cursor = await fetch_page_by_time(
-        context.session, statement, Payout.created_at, Payout.id, page
-    )
-    return render_page(
-        request,
-        "payouts.html",
-        rows=rows,
-        owner_id=page.owner,
-        next_cursor=next_cursor,
-    )
 
 
 @router.get("/payments/{task_id}")
