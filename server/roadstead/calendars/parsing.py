@@ -7,10 +7,8 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-import anyio
 import icalendar
 import recurring_ical_events
-from anyio import to_process
 
 from roadstead.core.dates import ONE_DAY
 
@@ -19,7 +17,6 @@ MAX_CALENDAR_BYTES = MAX_CALENDAR_MEGABYTES * 1024 * 1024
 TOO_LARGE_MESSAGE = f"That calendar is too large. The limit is {MAX_CALENDAR_MEGABYTES} MB."
 MAX_OCCURRENCES = 5000
 IMPORT_WINDOW = timedelta(days=3 * 365)
-PARSE_TIMEOUT_SECONDS = 10
 # zoneinfo raises OSError for a TZID that names a directory, such as "Europe".
 PARSER_ERRORS = (ValueError, KeyError, TypeError, AttributeError, OverflowError, OSError)
 
@@ -93,16 +90,3 @@ def parse_calendar(content: bytes, time_zone: str, today: date) -> ParsedCalenda
         raise CalendarError("That calendar is incomplete or has a date we can’t read.") from error
     source = f"{calendar.get('PRODID')}\n{calendar.get('X-WR-CALNAME')}"
     return ParsedCalendar(hashlib.sha256(source.encode()).hexdigest(), ranges)
-
-
-async def parse_calendar_with_timeout(
-    content: bytes, time_zone: str, today: date
-) -> ParsedCalendar:
-    """Parse in a process that can be killed: one recurrence rule can compute for hours."""
-    try:
-        with anyio.fail_after(PARSE_TIMEOUT_SECONDS):
-            return await to_process.run_sync(
-                parse_calendar, content, time_zone, today, cancellable=True
-            )
-    except TimeoutError:
-        raise CalendarError("That calendar’s repeating events take too long to work out.") from None

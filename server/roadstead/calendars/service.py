@@ -6,8 +6,9 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, func, select
 
 from roadstead.calendars.fetching import fetch_calendar, parse_feed_url
-from roadstead.calendars.parsing import CalendarError, ParsedCalendar, parse_calendar_with_timeout
+from roadstead.calendars.parsing import CalendarError, ParsedCalendar
 from roadstead.calendars.views import STALE_AFTER, is_stale, list_conflicts
+from roadstead.calendars.worker import parse_in_worker
 from roadstead.core.context import Context
 from roadstead.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from roadstead.listings.imported_blocks import replace_imported_blocks, set_calendar_stale_time
@@ -32,9 +33,7 @@ async def read_calendar(context: Context, listing: Listing, source: bytes | str)
         if isinstance(source, bytes)
         else await fetch_calendar(context.adapters.network, source)
     )
-    return await parse_calendar_with_timeout(
-        content, listing.time_zone, get_local_date(listing, context.now)
-    )
+    return await parse_in_worker(content, listing.time_zone, get_local_date(listing, context.now))
 
 
 async def notify_owner(context: Context, listing: Listing, title: str, body: str) -> None:
