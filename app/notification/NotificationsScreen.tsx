@@ -7,6 +7,7 @@ import {
   Column,
   EmptyState,
   IconButton,
+  ListSkeleton,
   PagedList,
   Row,
   Screen,
@@ -83,6 +84,7 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
     <Screen header={header}>
       <PagedList
         query={query}
+        skeleton={<ListSkeleton variant="avatar" />}
         renderItem={renderItem}
         empty={
           <EmptyState

@@ -35,14 +35,13 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>) {
       footer={
         <SubmitFooter
           label={strings.submit}
-          error={errors.root?.message}
+          error={errors.root?.message ?? errors.reason?.message}
           isSubmitting={isSubmitting}
           onSubmit={submit}
         />
       }
     >
       <FormBody>
-        {userId !== undefined && <BlockUserButton userId={userId} />}
         <Column gap="xs">
           <Text role="heading" variant="heading">
             {strings.heading}
@@ -54,14 +53,13 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>) {
         <Controller
           control={form.control}
           name="reason"
-          render={({ field: { value, onChange }, fieldState }) => (
+          render={({ field: { value, onChange } }) => (
             <OptionList
               variant="rows"
               label={strings.reason}
               options={REASON_OPTIONS}
               value={value}
               onChange={onChange}
-              error={fieldState.error?.message}
             />
           )}
         />
@@ -74,6 +72,7 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>) {
           hasCounter
         />
         <Notice icon="phone-alert-outline" message={strings.emergency} />
+        {userId !== undefined && <BlockUserButton userId={userId} />}
       </FormBody>
       <DiscardChangesGuard
         hasChanges={Boolean(dirtyFields.details) && !isSubmitSuccessful}

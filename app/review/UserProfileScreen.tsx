@@ -13,6 +13,7 @@ import {
   Column,
   EmptyState,
   IconButton,
+  ListSkeleton,
   PagedList,
   QueryScreen,
   Row,
@@ -95,6 +96,7 @@ function Profile({ profile, initialRole }: { profile: UserProfile; initialRole: 
     <Screen header={header}>
       <PagedList
         query={reviewsQuery}
+        skeleton={<ListSkeleton variant="avatar" />}
         header={<ReputationCard user={user} role={role} />}
         empty={
           <EmptyState

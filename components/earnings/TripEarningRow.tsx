@@ -56,7 +56,7 @@ export function TripEarningRow({ trip }: { trip: TripEarning }) {
           <StatusBadge {...trip} />
         </Row>
       </ThumbnailRow>
-      <Row wrap gap="md">
+      <Row wrap gap="lg" style={styles.figures}>
         <Figure label={strings.gross} value={formatMoney(gross, currency)} />
         <Figure label={strings.fee} value={formatMoney(fee > 0 ? -fee : 0, currency)} />
         {depositAward > 0 && (
@@ -70,6 +70,7 @@ export function TripEarningRow({ trip }: { trip: TripEarning }) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm },
+  figures: { rowGap: spacing.xs },
   figure: { minWidth: 68 },
   total: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   },
   titleRow: { alignItems: 'flex-start', rowGap: spacing.xs },
   // The rating moves below the title when large text leaves the title less than this share.
-  title: { flexGrow: 1, flexBasis: '62%' },
+  title: { flexGrow: 1, flexBasis: '66%' },
   badges: { position: 'absolute', top: spacing.md, left: spacing.md, pointerEvents: 'none' },
   saveButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

@@ -2,6 +2,7 @@ import { Children, Fragment, isValidElement, type PropsWithChildren } from 'reac
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/spacing';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -38,7 +39,7 @@ export function MenuRow({
         color={isDestructive ? 'error' : 'text'}
       />
       {value !== undefined && (
-        <Text variant="small" color="textSecondary">
+        <Text variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {value}
         </Text>
       )}

@@ -65,7 +65,7 @@ export const licenceStrings = {
     boating: 'Needed for boats without a skipper',
   },
   takePhoto: 'Take a photo',
-  replace: 'Choose a photo',
+  replace: 'Pick a photo',
   statuses: {
     missing: 'Not added',
     pending: 'In review',

@@ -39,17 +39,28 @@ const isQuickRun = process.env.SCREENSHOTS === 'quick';
 
 /** Sheets and image fades are animated in JavaScript, which Playwright cannot fast-forward. */
 const ANIMATION_DURATION_MS = 450;
+const AXE_TIMEOUT_MS = 30_000;
 
-export async function expectNoSeriousAxeViolations(page: Page): Promise<void> {
+async function listSeriousAxeViolations(page: Page): Promise<string[]> {
   // The pages have no frames, so legacy mode gives the same result without opening a second page.
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
-  const descriptions = violations
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 240)}`));
-  expect.soft(descriptions, `axe violations on ${page.url()}`).toEqual([]);
+}
+
+/** Polls, because axe reports a toast that is fading in or out as text with low contrast. */
+export async function expectNoSeriousAxeViolations(page: Page): Promise<void> {
+  await expect
+    .configure({ soft: true })
+    .poll(() => listSeriousAxeViolations(page), {
+      message: `axe violations on ${page.url()}`,
+      timeout: AXE_TIMEOUT_MS,
+    })
+    .toEqual([]);
 }
 
 // An override lasts as long as its session, so each page keeps one.
