@@ -42,6 +42,7 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>) {
       }
     >
       <FormBody>
+        {userId !== undefined && <BlockUserButton userId={userId} />}
         <Column gap="xs">
           <Text role="heading" variant="heading">
             {strings.heading}
@@ -72,7 +73,6 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>) {
           hasCounter
         />
         <Notice icon="phone-alert-outline" message={strings.emergency} />
-        {userId !== undefined && <BlockUserButton userId={userId} />}
       </FormBody>
       <DiscardChangesGuard
         hasChanges={Boolean(dirtyFields.details) && !isSubmitSuccessful}
