@@ -1,6 +1,7 @@
-"""Sample images. They are clean JPEGs already, so they skip the re-encoding of an upload."""
+"""Sample images. They are clean JPEGs already, so only their card size is encoded."""
 
 import io
+from functools import cache
 from pathlib import Path
 from uuid import UUID, uuid4
 
@@ -8,7 +9,7 @@ from PIL import Image as PillowImage
 from PIL import ImageDraw
 
 from roadstead.core.context import Context
-from roadstead.images.encoding import FULL_QUALITY, encode_jpeg
+from roadstead.images.encoding import FULL_QUALITY, encode_card, encode_jpeg
 from roadstead.images.storage import ImageSize, get_image_path
 from roadstead.models.image import Image, ImagePurpose
 from roadstead.models.listing import Listing
@@ -25,8 +26,13 @@ SCRATCHES = [
 Box = tuple[int, int, int, int]
 
 
+@cache
+def encode_card_once(content: bytes) -> bytes:
+    return encode_card(PillowImage.open(io.BytesIO(content)))
+
+
 def add_image(context: Context, owner_id: UUID, purpose: ImagePurpose, content: bytes) -> UUID:
-    """Store the JPEG `content` as every size of a new image."""
+    """Store the JPEG `content` as the full size of a new image."""
     width, height = PillowImage.open(io.BytesIO(content)).size
     image = Image(
         id=uuid4(),
@@ -39,7 +45,7 @@ def add_image(context: Context, owner_id: UUID, purpose: ImagePurpose, content: 
     for size in ImageSize:
         path = get_image_path(context.settings.image_directory, image.id, size)
         path.parent.mkdir(parents=True, exist_ok=True)
-        path.write_bytes(content)
+        path.write_bytes(encode_card_once(content) if size == ImageSize.CARD else content)
     context.session.add(image)
     return image.id
 
