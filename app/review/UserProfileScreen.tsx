@@ -58,8 +58,7 @@ function Profile({ profile, initialRole }: { profile: UserProfile; initialRole: 
   const navigation = useNavigation();
   const [role, setRole] = useState(initialRole);
   const reviewsQuery = useListUserReviewPagesInfiniteQuery({ userId: profile.id, role });
-  const currentUser = useCurrentUser();
-  const canReport = currentUser.id !== profile.id && !currentUser.suspended && !profile.isClosed;
+  const canReport = useCurrentUser().id !== profile.id && !profile.isClosed;
   const user = role === 'owner' ? profile.asOwner : profile.asRenter;
 
   const reportButton = canReport && (

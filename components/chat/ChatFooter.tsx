@@ -1,29 +1,26 @@
 import { BottomBar, Notice } from '@/components/ui';
 import { chatStrings } from '@/constants/strings/chat';
 import { showErrorToast } from '@/hooks/toasts';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { ConversationSummary } from '@/services/api/generated';
 import { useUnblockUserMutation } from '@/services/api/privacy';
 
 import { Composer } from './Composer';
 
 function RestrictionNotice({ conversation }: { conversation: ConversationSummary }) {
-  const { suspended } = useCurrentUser();
   const [unblockUser] = useUnblockUserMutation();
   const { id: userId, firstName } = conversation.otherUser;
   if (conversation.restriction === 'unavailable') {
     return <Notice tone="neutral" message={chatStrings.unavailable(firstName)} />;
   }
-  const unblock = {
-    label: chatStrings.unblock,
-    onPress: () => unblockUser({ userId }).unwrap().catch(showErrorToast),
-  };
   return (
     <Notice
       tone="neutral"
       icon="account-cancel-outline"
       message={chatStrings.blockedByYou(firstName)}
-      action={suspended ? undefined : unblock}
+      action={{
+        label: chatStrings.unblock,
+        onPress: () => unblockUser({ userId }).unwrap().catch(showErrorToast),
+      }}
     />
   );
 }

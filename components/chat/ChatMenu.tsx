@@ -6,7 +6,6 @@ import { Confirmation, IconButton, MenuRow, Sheet } from '@/components/ui';
 import { chatStrings } from '@/constants/strings/chat';
 import { useArchiveConversation } from '@/hooks/chat/useArchiveConversation';
 import { useConfirmation } from '@/hooks/form/useConfirmation';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { ConversationSummary } from '@/services/api/generated';
 import { useBlockUserMutation } from '@/services/api/privacy';
 
@@ -34,7 +33,6 @@ interface ChatMenuSheetProps {
 
 function ChatMenuSheet({ conversation, onClose }: ChatMenuSheetProps) {
   const navigation = useNavigation();
-  const { suspended } = useCurrentUser();
   const toggleArchived = useArchiveConversation();
   const { id: userId, firstName } = conversation.otherUser;
   const [blockUser] = useBlockUserMutation();
@@ -73,7 +71,7 @@ function ChatMenuSheet({ conversation, onClose }: ChatMenuSheetProps) {
             {...getArchiveAction(conversation.isArchived)}
             onPress={() => closeAndRun(() => toggleArchived(conversation))}
           />
-          {!suspended && conversation.restriction !== 'blocked_by_you' && (
+          {conversation.restriction !== 'blocked_by_you' && (
             <MenuRow
               hasChevron={false}
               isDestructive
@@ -82,15 +80,13 @@ function ChatMenuSheet({ conversation, onClose }: ChatMenuSheetProps) {
               onPress={block.open}
             />
           )}
-          {!suspended && (
-            <MenuRow
-              hasChevron={false}
-              isDestructive
-              icon="flag-outline"
-              label={chatStrings.report(firstName)}
-              onPress={() => closeAndRun(() => navigation.navigate('Report', { userId }))}
-            />
-          )}
+          <MenuRow
+            hasChevron={false}
+            isDestructive
+            icon="flag-outline"
+            label={chatStrings.report(firstName)}
+            onPress={() => closeAndRun(() => navigation.navigate('Report', { userId }))}
+          />
         </View>
       )}
     </Sheet>

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Row, Text, ThumbnailRow, Touchable } from '@/components/ui';
 import { spacing } from '@/constants/spacing';
 import { earningsStrings as strings } from '@/constants/strings/earnings';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { TripEarning } from '@/services/api/generated';
 import { formatDateRange } from '@/utils/calendarDates';
 import { formatInstantDate } from '@/utils/instants';
@@ -37,11 +36,9 @@ function StatusBadge({ status, availableAt }: TripEarning) {
 
 export function TripEarningRow({ trip }: { trip: TripEarning }) {
   const navigation = useNavigation();
-  const { suspended } = useCurrentUser();
   const { currency, gross, fee, depositAward, net } = trip;
   return (
     <Touchable
-      disabled={suspended}
       onPress={() => navigation.navigate('TripDetail', { bookingId: trip.id })}
       style={styles.row}
     >

@@ -5,13 +5,11 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, or_, select
 
-from roadstead.auth.dependencies import require_not_suspended
 from roadstead.bookings.actions import build_not_found_error
 from roadstead.bookings.deadlines import REPORT_WINDOW, get_report_deadline
 from roadstead.core.context import Context
 from roadstead.listings.service import lock_listing
 from roadstead.models.booking import Booking, BookingState, DepositState
-from roadstead.users.service import get_user
 
 # The states in which a booking's dates are taken and its trip is not settled.
 COMMITTED_STATES = (BookingState.CONFIRMED, BookingState.ACTIVE, BookingState.DISPUTED)
@@ -31,16 +29,11 @@ async def get_booking(context: Context, booking_id: UUID) -> Booking:
 
 
 async def get_booking_for_party(context: Context, user_id: UUID, booking_id: UUID) -> Booking:
-    """Return the booking to its renter, and to its owner once it is paid; otherwise raise a 404.
-
-    A suspended user gets a 403 from `REPORT_WINDOW` after the booking's end.
-    """
+    """Return the booking to its renter, and to its owner once it is paid; otherwise raise a 404."""
     booking = await get_booking(context, booking_id)
-    if not (user_id == booking.renter_id or (user_id == booking.owner_id and booking.paid_at)):
-        raise build_not_found_error()
-    if booking.ended_at and booking.ended_at <= context.now - REPORT_WINDOW:
-        require_not_suspended(await get_user(context, user_id))
-    return booking
+    if user_id == booking.renter_id or (user_id == booking.owner_id and booking.paid_at):
+        return booking
+    raise build_not_found_error()
 
 
 async def lock_booking(context: Context, booking_id: UUID) -> Booking:

@@ -1,11 +1,9 @@
 """A user's bookings in one role, by segment."""
 
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, func, select
 
-from roadstead.bookings.deadlines import REPORT_WINDOW
 from roadstead.bookings.schemas import (
     BookingCounts,
     BookingListParameters,
@@ -40,23 +38,14 @@ def build_role_predicate(user_id: UUID, role: Role) -> ColumnElement[bool]:
     return Booking.renter_id == user_id
 
 
-def build_past_predicate(user: User, now: datetime) -> ColumnElement[bool]:
-    """Match the past bookings that `get_booking_for_party` returns to `user`."""
-    return IS_PAST & (Booking.ended_at > now - REPORT_WINDOW) if user.suspended_at else IS_PAST
-
-
-def build_segment_predicate(
-    segment: BookingSegment, role: Role, user: User, now: datetime
-) -> ColumnElement[bool]:
-    match segment:
-        case BookingSegment.PENDING:
-            return IS_OPEN & IS_PENDING
-        case BookingSegment.UPCOMING:
-            return IS_OPEN & (IS_CONFIRMED if role == Role.OWNER else IS_CONFIRMED | IS_PENDING)
-        case BookingSegment.ACTIVE:
-            return IS_OPEN & IS_ACTIVE
-        case BookingSegment.PAST:
-            return build_past_predicate(user, now)
+def build_segment_predicate(segment: BookingSegment, role: Role) -> ColumnElement[bool]:
+    is_upcoming = IS_CONFIRMED if role == Role.OWNER else IS_CONFIRMED | IS_PENDING
+    return {
+        BookingSegment.PENDING: IS_OPEN & IS_PENDING,
+        BookingSegment.UPCOMING: IS_OPEN & is_upcoming,
+        BookingSegment.ACTIVE: IS_OPEN & IS_ACTIVE,
+        BookingSegment.PAST: IS_PAST,
+    }[segment]
 
 
 async def load_booking_page(
@@ -68,8 +57,7 @@ async def load_booking_page(
     statement = (
         select(Booking, User, build_reviewed_predicate(user.id))
         .join(User, User.id == other_party_id)
-        .where(build_role_predicate(user.id, role))
-        .where(build_segment_predicate(segment, role, user, context.now))
+        .where(build_role_predicate(user.id, role), build_segment_predicate(segment, role))
     )
     rows, next_cursor = await fetch_page_by_time(
         context.session,
@@ -86,16 +74,15 @@ async def load_booking_page(
     return BookingPage(items=items, next_cursor=next_cursor)
 
 
-async def count_bookings(context: Context, user: User, role: Role) -> BookingCounts:
-    is_party = build_role_predicate(user.id, role)
-    is_past = build_past_predicate(user, context.now)
+async def count_bookings(context: Context, user_id: UUID, role: Role) -> BookingCounts:
+    is_party = build_role_predicate(user_id, role)
     result = await context.session.execute(
         select(
             func.count().filter(IS_PENDING).label("pending"),
             func.count().filter(IS_CONFIRMED).label("confirmed"),
             func.count().filter(IS_ACTIVE).label("active"),
             func.min(Booking.starts_at).filter(IS_CONFIRMED).label("next_starts_at"),
-            exists().where(is_party, is_past).correlate(None).label("has_past"),
+            exists().where(is_party, IS_PAST).correlate(None).label("has_past"),
         ).where(is_party, IS_OPEN)
     )
     return BookingCounts.model_validate(result.one())

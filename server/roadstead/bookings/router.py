@@ -1,4 +1,4 @@
-"""Routes that only read a trip or end it take SessionUser: a suspended user keeps open trips."""
+"""Routes that only read a trip or end it take SessionUser, so that a suspended user keeps them."""
 
 from typing import Annotated
 from uuid import UUID
@@ -82,7 +82,7 @@ async def list_bookings(
 async def get_booking_counts(
     context: RequestContext, user: SessionUser, role: Role
 ) -> BookingCounts:
-    return await count_bookings(context, user, role)
+    return await count_bookings(context, user.id, role)
 
 
 @booking_router.get("/bookings/{booking_id}")

@@ -3,7 +3,7 @@ from datetime import timedelta
 from fastapi import APIRouter
 from fastapi.responses import StreamingResponse
 
-from roadstead.auth.dependencies import CurrentUser, SessionUser
+from roadstead.auth.dependencies import SessionUser
 from roadstead.core.context import RequestContext
 from roadstead.core.rate_limits import RateLimit, check_rate_limit
 from roadstead.privacy import deletion
@@ -50,6 +50,6 @@ async def export_my_data(context: RequestContext, user: SessionUser) -> Streamin
 
 
 @router.post("/reports", tags=["Reports"], status_code=204)
-async def report_abuse(context: RequestContext, user: CurrentUser, body: ReportRequest) -> None:
+async def report_abuse(context: RequestContext, user: SessionUser, body: ReportRequest) -> None:
     await check_rate_limit(context, REPORT_LIMIT, user.id)
     await create_report(context, user.id, body)

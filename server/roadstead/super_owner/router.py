@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from roadstead.auth.dependencies import CurrentUser
+from roadstead.auth.dependencies import SessionUser
 from roadstead.core.context import RequestContext
 from roadstead.super_owner.schemas import SuperOwnerProgress
 from roadstead.super_owner.service import list_progress
@@ -10,7 +10,7 @@ router = APIRouter(tags=["SuperOwner"])
 
 @router.get("/me/super-owner-progress")
 async def get_super_owner_progress(
-    context: RequestContext, user: CurrentUser
+    context: RequestContext, user: SessionUser
 ) -> SuperOwnerProgress:
     [progress] = await list_progress(context, [user])
     return progress

@@ -3,12 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from roadstead.auth.codes import consume_code
-from roadstead.auth.dependencies import (
-    CurrentSession,
-    CurrentUser,
-    SessionUser,
-    require_not_suspended,
-)
+from roadstead.auth.dependencies import CurrentSession, SessionUser, require_not_suspended
 from roadstead.auth.sessions import create_session, revoke_session
 from roadstead.core.context import RequestContext
 from roadstead.core.pagination import PageQuery
@@ -49,16 +44,16 @@ async def update_me(context: RequestContext, user: SessionUser, body: ProfileUpd
 
 @router.get("/me/blocks", tags=["Blocks"])
 async def list_blocked_users(
-    context: RequestContext, user: CurrentUser, page: PageQuery
+    context: RequestContext, user: SessionUser, page: PageQuery
 ) -> BlockedUserPage:
     return await blocks.load_blocked_users(context, user.id, page)
 
 
 @router.put("/me/blocks/{user_id}", tags=["Blocks"], status_code=204)
-async def block_user(context: RequestContext, user: CurrentUser, user_id: UUID) -> None:
+async def block_user(context: RequestContext, user: SessionUser, user_id: UUID) -> None:
     await blocks.create_block(context, user.id, user_id)
 
 
 @router.delete("/me/blocks/{user_id}", tags=["Blocks"], status_code=204)
-async def unblock_user(context: RequestContext, user: CurrentUser, user_id: UUID) -> None:
+async def unblock_user(context: RequestContext, user: SessionUser, user_id: UUID) -> None:
     await blocks.delete_block(context, user.id, user_id)
