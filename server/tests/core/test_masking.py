@@ -119,6 +119,11 @@ def test_keeps_labelled_seven_digit_reference(text):
     assert mask_contacts(text) == text
 
 
+@pytest.mark.parametrize("prefix", ["call me to confirm the booking: ", "call 305 ref "])
+def test_masks_seven_digits_after_words_that_resemble_a_label(prefix):
+    assert mask_contacts(f"{prefix}5550100") == f"{prefix}•••••••"
+
+
 @pytest.mark.parametrize("number", ["3055550142", "3055550 142", "555-0142", "23456789"])
 def test_masks_phone_number_labelled_as_reference(number):
     assert mask_contacts(f"ref {number}") == "ref •••••••"

@@ -48,9 +48,14 @@ UNIT = (
     r"|kilomet(?:re|er)s?|hours?|hrs?|dollars?|euros?|pounds?|pesos?|yen|won|rupees?|rupiah"
     r"|км|руб)\b|[円元원]"
 )
+REFERENCE_SUBJECT = (
+    r"(?:booking|confirmation|order|invoice|receipt|ticket|claim|policy|permit|registration"
+    r"|serial|part)"
+)
+# A subject alone is prose: "call to confirm the booking: 5550100".
 REFERENCE_LABEL = (
-    r"\b(?:ref|reference|booking|confirmation|order|invoice|receipt|ticket|claim|policy|permit"
-    r"|registration|serial|part)(?: (?:number|no|code|id))?(?: is)?[ .:#]{1,3}"
+    rf"(?<!\d )\b(?:ref|reference|{REFERENCE_SUBJECT}(?: (?:number|no|code|id)|(?= #)))"
+    r"(?: is)?[ .:#]{1,3}"
 )
 # Seven digits only: eight make a complete phone number in many countries.
 REFERENCE = rf"{REFERENCE_LABEL}\d{{7}}(?!{SEPARATOR}\d)"
