@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from roadstead.auth.dependencies import require_not_suspended
 from roadstead.bookings.access import get_booking, lock_booking_for_party
 from roadstead.bookings.actions import BookingAction, require_action
 from roadstead.bookings.confirmation import confirm_booking
@@ -26,6 +27,7 @@ async def lock_acceptable_request(
     context: Context, owner: User, booking_id: UUID
 ) -> tuple[Booking, Listing]:
     """Lock the request and its listing, or raise the reason why `owner` cannot accept it."""
+    require_not_suspended(owner)
     booking = await lock_booking_for_party(context, owner.id, booking_id)
     require_action(booking, owner.id, BookingAction.ACCEPT, context.now)
     listing = await context.session.get_one(Listing, booking.listing_id)
@@ -58,7 +60,7 @@ async def resume_acceptance(context: Context, payload: ResumeAcceptance, _key: s
         booking, listing = await lock_acceptable_request(context, owner, payload.booking_id)
         await occupy_dates(context, listing, booking)
     except ApiError:
-        # The request is confirmed by now, or its end releases the hold and so refunds the capture.
+        # The request is confirmed by now, or cannot be accepted. Its end then refunds any capture.
         return
     await confirm_booking(context, booking, listing, Event.ACCEPT)
 

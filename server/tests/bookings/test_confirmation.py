@@ -220,6 +220,16 @@ async def test_interrupted_acceptance_is_confirmed_within_a_minute(server):
     assert (await booking.fetch())["state"] == "confirmed"
 
 
+async def test_interrupted_acceptance_is_not_resumed_for_a_suspended_owner(server):
+    booking = await create_requested_booking(server)
+    await accept_without_commit(server, booking)
+    await suspend_user(server, booking.owner)
+
+    await server.advance_clock(minutes=1)
+
+    assert (await booking.fetch())["state"] == "requested"
+
+
 async def test_interrupted_acceptance_charges_once(server):
     booking = await create_requested_booking(server)
     await accept_without_commit(server, booking)
