@@ -79,6 +79,23 @@ test('writes 100 changes of the API cache within a second once', async () => {
   expect(AsyncStorage.setItem).toHaveBeenCalledTimes(1);
 });
 
+test('writes while two slices keep changing', async () => {
+  await AsyncStorage.setItem('persist:root', JSON.stringify(releasedState));
+  jest.useFakeTimers();
+  const store = await startApp();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  for (let ratingCount = 1; ratingCount <= 30; ratingCount += 1) {
+    store.dispatch(saveChatDraft('conversation-1', `Still typing ${ratingCount}`));
+    store.dispatch(
+      accountApi.util.updateQueryData('getMe', undefined, (me) => ({ ...me, ratingCount })),
+    );
+    await jest.advanceTimersByTimeAsync(100);
+  }
+
+  expect(getLastWrite()).toContain('Still typing');
+});
+
 describe('with the state that version 1.0.0 stored', () => {
   beforeEach(() => AsyncStorage.setItem('persist:root', JSON.stringify(releasedState)));
 

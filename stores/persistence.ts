@@ -1,7 +1,10 @@
 import { AppState } from 'react-native';
 import { persistStore } from 'redux-persist';
 
+import { PERSISTED_SLICES } from './rootReducer';
 import type { AppStore } from './store';
+
+export const PERSIST_INTERVAL_MS = 1000;
 
 /** Rehydrates `store` and saves its changes until the returned function is called. */
 export function startPersistence(store: AppStore, onRehydrated: () => void): () => void {
@@ -9,12 +12,19 @@ export function startPersistence(store: AppStore, onRehydrated: () => void): () 
   // The microtask includes the changes that the current event still makes, such as a saved draft.
   const scheduleFlush = () => void Promise.resolve().then(persistor.flush);
 
-  // A queued message, a sign-in and a sign-out must not wait for the throttled write.
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let previousState = store.getState();
   const unsubscribe = store.subscribe(() => {
     const state = store.getState();
+    // A queued message, a sign-in and a sign-out must not wait for the throttled write.
     if (state.sendQueue !== previousState.sendQueue || state.account !== previousState.account) {
       scheduleFlush();
+    } else if (PERSISTED_SLICES.some((slice) => state[slice] !== previousState[slice])) {
+      // redux-persist itself writes only once no slice is waiting, which constant changes prevent.
+      timer ??= setTimeout(() => {
+        timer = undefined;
+        void persistor.flush();
+      }, PERSIST_INTERVAL_MS);
     }
     previousState = state;
   });
@@ -26,6 +36,7 @@ export function startPersistence(store: AppStore, onRehydrated: () => void): () 
 
   return () => {
     unsubscribe();
+    clearTimeout(timer);
     subscription.remove();
     void persistor.flush();
     persistor.pause();

@@ -9,13 +9,12 @@ import { createHttpClient } from '@/services/api/httpClient';
 import { synchronizeClock } from './clockSlice';
 import { selectIsNetworkConnected, serverReachabilityChanged } from './connectivitySlice';
 import { offlineCacheTransform } from './offlineCache';
+import { PERSIST_INTERVAL_MS } from './persistence';
 import { PERSISTED_SLICES, rootReducer, type RootState } from './rootReducer';
 import { expireSession } from './sessionActions';
 import { selectToken } from './sessionSlice';
 
 export type { RootState };
-
-const PERSIST_INTERVAL_MS = 1000;
 
 const persistConfig: PersistConfig<RootState> = {
   key: 'root',

@@ -65,6 +65,7 @@ export function createTestDevice(overrides: Partial<DeviceServices> = {}): Devic
         ...file,
         uri: `file:///documents/${file.name}`,
       })),
+      resolveUri: jest.fn((storedUri) => storedUri),
       deleteDurableFile: jest.fn(async () => undefined),
       clearDurableStorage: jest.fn(async () => undefined),
       pickDocument: jest.fn(async () => null),

@@ -84,7 +84,8 @@ export function RootNavigator() {
       onUnhandledAction={getUnhandledActionHandler(user)}
     >
       <Stack.Navigator
-        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        // A link refused during a suspension must not open for whoever signs in next.
+        UNSTABLE_routeNamesChangeBehavior={user?.suspended ? 'firstMatch' : 'lastUnhandled'}
         UNSTABLE_router={insertFirstRoute}
         screenOptions={{ headerShown: false }}
       >

@@ -25,6 +25,7 @@ export const browserFileService: FileService = {
     return new File([await response.blob()], name, { type: mimeType });
   },
   copyToDurableStorage: encodeAsDataUrl,
+  resolveUri: (storedUri) => storedUri,
   deleteDurableFile: () => Promise.resolve(),
   clearDurableStorage: () => Promise.resolve(),
   pickDocument,

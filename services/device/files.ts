@@ -6,6 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import { pickDocument } from './pickDocument';
 import type { FileService } from './types';
 
+// Holds the photos of form drafts too. Stored URIs contain this name, so it cannot change.
 const DURABLE_DIRECTORY_NAME = 'queued-uploads';
 
 function getDurableDirectory(): Directory {
@@ -30,6 +31,8 @@ export const fileService: FileService = {
     await new File(file.uri).copy(copy);
     return { ...file, uri: copy.uri };
   },
+
+  resolveUri,
 
   async deleteDurableFile({ uri }) {
     const file = new File(resolveUri(uri));

@@ -101,6 +101,8 @@ export interface FileService {
   createUploadPart(file: LocalFile): Promise<Blob>;
   /** Copies a file out of the cache directory, which the system may empty at any time. */
   copyToDurableStorage(file: LocalFile): Promise<LocalFile>;
+  /** The current URI of a file whose URI was stored, perhaps before an update of the app. */
+  resolveUri(storedUri: string): string;
   deleteDurableFile(file: LocalFile): Promise<void>;
   /** Deletes the durable files and the image cache, which holds private photos too. */
   clearDurableStorage(): Promise<void>;
