@@ -10,7 +10,7 @@ const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 const config: ExpoConfig = {
   name: 'Roadstead',
   slug: 'roadstead',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'roadstead',
   platforms: ['ios', 'android'],
   orientation: 'portrait',

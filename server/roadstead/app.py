@@ -123,7 +123,7 @@ def build_api() -> FastAPI:
     """Build the routes alone, which is enough to export the OpenAPI document."""
     app = FastAPI(
         title="Roadstead",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=run_background_services,
         generate_unique_id_function=get_operation_id,
         responses={"default": {"model": ErrorResponse, "description": "An error."}},
