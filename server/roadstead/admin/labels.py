@@ -2,11 +2,10 @@
 
 import math
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
 from babel.dates import format_timedelta
 
-from roadstead.core.dates import format_date
+from roadstead.core.dates import format_date, get_zone
 
 # By enum value. Any other value is shown capitalised, with spaces for underscores.
 LABELS = {
@@ -38,7 +37,7 @@ def get_tone(value: str) -> str:
 
 
 def format_instant(instant: datetime, time_zone: str = "UTC") -> str:
-    local_time = instant.astimezone(ZoneInfo(time_zone))
+    local_time = instant.astimezone(get_zone(time_zone))
     return f"{format_date(local_time)}, {local_time:%H:%M %Z}"
 
 

@@ -19,11 +19,12 @@ from roadstead.models.user import User
 
 CREATION_LIMIT = RateLimit("create_booking", 120, timedelta(hours=1))
 
+BOOKINGS = Booking.metadata.tables[Booking.__tablename__]
 # The ORM rebuilds an INSERT of a mapped class at each execution, but not one of a table.
 INSERT_BOOKING = select(Booking).from_statement(
-    insert(Booking.metadata.tables["bookings"])
+    insert(BOOKINGS)
     .on_conflict_do_nothing(index_elements=[Booking.renter_id, Booking.idempotency_key])
-    .returning(*Booking.__table__.columns)
+    .returning(BOOKINGS)
 )
 SELECT_REPLAYED = select(Booking).where(
     Booking.renter_id == bindparam("renter_id"),

@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
 import structlog
 from fastapi import BackgroundTasks, Depends
@@ -74,6 +75,13 @@ class Context:
     adapters: Adapters
     now: datetime
     callbacks: list[Callback] = field(default_factory=list)
+    # Of the outbox tasks that `callbacks` will run.
+    started_ordering_keys: set[UUID] = field(default_factory=set)
+    retained_rows: list[object] = field(default_factory=list)
+
+    def retain_row(self, row: object) -> None:
+        """The identity map holds rows weakly. Retained, `row` spares `session.get` a query."""
+        self.retained_rows.append(row)
 
     def call_after_commit(self, callback: Callback) -> None:
         self.callbacks.append(callback)

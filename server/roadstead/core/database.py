@@ -14,11 +14,11 @@ STATEMENT_CACHE_SIZE = 1000
 
 
 def get_transaction_pool_size(settings: DatabaseSettings) -> int:
-    return settings.database_pool_size - settings.database_pool_size // 4
+    return settings.database_pool_size - settings.database_pool_size // 10
 
 
 def get_direct_pool_size(settings: DatabaseSettings) -> int:
-    return MIN_DIRECT_POOL_SIZE + settings.database_pool_size // 4
+    return MIN_DIRECT_POOL_SIZE + settings.database_pool_size // 10
 
 
 async def connect_to_database(

@@ -2,11 +2,11 @@
 
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import and_, select
 
 from roadstead.core.context import Context
+from roadstead.core.dates import get_zone
 from roadstead.core.errors import InvalidFieldError
 from roadstead.handovers.schemas import (
     BookingLookupMatch,
@@ -60,7 +60,7 @@ async def look_up_local_time(
 ) -> BookingLookupResult:
     listing = await get_owned_listing(context, owner, listing_id)
     local_time = datetime.combine(
-        parameters.local_date, parameters.local_time, ZoneInfo(listing.time_zone)
+        parameters.local_date, parameters.local_time, get_zone(listing.time_zone)
     )
     instant = local_time.astimezone(UTC)
     if instant > context.now:

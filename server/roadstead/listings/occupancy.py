@@ -2,11 +2,11 @@
 
 from datetime import date, time
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Date, Time, bindparam, delete, select, update
 
 from roadstead.core.context import Context
+from roadstead.core.dates import get_zone
 from roadstead.listings.availability import build_availability_error, build_conflict_predicate
 from roadstead.models.booking import Booking
 from roadstead.models.listing import Listing
@@ -43,7 +43,7 @@ async def occupy_dates(context: Context, listing: Listing, booking: Booking) -> 
     """Check conflicts alone: pausing and later settings do not affect an existing request."""
     start_date, end_date = booking.start_date, booking.end_date
     # The request keeps its handover time, even if the listing's has changed since.
-    handover_time = booking.starts_at.astimezone(ZoneInfo(listing.time_zone)).time()
+    handover_time = booking.starts_at.astimezone(get_zone(listing.time_zone)).time()
     await require_no_conflict(context, listing, start_date, end_date, handover_time)
     context.session.add(
         Unavailability(

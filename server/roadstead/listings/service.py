@@ -33,8 +33,7 @@ async def lock_listing(context: Context, listing_id: UUID) -> Listing:
     listing = await context.session.scalar(LOCK_LISTING, {"listing_id": listing_id})
     if listing is None:
         raise build_not_found_error()
-    # The identity map holds rows weakly. This reference spares the caller a second query.
-    context.session.info[listing_id] = listing
+    context.retain_row(listing)
     return listing
 
 

@@ -48,11 +48,10 @@ class OutboxHandler:
 
 def run_after_commit(context: Context, task: OutboxTask) -> None:
     """Start the first task of each ordering key only, because a task runs its successors."""
-    started_keys: set[UUID] = context.session.info.setdefault("started_ordering_keys", set())
-    if task.ordering_key in started_keys:
+    if task.ordering_key in context.started_ordering_keys:
         return
     if task.ordering_key:
-        started_keys.add(task.ordering_key)
+        context.started_ordering_keys.add(task.ordering_key)
     context.call_after_commit(partial(run_task, context.runtime, TaskReference(task.id, task.name)))
 
 

@@ -38,7 +38,8 @@ async def get_unblocked_user(context: Context, user_id: UUID, other_id: UUID) ->
     user, is_blocked = (await context.session.execute(SELECT_USER_AND_BLOCK, parameters)).one()
     if is_blocked:
         raise build_blocked_error()
-    return await get_user(context, user.id)
+    context.retain_row(user)
+    return user
 
 
 async def require_not_blocked(context: Context, first_id: UUID, second_id: UUID) -> None:

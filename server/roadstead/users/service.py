@@ -25,8 +25,7 @@ async def get_user(context: Context, user_id: UUID) -> User:
     user = await context.session.get(User, user_id)
     if user is None:
         raise NotFoundError("user_not_found", "We couldn’t find this member.")
-    # The identity map holds rows weakly. Without this reference, the next call would query again.
-    context.session.info[user_id] = user
+    context.retain_row(user)
     return user
 
 
