@@ -6,7 +6,7 @@ from roadstead.bookings.answers import accept_request
 from roadstead.bookings.creation import create_request
 from roadstead.bookings.payment import pay_request
 from roadstead.bookings.quotes import build_quote
-from roadstead.bookings.schemas import BookingInput
+from roadstead.bookings.schemas import BookingInput, TripDates
 from roadstead.models.booking import BookingState
 from roadstead.payments.cards import CardInput
 from roadstead.users.service import get_user
@@ -31,7 +31,8 @@ async def book_trip(
     )
     async with seed.runtime.begin() as context:
         renter = await get_user(context, renter_id)
-        quote = await build_quote(context, renter, listing_id, start_date, end_date)
+        dates = TripDates(start_date=start_date, end_date=end_date)
+        quote = await build_quote(context, renter, listing_id, dates)
         request = BookingInput(
             listing_id=listing_id,
             start_date=start_date,

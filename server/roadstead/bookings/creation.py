@@ -5,13 +5,13 @@ from sqlalchemy.dialects.postgresql import insert
 
 from roadstead.bookings.deadlines import PAYMENT_WINDOW
 from roadstead.bookings.eligibility import require_eligible_renter
+from roadstead.bookings.offers import load_offer
 from roadstead.bookings.pricing import calculate_price
 from roadstead.bookings.schemas import BookingInput
 from roadstead.core.context import Context
 from roadstead.core.errors import ApiError, ConflictError
 from roadstead.core.money import format_money
 from roadstead.core.rate_limits import RateLimit, check_rate_limit
-from roadstead.listings.availability import get_available_listing
 from roadstead.listings.schedule import count_trip_days, get_trip_due_time, get_trip_start
 from roadstead.models.booking import Booking, BookingState
 from roadstead.models.listing import Listing
@@ -65,10 +65,9 @@ async def insert_request(
 ) -> Booking | None:
     """Return None if a booking of `renter` already has `idempotency_key`."""
     await check_rate_limit(context, CREATION_LIMIT, renter.id)
-    listing = await get_available_listing(
-        context, request.listing_id, renter.id, request.start_date, request.end_date
-    )
-    await require_eligible_renter(context, renter, listing)
+    offer = await load_offer(context, renter, request.listing_id, request)
+    await require_eligible_renter(context, renter, offer)
+    listing = offer.listing
     price = calculate_price(
         listing.daily_price, count_trip_days(request.start_date, request.end_date)
     )

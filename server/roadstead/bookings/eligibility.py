@@ -1,12 +1,13 @@
 """Whether a renter may rent a listing. Checked at creation, at payment and at acceptance."""
 
 from roadstead.auth.dependencies import require_no_deletion_request
+from roadstead.bookings.offers import Offer
 from roadstead.core.context import Context
 from roadstead.core.errors import ConflictError, InvalidInputError
 from roadstead.listings.availability import build_availability_error
 from roadstead.models.listing import Listing, ListingKind, ListingState
 from roadstead.models.user import LicenceKind, User
-from roadstead.users.blocks import get_unblocked_user, require_not_blocked
+from roadstead.users.blocks import build_blocked_error, require_not_blocked
 from roadstead.users.licences import LICENCE_NAMES, has_usable_licence
 
 
@@ -26,14 +27,16 @@ async def find_missing_licence(
     return None
 
 
-async def require_eligible_renter(context: Context, renter: User, listing: Listing) -> None:
-    """Raise an error addressed to `renter` unless they may book `listing`."""
+async def require_eligible_renter(context: Context, renter: User, offer: Offer) -> None:
+    """Raise an error addressed to `renter` unless they may book the listing."""
+    listing = offer.listing
     if renter.id == listing.owner_id:
         raise ConflictError("own_listing", "You can’t book your own listing.")
     require_no_deletion_request(renter)
-    owner = await get_unblocked_user(context, listing.owner_id, renter.id)
-    if listing.state != ListingState.LIVE or not is_active_member(owner):
+    if listing.state != ListingState.LIVE or not is_active_member(offer.owner):
         raise build_availability_error("listing_unavailable", listing)
+    if offer.is_blocked:
+        raise build_blocked_error()
     if kind := await find_missing_licence(context, renter, listing):
         raise InvalidInputError(
             f"{kind}_licence_required", f"Add a valid {LICENCE_NAMES[kind]} to book this trip."

@@ -11,6 +11,7 @@ from roadstead.bookings.deposits import hold_deposit, schedule_deposit
 from roadstead.bookings.eligibility import require_eligible_renter
 from roadstead.bookings.messages import Update
 from roadstead.bookings.notifications import announce_change
+from roadstead.bookings.offers import Offer
 from roadstead.bookings.transitions import Event
 from roadstead.core.context import Context
 from roadstead.core.errors import PaymentRequiredError
@@ -23,6 +24,8 @@ from roadstead.models.listing import Listing
 from roadstead.models.user import Role, User
 from roadstead.payments.cards import CardInput, parse_card
 from roadstead.payments.service import create_payment_method, place_hold, release_hold
+from roadstead.users.blocks import has_block
+from roadstead.users.service import get_user
 
 # Both limit the testing of stolen cards.
 BOOKING_ATTEMPT_LIMIT = RateLimit("card_attempts_per_booking", 10, timedelta(hours=1))
@@ -88,7 +91,9 @@ async def pay_request(
     require_action(booking, renter.id, BookingAction.PAY, context.now)
     card = parse_card(card_input, context.now)
     listing = await context.session.get_one(Listing, booking.listing_id)
-    await require_eligible_renter(context, renter, listing)
+    owner = await get_user(context, listing.owner_id)
+    offer = Offer(listing, owner, await has_block(context, renter.id, owner.id))
+    await require_eligible_renter(context, renter, offer)
     await require_no_conflict(context, listing, booking.start_date, booking.end_date)
     await count_card_attempt(context, booking)
     booking.payment_idempotency_key = idempotency_key

@@ -1,20 +1,19 @@
 """The price of a trip before it is booked, and what would happen to the renter's money."""
 
-from datetime import date, datetime
+from datetime import datetime
 from uuid import UUID
 
 from roadstead.bookings import deadlines
 from roadstead.bookings.eligibility import find_missing_licence
+from roadstead.bookings.offers import load_offer
 from roadstead.bookings.pricing import Price, calculate_late_cancellation, calculate_price
-from roadstead.bookings.schemas import MoneyTimeline, Quote, QuotedListing
+from roadstead.bookings.schemas import MoneyTimeline, Quote, QuotedListing, TripDates
 from roadstead.core.context import Context
 from roadstead.images.service import build_optional_image_url
-from roadstead.listings.availability import get_available_listing
 from roadstead.listings.schedule import count_trip_days, get_trip_due_time, get_trip_start
 from roadstead.listings.service import is_instant_bookable
 from roadstead.models.listing import Listing
 from roadstead.models.user import User
-from roadstead.users.service import get_user
 
 
 def build_timeline(
@@ -48,15 +47,14 @@ def build_quoted_listing(listing: Listing, owner: User) -> QuotedListing:
     )
 
 
-async def build_quote(
-    context: Context, renter: User, listing_id: UUID, start_date: date, end_date: date
-) -> Quote:
-    listing = await get_available_listing(context, listing_id, renter.id, start_date, end_date)
+async def build_quote(context: Context, renter: User, listing_id: UUID, dates: TripDates) -> Quote:
+    offer = await load_offer(context, renter, listing_id, dates)
+    listing, start_date, end_date = offer.listing, dates.start_date, dates.end_date
     price = calculate_price(listing.daily_price, count_trip_days(start_date, end_date))
     starts_at = get_trip_start(listing, start_date)
     due_back_at = get_trip_due_time(listing, start_date, end_date)
     return Quote(
-        listing=build_quoted_listing(listing, await get_user(context, listing.owner_id)),
+        listing=build_quoted_listing(listing, offer.owner),
         start_date=start_date,
         end_date=end_date,
         starts_at=starts_at,

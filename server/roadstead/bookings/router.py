@@ -50,7 +50,7 @@ async def get_quote(
     listing_id: UUID,
     dates: Annotated[TripDates, Query()],
 ) -> Quote:
-    return await build_quote(context, user, listing_id, dates.start_date, dates.end_date)
+    return await build_quote(context, user, listing_id, dates)
 
 
 @router.delete("/listings/{listing_id}", status_code=204, tags=["Listings", "Bookings"])

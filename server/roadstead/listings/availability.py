@@ -24,7 +24,6 @@ from sqlalchemy import (
 from roadstead.core.context import Context
 from roadstead.core.errors import ApiError, ConflictError, InvalidFieldError
 from roadstead.listings.schedule import MAX_DAYS_AHEAD, validate_trip_dates
-from roadstead.listings.service import require_visible
 from roadstead.models.listing import Listing
 from roadstead.models.unavailability import Unavailability
 
@@ -96,7 +95,6 @@ CONDITIONS = build_conditions(
 # The code of the first condition that is violated, or null.
 VIOLATION = case(*((~condition, code) for code, condition in CONDITIONS.items()))
 SELECT_VIOLATION = select(VIOLATION).where(Listing.id == bindparam("listing_id"))
-SELECT_LISTING_AND_VIOLATION = SELECT_VIOLATION.with_only_columns(Listing, VIOLATION)
 
 
 def describe_notice(hours: int) -> str:
@@ -141,16 +139,3 @@ async def require_available(
     parameters = build_trip_parameters(context, listing.id, start_date, end_date)
     if code := await context.session.scalar(SELECT_VIOLATION, parameters):
         raise build_availability_error(code, listing)
-
-
-async def get_available_listing(
-    context: Context, listing_id: UUID, viewer_id: UUID, start_date: date, end_date: date
-) -> Listing:
-    """Do `get_visible_listing` and `require_available` in one query."""
-    parameters = build_trip_parameters(context, listing_id, start_date, end_date)
-    row = (await context.session.execute(SELECT_LISTING_AND_VIOLATION, parameters)).first()
-    listing, code = row or (None, None)
-    listing = require_visible(listing, viewer_id)
-    if code:
-        raise build_availability_error(code, listing)
-    return listing

@@ -23,27 +23,21 @@ def build_block_predicate(first_id: UserId, second_id: UserId) -> ColumnElement[
     )
 
 
-SELECT_USER_AND_BLOCK = select(User, build_block_predicate(User.id, bindparam("other_id"))).where(
-    User.id == bindparam("user_id")
-)
+SELECT_IS_BLOCKED = select(build_block_predicate(bindparam("first_id"), bindparam("second_id")))
 
 
 def build_blocked_error() -> ForbiddenError:
     return ForbiddenError("user_blocked", "You can’t message or book with this member.")
 
 
-async def get_unblocked_user(context: Context, user_id: UUID, other_id: UUID) -> User:
-    """Return the user with `user_id`, or raise 403 if either of the two has blocked the other."""
-    parameters = {"user_id": user_id, "other_id": other_id}
-    user, is_blocked = (await context.session.execute(SELECT_USER_AND_BLOCK, parameters)).one()
-    if is_blocked:
-        raise build_blocked_error()
-    context.retain_row(user)
-    return user
+async def has_block(context: Context, first_id: UUID, second_id: UUID) -> bool:
+    parameters = {"first_id": first_id, "second_id": second_id}
+    return bool(await context.session.scalar(SELECT_IS_BLOCKED, parameters))
 
 
 async def require_not_blocked(context: Context, first_id: UUID, second_id: UUID) -> None:
-    await get_unblocked_user(context, first_id, second_id)
+    if await has_block(context, first_id, second_id):
+        raise build_blocked_error()
 
 
 async def create_block(context: Context, blocker_id: UUID, blocked_id: UUID) -> None:
