@@ -50,3 +50,11 @@ async def test_wait_for_a_connection_times_out(pool):
     results = await asyncio.gather(*queries, return_exceptions=True)
 
     assert isinstance(results[-1], TimeoutError)
+
+
+async def test_statements_start_no_parallel_workers(pool):
+    statement = CompiledStatement(select(func.current_setting("max_parallel_workers_per_gather")))
+
+    row = await pool.fetch_first(statement, {})
+
+    assert row[0] == "0"
