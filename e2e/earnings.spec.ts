@@ -34,7 +34,7 @@ test(
     await page.getByLabel('Amount').fill('120');
     await pressButton(page, 'Withdraw $120.00');
 
-    await expect(page.getByText(/\$120\.00.*account ending 4821Pending$/)).toBeVisible();
+    await expect(page.getByText(/\$120\.00Pending.*account ending 4821$/)).toBeVisible();
     await expect(page.getByText('Available balance$180.00')).toBeVisible();
   },
 );
